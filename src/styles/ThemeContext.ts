@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+import { themes, type Theme } from './themes';
+
+export const ThemeContext = createContext<Theme>(themes.blackout);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
