@@ -1,0 +1,4 @@
+import path from 'node:path';
+
+export const rootDirectory = path.resolve(__dirname, '../..');
+export const iosDirectory = path.join(rootDirectory, 'ios');
