@@ -26,7 +26,9 @@ async function writeAssetManifest(directory: string, images: object[]) {
 async function writeAppIcon(iconId: string, background: string, logo: string) {
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">
-      ${background}<g transform="translate(17 16) scale(0.68)">${logo}</g>
+      ${background}
+      <filter id="shadow"><feDropShadow dx="0" dy="1" stdDeviation="1.2" flood-opacity="0.45"/></filter>
+      <g transform="translate(17 16) scale(0.68)" filter="url(#shadow)">${logo}</g>
     </svg>`;
   // App Store Connect rejects an icon that has an alpha channel.
   const image = sharp(Buffer.from(svg)).removeAlpha();
