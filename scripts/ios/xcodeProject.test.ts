@@ -1,4 +1,4 @@
-import { PBXNativeTarget, XcodeProject } from '@bacons/xcode';
+import { PBXFileReference, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
 import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -20,7 +20,7 @@ function listPhaseFiles(targetName: string, phaseType: 'Sources' | 'Resources' |
   return getTarget(targetName)
     .props.buildPhases.filter(phase => phase.props.isa === `PBX${phaseType}BuildPhase`)
     .flatMap(phase => phase.props.files)
-    .flatMap(buildFile => buildFile.props.fileRef?.getRealPath() ?? [])
+    .flatMap(({ props: { fileRef } }) => (fileRef && PBXFileReference.is(fileRef) ? fileRef.getRealPath() : []))
     .sort();
 }
 
@@ -87,6 +87,7 @@ test('the build settings name every app icon', () => {
   const [primaryIconId, ...alternateIconIds] = iconIds;
   for (const settings of listBuildSettings('Redcrest')) {
     assert.equal(settings.ASSETCATALOG_COMPILER_APPICON_NAME, primaryIconId);
+    assert.ok('ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES' in settings);
     assert.equal(settings.ASSETCATALOG_COMPILER_ALTERNATE_APPICON_NAMES, alternateIconIds.join(' '));
   }
 });

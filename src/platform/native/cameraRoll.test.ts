@@ -6,7 +6,7 @@ jest.mock('@react-native-camera-roll/camera-roll', () => ({
   CameraRoll: { saveAsset: jest.fn() },
   iosRequestAddOnlyGalleryPermission: jest.fn(),
 }));
-jest.mock('react-native-blob-util', () => ({ config: jest.fn(), fs: { unlink: jest.fn() } }));
+jest.mock('react-native-blob-util', () => ({ config: jest.fn(), fs: { mv: jest.fn(), unlink: jest.fn() } }));
 
 const mediaUrl = 'https://api.example.com/media/42?signature=a.b';
 const download = jest.fn();
@@ -14,14 +14,10 @@ const saveAsset = jest.mocked(CameraRoll.saveAsset);
 const requestPermission = jest.mocked(iosRequestAddOnlyGalleryPermission);
 const photosError = { code: 'E_UNABLE_TO_SAVE', domain: 'PHPhotosErrorDomain' };
 
-function stubDownload(status: number, contentType = 'image/jpeg') {
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockResolvedValue(new Response('', { status, headers: { 'Content-Type': contentType } }));
-  jest.mocked(BlobUtil.config).mockImplementation(({ appendExt }) => {
-    download.mockResolvedValue({ info: () => ({ status }), path: () => `/cache/download.${appendExt}` });
-    return { ...BlobUtil, fetch: download };
-  });
+function stubDownload(status: number, contentType?: string) {
+  const headers = contentType && { 'content-type': contentType };
+  download.mockResolvedValue({ info: () => ({ status, headers }), path: () => '/cache/download' });
+  jest.mocked(BlobUtil.config).mockReturnValue({ ...BlobUtil, fetch: download });
 }
 
 beforeEach(() => {
@@ -34,6 +30,7 @@ test('downloads an HTTPS clip first and saves it with its extension', async () =
   stubDownload(200, 'video/quicktime');
   await expect(saveToCameraRoll(mediaUrl, 'clip')).resolves.toBe('saved');
   expect(download).toHaveBeenCalledWith('GET', mediaUrl);
+  expect(BlobUtil.fs.mv).toHaveBeenCalledWith('/cache/download', '/cache/download.mov');
   expect(saveAsset).toHaveBeenCalledWith('file:///cache/download.mov', { type: 'video' });
 });
 

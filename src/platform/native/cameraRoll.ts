@@ -17,27 +17,23 @@ const EXTENSIONS_BY_MIME_TYPE: Record<string, string> = {
 
 const DEFAULT_EXTENSIONS: Record<MediaKind, string> = { photo: 'jpg', clip: 'mp4' };
 
-/** Requests one byte, because a media URL may have no extension and BlobUtil may omit response headers. */
-async function fetchFileExtension(url: string, kind: MediaKind): Promise<string> {
-  const response = await fetch(url, { headers: { Range: 'bytes=0-0' } });
-  const mimeType = response.headers.get('Content-Type')?.split(';')[0] ?? '';
+function getFileExtension(headers: Record<string, string> | undefined, kind: MediaKind): string {
+  const mimeType = new Headers(headers).get('Content-Type')?.split(';')[0] ?? '';
   return EXTENSIONS_BY_MIME_TYPE[mimeType] ?? DEFAULT_EXTENSIONS[kind];
 }
 
 /** Returns the path of a temporary file, which the caller deletes. */
 async function downloadFile(url: string, kind: MediaKind): Promise<string> {
-  const response = await BlobUtil.config({
-    fileCache: true,
-    // Photos identifies the format by the file extension.
-    appendExt: await fetchFileExtension(url, kind),
-    timeout: DOWNLOAD_TIMEOUT_MS,
-  }).fetch('GET', url);
-  const { status } = response.info();
+  const response = await BlobUtil.config({ fileCache: true, timeout: DOWNLOAD_TIMEOUT_MS }).fetch('GET', url);
+  const { status, headers } = response.info();
   if (status !== 200) {
     await BlobUtil.fs.unlink(response.path());
     throw new Error(`${kind} download failed with status ${status}`);
   }
-  return response.path();
+  // Photos identifies the format by the file extension, which a media URL may lack.
+  const filePath = `${response.path()}.${getFileExtension(headers, kind)}`;
+  await BlobUtil.fs.mv(response.path(), filePath);
+  return filePath;
 }
 
 /**
