@@ -1,0 +1,7 @@
+package sample
+
+import "context"
+
+func (s *season) loadAssistant(context.Context) error {
+	return nil
+}

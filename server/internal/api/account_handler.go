@@ -1,0 +1,4 @@
+package api
+
+// AccountHandler serves the account tag.
+type AccountHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// ArcadeHandler serves the arcade tag.
+type ArcadeHandler struct{}

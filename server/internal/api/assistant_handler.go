@@ -1,0 +1,4 @@
+package api
+
+// AssistantHandler serves the assistant tag.
+type AssistantHandler struct{}

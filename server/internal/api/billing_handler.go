@@ -1,0 +1,4 @@
+package api
+
+// BillingHandler serves the billing tag.
+type BillingHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// CommunityHandler serves the community tag.
+type CommunityHandler struct{}

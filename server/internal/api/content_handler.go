@@ -1,0 +1,4 @@
+package api
+
+// ContentHandler serves the content tag.
+type ContentHandler struct{}

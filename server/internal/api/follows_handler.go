@@ -1,0 +1,4 @@
+package api
+
+// FollowsHandler serves the follows tag.
+type FollowsHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// GamesHandler serves the games tag.
+type GamesHandler struct{}

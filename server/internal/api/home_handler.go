@@ -1,0 +1,4 @@
+package api
+
+// HomeHandler serves the home tag.
+type HomeHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// LeaderboardsHandler serves the leaderboards tag.
+type LeaderboardsHandler struct{}

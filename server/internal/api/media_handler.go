@@ -1,0 +1,4 @@
+package api
+
+// MediaHandler serves the media tag.
+type MediaHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// ModerationHandler serves the moderation tag.
+type ModerationHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// NamePlayerHandler serves the nameplayer tag.
+type NamePlayerHandler struct{}

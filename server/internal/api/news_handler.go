@@ -1,0 +1,4 @@
+package api
+
+// NewsHandler serves the news tag.
+type NewsHandler struct{}

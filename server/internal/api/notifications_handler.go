@@ -1,0 +1,4 @@
+package api
+
+// NotificationsHandler serves the notifications tag.
+type NotificationsHandler struct{}

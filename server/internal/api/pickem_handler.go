@@ -1,0 +1,4 @@
+package api
+
+// PickemHandler serves the pickem tag.
+type PickemHandler struct{}

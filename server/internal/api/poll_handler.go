@@ -1,0 +1,4 @@
+package api
+
+// PollHandler serves the poll tag.
+type PollHandler struct{}

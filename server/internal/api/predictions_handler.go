@@ -1,0 +1,4 @@
+package api
+
+// PredictionsHandler serves the predictions tag.
+type PredictionsHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// RecruitingHandler serves the recruiting tag.
+type RecruitingHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// RewardsHandler serves the rewards tag.
+type RewardsHandler struct{}

@@ -1,0 +1,68 @@
+// Package api is the HTTP layer: Gin middleware, and one small handler struct per OpenAPI tag.
+package api
+
+import (
+	"fmt"
+	"log/slog"
+
+	"github.com/gin-gonic/gin"
+	"github.com/gin-gonic/gin/binding"
+
+	"redcrest/server/internal/calendar"
+	"redcrest/server/internal/problem"
+)
+
+func init() {
+	gin.SetMode(gin.ReleaseMode)
+	// Bodies are validated against openapi.yaml, and no struct has binding tags.
+	binding.Validator = nil
+}
+
+// NewRouter returns a router with logging and panic recovery, and no routes.
+func NewRouter(logger *slog.Logger, clock *calendar.Calendar, trustedProxies []string) (*gin.Engine, error) {
+	router := gin.New()
+	router.ContextWithFallback = true
+	router.RedirectTrailingSlash = false
+	if err := router.SetTrustedProxies(trustedProxies); err != nil {
+		return nil, fmt.Errorf("set trusted proxies %q: %w", trustedProxies, err)
+	}
+	router.Use(logRequests(logger), recoverPanics(), setDateHeader(clock))
+	router.NoRoute(func(c *gin.Context) {
+		RenderError(c, problem.NotFound("%s %q is not a route", c.Request.Method, c.Request.URL.Path))
+	})
+	return router, nil
+}
+
+// RegisterOperations mounts every operation of openapi.yaml behind authentication and validation.
+func RegisterOperations(router *gin.Engine, authenticator Authenticator, handlers *Handlers) error {
+	operations, err := loadOperations()
+	if err != nil {
+		return err
+	}
+	guarded := router.Group("", func(c *gin.Context) {
+		current := operations[operationKey{method: c.Request.Method, path: c.FullPath()}]
+		if err := authenticator.authorizeRequest(c, current); err != nil {
+			RenderError(c, err)
+		} else if err := validateRequest(c, current); err != nil {
+			RenderError(c, err)
+		}
+	})
+	renderInvalidRequest := func(c *gin.Context, err error) { RenderError(c, problem.Invalid("invalid_request", "%v", err)) }
+	server := NewStrictHandlerWithOptions(handlers, []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
+		RequestErrorHandlerFunc:  renderInvalidRequest,
+		HandlerErrorFunc:         RenderError,
+		ResponseErrorHandlerFunc: RenderError,
+	})
+	RegisterHandlersWithOptions(guarded, server, GinServerOptions{
+		ErrorHandler: func(c *gin.Context, err error, _ int) { renderInvalidRequest(c, err) },
+	})
+	return nil
+}
+
+// copyContext gives handlers a copy of the Gin context. Gin reuses the original after the response,
+// while database/sql may still read it.
+func copyContext(next StrictHandlerFunc, _ string) StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) {
+		return next(c.Copy(), request)
+	}
+}

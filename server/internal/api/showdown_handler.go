@@ -1,0 +1,4 @@
+package api
+
+// ShowdownHandler serves the showdown tag.
+type ShowdownHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// ShowsHandler serves the shows tag.
+type ShowsHandler struct{}

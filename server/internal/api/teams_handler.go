@@ -1,0 +1,4 @@
+package api
+
+// TeamsHandler serves the teams tag.
+type TeamsHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// TicketsHandler serves the tickets tag.
+type TicketsHandler struct{}

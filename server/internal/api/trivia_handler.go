@@ -1,0 +1,4 @@
+package api
+
+// TriviaHandler serves the trivia tag.
+type TriviaHandler struct{}

@@ -1,0 +1,4 @@
+package api
+
+// WordHandler serves the word tag.
+type WordHandler struct{}

@@ -1,0 +1,6 @@
+package app
+
+// AssistantDependencies configures the language model.
+type AssistantDependencies struct{}
+
+func (a *App) wireAssistant() {}

@@ -1,0 +1,6 @@
+package app
+
+// BillingDependencies configures App Store verification.
+type BillingDependencies struct{}
+
+func (a *App) wireBilling() {}

@@ -1,0 +1,5 @@
+package app
+
+type newsServices struct{}
+
+func (a *App) wireNews() {}

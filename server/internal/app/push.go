@@ -1,0 +1,6 @@
+package app
+
+// PushDependencies configures push delivery.
+type PushDependencies struct{}
+
+func (a *App) wirePush() {}

@@ -1,0 +1,5 @@
+package app
+
+type rewardServices struct{}
+
+func (a *App) wireRewards() {}

@@ -1,0 +1,5 @@
+package app
+
+type showServices struct{}
+
+func (a *App) wireShows() {}

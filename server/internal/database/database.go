@@ -1,0 +1,99 @@
+// Package database opens PostgreSQL and holds the query helpers that domains share.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+	"gorm.io/gorm/logger"
+
+	"redcrest/server/internal/problem"
+)
+
+const connectTimeout = 5 * time.Second
+
+// ForUpdate locks the selected rows until the transaction ends, without blocking foreign key checks.
+var ForUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
+
+// IgnoreConflict makes an insert skip the rows that violate a unique constraint.
+var IgnoreConflict = clause.OnConflict{DoNothing: true}
+
+// Open connects to PostgreSQL. GORM fills CreatedAt and UpdatedAt fields from getNow.
+func Open(url string, poolSize int, getNow func() time.Time) (*gorm.DB, error) {
+	config, err := pgx.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("parse database URL: %w", err)
+	}
+	config.ConnectTimeout = connectTimeout
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		SkipDefaultTransaction: true,
+		TranslateError:         true,
+		NowFunc:                getNow,
+		Logger:                 logger.Discard,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
+	}
+	return db, nil
+}
+
+func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+	codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
+	return nil
+}
+
+// NewID returns a time-ordered UUID, which breaks ties between rows created at the same instant.
+func NewID() uuid.UUID {
+	return uuid.Must(uuid.NewV7())
+}
+
+// Array passes values as one array parameter. GORM would expand a slice into a parameter per element.
+func Array[T any](values []T) pgtype.Array[T] {
+	dimension := pgtype.ArrayDimension{Length: int32(len(values)), LowerBound: 1} //nolint:gosec // Batches are far below 2^31.
+	return pgtype.Array[T]{Elements: values, Dims: []pgtype.ArrayDimension{dimension}, Valid: true}
+}
+
+// TakeRow returns the row that the query selects, or a 404 problem that names the resource and its ID.
+func TakeRow[Row any](query *gorm.DB, resourceName string, id any) (Row, error) {
+	var row Row
+	err := query.Take(&row).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return row, problem.NotFound("%s %v does not exist", resourceName, id)
+	}
+	if err != nil {
+		return row, fmt.Errorf("read %s %v: %w", resourceName, id, err)
+	}
+	return row, nil
+}
+
+// LockKey serializes the transactions that lock the same key, for work that has no row to lock.
+func LockKey(tx *gorm.DB, key string) error {
+	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", key).Error; err != nil {
+		return fmt.Errorf("acquire advisory lock: %w", err)
+	}
+	return nil
+}
+
+// RunTransaction runs work in a transaction and returns its result. An error rolls the transaction back.
+func RunTransaction[Result any](ctx context.Context, db *gorm.DB, work func(tx *gorm.DB) (Result, error)) (Result, error) {
+	var result Result
+	err := db.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		result, err = work(tx)
+		return err
+	})
+	return result, err
+}

@@ -1,0 +1,57 @@
+// Generated from server/openapi/ by `npm run generate`. Do not edit.
+export const inputRules = {
+  "EmailInput": {
+    "email": {
+      "minLength": 1,
+      "maxLength": 254,
+      "pattern": "^[^@\\s]+@[^@\\s]+\\.[^@\\s]+$"
+    }
+  },
+  "EmailCodeInput": {
+    "email": {
+      "minLength": 1,
+      "maxLength": 254,
+      "pattern": "^[^@\\s]+@[^@\\s]+\\.[^@\\s]+$"
+    },
+    "code": {
+      "minLength": 6,
+      "maxLength": 6,
+      "pattern": "^[0-9]+$"
+    }
+  },
+  "AppleCredentialInput": {
+    "identityToken": {
+      "minLength": 1,
+      "maxLength": 8000
+    },
+    "authorizationCode": {
+      "minLength": 1,
+      "maxLength": 1000
+    },
+    "nonce": {
+      "minLength": 1,
+      "maxLength": 200
+    }
+  },
+  "RefreshTokenInput": {
+    "refreshToken": {
+      "minLength": 1,
+      "maxLength": 200
+    }
+  },
+  "ProfileInput": {
+    "handle": {
+      "minLength": 3,
+      "maxLength": 20,
+      "pattern": "^[A-Za-z0-9_]+$"
+    },
+    "flairId": {},
+    "favoriteSportIds": {
+      "maxItems": 30,
+      "items": {
+        "minLength": 1,
+        "maxLength": 40
+      }
+    }
+  }
+} as const;

@@ -1,0 +1,737 @@
+// Generated from server/openapi/ by `npm run generate`. Do not edit.
+export interface paths {
+    "/auth/email/request": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["requestEmailCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/email/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["verifyEmailCode"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/apple": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["signInWithApple"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/refresh": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["refreshSession"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["signOut"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/coin-transactions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listCoinTransactions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/healthz": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getLiveness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/readyz": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getReadiness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getOwnProfile"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch: operations["updateOwnProfile"];
+        trace?: never;
+    };
+    "/handles/{handle}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getHandleAvailability"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/blocked-users": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listBlockedUsers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/blocked-users/{userId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: operations["blockUser"];
+        post?: never;
+        delete: operations["unblockUser"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listSports"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** @description RFC 9457 problem details. */
+        Problem: {
+            title: string;
+            status: number;
+            code: components["schemas"]["ProblemCode"];
+            detail: string;
+        };
+        /** @enum {string} */
+        ProblemCode: "apple_credential_invalid" | "blocked_term" | "code_expired" | "code_incorrect" | "email_invalid" | "forbidden" | "handle_taken" | "internal_error" | "invalid_request" | "muted" | "not_found" | "onboarding_required" | "payload_too_large" | "premium_required" | "rate_limited" | "service_unavailable" | "unauthenticated";
+        EmailAddress: string;
+        EmailInput: {
+            email: components["schemas"]["EmailAddress"];
+        };
+        EmailCodeInput: {
+            email: components["schemas"]["EmailAddress"];
+            code: string;
+        };
+        AppleCredentialInput: {
+            identityToken: string;
+            authorizationCode: string;
+            nonce: string;
+        };
+        RefreshTokenInput: {
+            refreshToken: string;
+        };
+        Tokens: {
+            accessToken: string;
+            refreshToken: string;
+        };
+        /** @enum {string} */
+        CoinReason: "trivia" | "word" | "poll" | "pickem" | "showdown" | "nameplayer" | "prediction" | "streak" | "redemption" | "refund";
+        CoinTxn: {
+            /** Format: uuid */
+            id: string;
+            amount: number;
+            reason: components["schemas"]["CoinReason"];
+            refId: string;
+            /** @description What the coins were for, such as a reward name. May be empty. */
+            description: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        CoinTxnPage: {
+            items: components["schemas"]["CoinTxn"][];
+            nextCursor?: string;
+        };
+        Health: {
+            /** @enum {string} */
+            status: "ok" | "degraded";
+        };
+        Handle: string;
+        /** @enum {string} */
+        Role: "fan" | "insider" | "moderator";
+        /** @enum {string} */
+        FlairId: "student" | "alum" | "lifer" | "seasonTickets" | "parent" | "faculty" | "tailgater" | "roadCrew" | "newFan";
+        /** @enum {string} */
+        FrameId: "gold" | "cardinal" | "ice";
+        /** @enum {string} */
+        ThemeId: "blackout" | "whiteout" | "midnight" | "vintage";
+        /** @enum {string} */
+        IconId: "classic" | "homeWhite" | "garnet" | "gold" | "nightGame" | "turf";
+        Profile: {
+            /** Format: uuid */
+            id: string;
+            /** @description Absent until onboarding is complete. */
+            handle?: string;
+            role: components["schemas"]["Role"];
+            flairId?: components["schemas"]["FlairId"];
+            frameId?: components["schemas"]["FrameId"];
+            themeId: components["schemas"]["ThemeId"];
+            iconId: components["schemas"]["IconId"];
+            isPremium: boolean;
+            /** Format: date-time */
+            premiumUntil?: string;
+            coins: number;
+            /** @description Zero when the last play was before yesterday. */
+            streakDays: number;
+            /** Format: date */
+            lastPlayDate?: string;
+            favoriteSportIds: string[];
+            /**
+             * Format: date-time
+             * @description Present while a mute is running.
+             */
+            mutedUntil?: string;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        ProfileInput: {
+            handle?: components["schemas"]["Handle"];
+            flairId?: components["schemas"]["FlairId"] | null;
+            favoriteSportIds?: components["schemas"]["SportId"][];
+        };
+        HandleAvailability: {
+            available: boolean;
+        };
+        /** @description What other fans see of a user. Where it is optional, its absence means a deleted user. */
+        UserSummary: {
+            /** Format: uuid */
+            id: string;
+            handle: string;
+            role: components["schemas"]["Role"];
+            flairId?: components["schemas"]["FlairId"];
+            frameId?: components["schemas"]["FrameId"];
+        };
+        UserSummaryPage: {
+            items: components["schemas"]["UserSummary"][];
+            nextCursor?: string;
+        };
+        SportId: string;
+        Sport: {
+            id: string;
+            name: string;
+            season: string;
+        };
+        SportList: {
+            items: components["schemas"]["Sport"][];
+        };
+    };
+    responses: {
+        /** @description The request failed. */
+        ProblemResponse: {
+            headers: {
+                [name: string]: unknown;
+            };
+            content: {
+                "application/problem+json": components["schemas"]["Problem"];
+            };
+        };
+    };
+    parameters: {
+        /** @description The `nextCursor` of the previous page. */
+        Cursor: string;
+        /** @description The page size, 50 when omitted. */
+        Limit: number;
+        /** @description A repeated request with the same key returns the first result. */
+        IdempotencyKey: string;
+    };
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type Problem = components['schemas']['Problem'];
+export type ProblemCode = components['schemas']['ProblemCode'];
+export type EmailAddress = components['schemas']['EmailAddress'];
+export type EmailInput = components['schemas']['EmailInput'];
+export type EmailCodeInput = components['schemas']['EmailCodeInput'];
+export type AppleCredentialInput = components['schemas']['AppleCredentialInput'];
+export type RefreshTokenInput = components['schemas']['RefreshTokenInput'];
+export type Tokens = components['schemas']['Tokens'];
+export type CoinReason = components['schemas']['CoinReason'];
+export type CoinTxn = components['schemas']['CoinTxn'];
+export type CoinTxnPage = components['schemas']['CoinTxnPage'];
+export type Health = components['schemas']['Health'];
+export type Handle = components['schemas']['Handle'];
+export type Role = components['schemas']['Role'];
+export type FlairId = components['schemas']['FlairId'];
+export type FrameId = components['schemas']['FrameId'];
+export type ThemeId = components['schemas']['ThemeId'];
+export type IconId = components['schemas']['IconId'];
+export type Profile = components['schemas']['Profile'];
+export type ProfileInput = components['schemas']['ProfileInput'];
+export type HandleAvailability = components['schemas']['HandleAvailability'];
+export type UserSummary = components['schemas']['UserSummary'];
+export type UserSummaryPage = components['schemas']['UserSummaryPage'];
+export type SportId = components['schemas']['SportId'];
+export type Sport = components['schemas']['Sport'];
+export type SportList = components['schemas']['SportList'];
+export type ResponseProblemResponse = components['responses']['ProblemResponse'];
+export type ParameterCursor = components['parameters']['Cursor'];
+export type ParameterLimit = components['parameters']['Limit'];
+export type ParameterIdempotencyKey = components['parameters']['IdempotencyKey'];
+export type $defs = Record<string, never>;
+export interface operations {
+    requestEmailCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmailInput"];
+            };
+        };
+        responses: {
+            /** @description The code was sent. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    verifyEmailCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["EmailCodeInput"];
+            };
+        };
+        responses: {
+            /** @description A new session. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Tokens"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    signInWithApple: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AppleCredentialInput"];
+            };
+        };
+        responses: {
+            /** @description A new session. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Tokens"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    refreshSession: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshTokenInput"];
+            };
+        };
+        responses: {
+            /** @description New tokens. The old refresh token stays valid until the new one is used. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Tokens"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    signOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshTokenInput"];
+            };
+        };
+        responses: {
+            /** @description The session no longer exists. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    listCoinTransactions: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+                /** @description The page size, 50 when omitted. */
+                limit?: components["parameters"]["Limit"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The signed-in user's ledger, newest first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CoinTxnPage"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    getLiveness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The process is running. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    getReadiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description PostgreSQL is reachable. The status is `degraded` while Redis is not. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Health"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    getOwnProfile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The signed-in user's profile. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Profile"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    updateOwnProfile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ProfileInput"];
+            };
+        };
+        responses: {
+            /** @description The updated profile. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Profile"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    getHandleAvailability: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                handle: components["schemas"]["Handle"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Whether the signed-in user can take the handle. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HandleAvailability"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    listBlockedUsers: {
+        parameters: {
+            query?: {
+                /** @description The `nextCursor` of the previous page. */
+                cursor?: components["parameters"]["Cursor"];
+                /** @description The page size, 50 when omitted. */
+                limit?: components["parameters"]["Limit"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Blocked users, most recently blocked first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UserSummaryPage"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    blockUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                userId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The user is blocked. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    unblockUser: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                userId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The user is not blocked. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+    listSports: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Every sport, in display order. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SportList"];
+                };
+            };
+            default: components["responses"]["ProblemResponse"];
+        };
+    };
+}
+export const schemaHash = '56c36fdb76b14eb2';
