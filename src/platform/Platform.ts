@@ -85,6 +85,7 @@ export interface Platform {
   mediaLibrary: MediaLibrary;
   pushGateway: PushGateway;
   secureStorage: SecureStorage;
+  hideSplashScreen(): void;
   openSettings(): Promise<void>;
   shareText(message: string): Promise<void>;
   triggerHaptic(kind: HapticKind): void;

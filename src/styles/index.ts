@@ -1,4 +1,6 @@
+export * from './color';
 export * from './createThemedStyles';
+export * from './fixedColors';
 export * from './metrics';
 export * from './ThemeContext';
 export * from './themes';

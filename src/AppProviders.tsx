@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query, QueryClient } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState, type ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { createApiClient } from './api/createApiClient';
+import { CACHE_LIFETIME_MS } from './api/createQueryClient';
+import { schemaHash } from './api/schema';
+import { ToastHost } from './components/ui';
+import { ApiContext } from './hooks/api';
+import { useSessionStatus } from './hooks/auth/useSession';
+import { ProfileContext, useProfileQuery } from './hooks/profile/useProfile';
+import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { PlatformContext, type Platform } from './platform';
+import { ThemeContext, themes } from './styles';
+import { isWithdrawn } from './utils/errors';
+
+function shouldPersistQuery({ state, meta }: Query): boolean {
+  return state.data !== undefined && !meta?.isTransient && !isWithdrawn(state.error);
+}
+
+function createPersistOptions() {
+  return {
+    persister: createAsyncStoragePersister({ storage: AsyncStorage }),
+    maxAge: CACHE_LIFETIME_MS,
+    // A release with different response types starts with an empty cache.
+    buster: schemaHash,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
+}
+
+function ProfileProvider({ children }: { children: ReactNode }) {
+  useAppLifecycle();
+  const { data } = useProfileQuery();
+  const profile = useSessionStatus() === 'signedIn' ? data : undefined;
+  const theme = (profile && themes[profile.themeId]) ?? themes.blackout;
+  return (
+    <ProfileContext value={profile}>
+      <ThemeContext value={theme}>
+        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+        {children}
+        <ToastHost />
+      </ThemeContext>
+    </ProfileContext>
+  );
+}
+
+interface AppProvidersProps {
+  platform: Platform;
+  queryClient: QueryClient;
+  children: ReactNode;
+}
+
+export function AppProviders({ platform, queryClient, children }: AppProvidersProps) {
+  const [api] = useState(() =>
+    createApiClient({ baseUrl: platform.apiBaseUrl, secureStorage: platform.secureStorage }),
+  );
+  const [persistOptions] = useState(createPersistOptions);
+  return (
+    <GestureHandlerRootView>
+      <PlatformContext value={platform}>
+        <ApiContext value={api}>
+          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+            <ProfileProvider>{children}</ProfileProvider>
+          </PersistQueryClientProvider>
+        </ApiContext>
+      </PlatformContext>
+    </GestureHandlerRootView>
+  );
+}

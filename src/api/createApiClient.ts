@@ -1,0 +1,53 @@
+import axios, { type AxiosRequestConfig } from 'axios';
+import type { SecureStorage } from '../platform';
+import { synchronizeServerClock } from '../utils/serverClock';
+import { ApiError, convertToApiError } from './ApiError';
+import { createRequests, type Requests } from './requests';
+import { Session } from './Session';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export interface ApiClient extends Requests {
+  /** Sends requests without an access token. */
+  anonymous: Requests;
+  session: Session;
+}
+
+interface ApiClientOptions {
+  baseUrl: string;
+  secureStorage: SecureStorage;
+}
+
+export function createApiClient({ baseUrl, secureStorage }: ApiClientOptions): ApiClient {
+  const http = axios.create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    paramsSerializer: { indexes: null },
+  });
+
+  async function sendRequest(config: AxiosRequestConfig, accessToken?: string): Promise<unknown> {
+    try {
+      const headers = { ...config.headers, Authorization: accessToken && `Bearer ${accessToken}` };
+      const response = await http.request<unknown>({ ...config, headers });
+      synchronizeServerClock(String(response.headers.date));
+      return response.data;
+    } catch (error) {
+      throw convertToApiError(error);
+    }
+  }
+
+  const anonymous = createRequests(sendRequest);
+  const session = new Session(secureStorage, anonymous);
+
+  async function sendAuthenticatedRequest(config: AxiosRequestConfig): Promise<unknown> {
+    const accessToken = await session.getAccessToken();
+    try {
+      return await sendRequest(config, accessToken);
+    } catch (error) {
+      if (!(error instanceof ApiError) || error.status !== 401) throw error;
+      return sendRequest(config, await session.getAccessToken(accessToken));
+    }
+  }
+
+  return { ...createRequests(sendAuthenticatedRequest), anonymous, session };
+}

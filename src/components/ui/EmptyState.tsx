@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { applyOpacity, radii, spacing, useTheme, type ColorToken } from '../../styles';
+import { Button, type ButtonProps } from './Button';
+import { Glow } from './Gradient';
+import { Icon, type IconSource } from './Icon';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: IconSource;
+  color?: ColorToken;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, color = 'accent', title, message, action }: EmptyStateProps) {
+  const hue = useTheme().colors[color];
+  return (
+    <Column align="center" justify="center" gap="sm" style={styles.container}>
+      <Column
+        align="center"
+        justify="center"
+        style={[styles.art, { backgroundColor: applyOpacity(hue, 0.1) }]}
+      >
+        <Glow color={hue} opacity={0.22} />
+        <Icon source={icon} size={60} color={color} weight="duotone" />
+      </Column>
+      <Text variant="subtitle" align="center" role="heading">
+        {title}
+      </Text>
+      <Text color="muted" align="center">
+        {message}
+      </Text>
+      {action && <Button variant="secondary" style={styles.action} {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, padding: spacing.xxl },
+  art: { width: 128, height: 128, borderRadius: radii.round, marginBottom: spacing.md },
+  action: { marginTop: spacing.md, minWidth: 160 },
+});

@@ -1,0 +1,40 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  /** Leaves the label to VoiceOver alone. */
+  hidesLabel?: boolean;
+  detail?: ReactNode;
+  hint?: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** Puts a label above a form control, and its hint or error below. */
+export function Field({ label, hidesLabel, detail, hint, error, children }: FieldProps) {
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
+  return (
+    <Column gap="sm">
+      {!hidesLabel && (
+        <Row justify="space-between">
+          <Text variant="overline" color="muted">
+            {label}
+          </Text>
+          {detail}
+        </Row>
+      )}
+      {children}
+      {error || hint ? (
+        <Text variant="caption" color={error ? 'danger' : 'muted'}>
+          {error ?? hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Icon as PhosphorIcon, IconWeight } from 'phosphor-react-native';
+import { View } from 'react-native';
+import { useTheme, type ColorToken } from '../../styles';
+
+export type IconSource = PhosphorIcon;
+
+interface IconProps {
+  source: IconSource;
+  size?: number;
+  color?: ColorToken;
+  weight?: IconWeight;
+}
+
+/** A decorative icon. The control or text beside it carries the meaning for VoiceOver. */
+export function Icon({ source: Source, size = 22, color = 'text', weight = 'regular' }: IconProps) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Source size={size} color={colors[color]} weight={weight} />
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { applyOpacity, useTheme, type ColorToken } from '../../styles';
+import { Icon, type IconSource } from './Icon';
+import { Column } from './Layout';
+
+interface IconTileProps {
+  icon: IconSource;
+  color: ColorToken;
+  size?: number;
+}
+
+export function IconTile({ icon, color, size = 40 }: IconTileProps) {
+  const backgroundColor = applyOpacity(useTheme().colors[color], 0.16);
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={{ width: size, height: size, borderRadius: size * 0.3, backgroundColor }}
+    >
+      <Icon source={icon} color={color} size={size * 0.55} weight="fill" />
+    </Column>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './useApi';
+export * from './useApiQuery';

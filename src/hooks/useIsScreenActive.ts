@@ -1,0 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
+import { focusManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+/** True while this screen is on top and the app is in the foreground. Timers run only then. */
+export function useIsScreenActive(): boolean {
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useIsFocused() && isInForeground;
+}

@@ -1,0 +1,92 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  type LinkingOptions,
+  type ParamListBase,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useContext, useMemo, type ComponentType, type ReactNode } from 'react';
+import { useSessionStatus } from '../hooks/auth/useSession';
+import { ProfileContext } from '../hooks/profile/useProfile';
+import { LaunchScreen } from '../screens/auth/LaunchScreen';
+import { useTheme } from '../styles';
+import { tabs } from './MainTabs';
+import { signedInRoutes } from './routes';
+import { onboardingRoutes, signedOutRoutes } from './routes/auth';
+import type { RouteDefinition } from './routes/RouteDefinition';
+import { SessionObservers } from './SessionObservers';
+
+type RouteTable = Partial<Record<string, RouteDefinition>>;
+
+const Stack = createNativeStackNavigator();
+
+const presentationOptions: Record<string, NativeStackNavigationOptions> = {
+  sheet: {
+    presentation: 'transparentModal',
+    animation: 'fade',
+    contentStyle: { backgroundColor: 'transparent' },
+  },
+  cover: { animation: 'slide_from_bottom' },
+};
+
+/** A deep link opens on top of the table's first route, so that Back always has somewhere to go. */
+function buildLinking(routes: RouteTable): LinkingOptions<ParamListBase> {
+  const tabPaths = Object.fromEntries(tabs.map(({ name, path }) => [name, path]));
+  const linkedRoutes = Object.entries(routes).flatMap(([name, route]) => {
+    if (name === 'Tabs') return [[name, { screens: tabPaths }]];
+    return route?.path === undefined ? [] : [[name, route.path]];
+  });
+  return {
+    prefixes: ['redcrest://'],
+    config: { initialRouteName: Object.keys(routes)[0], screens: Object.fromEntries(linkedRoutes) },
+  };
+}
+
+function RouteStack({ routes, children }: { routes: RouteTable; children?: ReactNode }) {
+  const { colors, isDark } = useTheme();
+  const linking = useMemo(() => buildLinking(routes), [routes]);
+  const theme = useMemo(() => {
+    const { background, text, border, accent } = colors;
+    return {
+      ...DarkTheme,
+      dark: isDark,
+      colors: { background, text, border, card: background, primary: accent, notification: accent },
+    };
+  }, [colors, isDark]);
+
+  return (
+    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(routes).map(
+          ([name, route]) =>
+            route && (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={route.component as ComponentType}
+                options={route.presentation && presentationOptions[route.presentation]}
+              />
+            ),
+        )}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}
+
+export function AppNavigation() {
+  const sessionStatus = useSessionStatus();
+  const profile = useContext(ProfileContext);
+
+  if (sessionStatus === 'signedOut') return <RouteStack key="signedOut" routes={signedOutRoutes} />;
+  if (!profile) return <LaunchScreen />;
+  if (!profile.handle) return <RouteStack key="onboarding" routes={onboardingRoutes} />;
+  return (
+    <RouteStack key="signedIn" routes={signedInRoutes}>
+      <SessionObservers />
+    </RouteStack>
+  );
+}

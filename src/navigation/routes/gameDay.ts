@@ -1,0 +1,7 @@
+import type { Routes } from './RouteDefinition';
+
+export type GameDayParamList = {
+  Game: { gameId: string };
+};
+
+export const gameDayRoutes: Routes<GameDayParamList> = {};

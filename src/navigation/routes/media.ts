@@ -1,0 +1,5 @@
+import type { Routes } from './RouteDefinition';
+
+export type MediaParamList = Record<never, never>;
+
+export const mediaRoutes: Routes<MediaParamList> = {};

@@ -1,0 +1,9 @@
+import type { Routes } from './RouteDefinition';
+
+export type RewardsParamList = {
+  Rewards: undefined;
+  Redemption: { redemptionId: string };
+  ManageRewards: undefined;
+};
+
+export const rewardsRoutes: Routes<RewardsParamList> = {};

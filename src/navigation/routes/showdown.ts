@@ -1,0 +1,7 @@
+import type { Routes } from './RouteDefinition';
+
+export type ShowdownParamList = {
+  Showdown: undefined;
+};
+
+export const showdownRoutes: Routes<ShowdownParamList> = {};

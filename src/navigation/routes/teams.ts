@@ -1,0 +1,9 @@
+import type { Routes } from './RouteDefinition';
+
+export type TeamsParamList = {
+  Teams: undefined;
+  Player: { playerId: string };
+  Recruiting: undefined;
+};
+
+export const teamsRoutes: Routes<TeamsParamList> = {};

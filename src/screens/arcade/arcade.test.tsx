@@ -1,0 +1,4 @@
+import { testOnPhone } from '../../testing';
+import { ArcadeScreen } from './ArcadeScreen';
+
+testOnPhone(ArcadeScreen);

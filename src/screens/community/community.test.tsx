@@ -1,0 +1,4 @@
+import { testOnPhone } from '../../testing';
+import { CommunityScreen } from './CommunityScreen';
+
+testOnPhone(CommunityScreen);

@@ -1,0 +1,4 @@
+import { testOnPhone } from '../../testing';
+import { GameDayScreen } from './GameDayScreen';
+
+testOnPhone(GameDayScreen);

@@ -1,0 +1,4 @@
+import { testOnPhone } from '../../testing';
+import { HomeScreen } from './HomeScreen';
+
+testOnPhone(HomeScreen);

@@ -1,0 +1,4 @@
+import { testOnPhone } from '../../testing';
+import { MoreScreen } from './MoreScreen';
+
+testOnPhone(MoreScreen);
