@@ -56,7 +56,10 @@ export const test = browserTest.extend<ScreenshotOptions & { camera: Camera }>({
     async function saveScreenshot(name: string): Promise<void> {
       if (textScale !== 1) await page.evaluate(scaleText, textScale);
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
-      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${name}.png` });
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${name}.png`,
+        style: '.panel-toggle { visibility: hidden }',
+      });
     }
 
     async function waitForNavigation(): Promise<void> {

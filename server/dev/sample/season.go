@@ -52,9 +52,11 @@ func LoadSeasonOnce(ctx context.Context, instance *app.App, setTime func(time.Ti
 	}
 	steps := []func(context.Context) error{
 		s.loadUsers,
+		s.loadTeams,
 		s.loadGameDay,
 		s.loadArcade,
 		s.loadRewards,
+		s.loadPhotos,
 		s.loadCommunity,
 		s.loadNews,
 		s.loadShows,

@@ -57,9 +57,11 @@ type App struct {
 	authServices
 	communityServices
 	gameDayServices
+	mediaServices
 	newsServices
 	rewardServices
 	showServices
+	teamServices
 
 	deps     Dependencies
 	redis    *redis.Client
@@ -76,6 +78,8 @@ func New(deps Dependencies) (*App, error) {
 		return nil, errors.Join(err, a.Close())
 	}
 	a.wireAuth()
+	a.wireMedia()
+	a.wireTeams()
 	a.wireGameDay()
 	a.wireArcade()
 	a.wireRewards()

@@ -12,6 +12,7 @@ export * from './Field';
 export * from './FormTextField';
 export * from './Gradient';
 export * from './Grid';
+export * from './HeaderPill';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

@@ -1,0 +1,7 @@
+package sample
+
+import "context"
+
+func (s *season) loadPhotos(context.Context) error {
+	return nil
+}

@@ -1,0 +1,5 @@
+package app
+
+type teamServices struct{}
+
+func (a *App) wireTeams() {}
