@@ -1,5 +1,12 @@
 package app
 
-type teamServices struct{}
+import "redcrest/server/internal/csvimport"
 
-func (a *App) wireTeams() {}
+type teamServices struct {
+	// Importers holds every kind of `redcrest import`. Areas wired later register theirs.
+	Importers *csvimport.Registry
+}
+
+func (a *App) wireTeams() {
+	a.Importers = csvimport.NewRegistry(a.DB)
+}

@@ -1,0 +1,49 @@
+package main
+
+import (
+	"errors"
+	"fmt"
+	"os"
+
+	"github.com/spf13/cobra"
+
+	"redcrest/server/internal/app"
+)
+
+func init() {
+	var isDryRun bool
+	importCommand := &cobra.Command{
+		Use:     "import KIND FILE",
+		Short:   "Import a CSV file, all or nothing; docs/data-formats.md describes each KIND",
+		Example: "  redcrest import roster samples/roster.csv --dry-run",
+		Args:    cobra.ExactArgs(2),
+		RunE: func(command *cobra.Command, args []string) error {
+			return importFile(command, args[0], args[1], isDryRun)
+		},
+	}
+	importCommand.Flags().BoolVar(&isDryRun, "dry-run", false, "check the file against the database and store nothing")
+	rootCommand.AddCommand(importCommand)
+}
+
+func importFile(command *cobra.Command, kind, path string, isDryRun bool) error {
+	file, err := os.Open(path) //nolint:gosec // The operator names the file.
+	if err != nil {
+		return err
+	}
+	err = runAdminTask(command.Context(), func(instance *app.App) error {
+		runImport, summaryFormat := instance.Importers.Import, "Imported %s. Rows: %d.\n"
+		if isDryRun {
+			runImport, summaryFormat = instance.Importers.DryRun, "Dry run of %s passed, and nothing was stored. Rows: %d.\n"
+		}
+		result, err := runImport(command.Context(), kind, file)
+		if err != nil {
+			return fmt.Errorf("nothing was imported from %s:\n%w", path, err)
+		}
+		command.Printf(summaryFormat, kind, result.RowCount)
+		for _, note := range result.Notes {
+			command.Println(note)
+		}
+		return nil
+	})
+	return errors.Join(err, file.Close())
+}
