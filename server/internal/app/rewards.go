@@ -1,5 +1,15 @@
 package app
 
-type rewardServices struct{}
+import (
+	"redcrest/server/internal/api"
+	"redcrest/server/internal/reward"
+)
 
-func (a *App) wireRewards() {}
+type rewardServices struct {
+	Rewards *reward.Service
+}
+
+func (a *App) wireRewards() {
+	a.Rewards = reward.NewService(a.DB, a.Clock)
+	a.handlers.RewardsHandler = api.RewardsHandler{Rewards: a.Rewards}
+}
