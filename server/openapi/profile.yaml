@@ -28,6 +28,15 @@ paths:
         '200':
           description: Whether the signed-in user can take the handle.
           content: { application/json: { schema: { $ref: '#/components/schemas/HandleAvailability' } } }
+  /users/{userId}:
+    get:
+      operationId: getPublicProfile
+      parameters:
+        - { name: userId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: What other fans see on the user's page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PublicProfile' } } }
   /me/blocked-users:
     get:
       operationId: listBlockedUsers
@@ -89,6 +98,9 @@ components:
       properties:
         handle: { $ref: '#/components/schemas/Handle' }
         flairId: { nullable: true, allOf: [$ref: '#/components/schemas/FlairId'] }
+        frameId: { nullable: true, allOf: [$ref: '#/components/schemas/FrameId'] }
+        themeId: { $ref: '#/components/schemas/ThemeId' }
+        iconId: { $ref: '#/components/schemas/IconId' }
         favoriteSportIds:
           type: array
           maxItems: 30
@@ -110,6 +122,16 @@ components:
         role: { $ref: '#/components/schemas/Role' }
         flairId: { $ref: '#/components/schemas/FlairId' }
         frameId: { $ref: '#/components/schemas/FrameId' }
+    PublicProfile:
+      type: object
+      required: [user, streakDays, longestStreakDays, favoriteSportIds, createdAt, isBlocked]
+      properties:
+        user: { $ref: '#/components/schemas/UserSummary' }
+        streakDays: { type: integer }
+        longestStreakDays: { type: integer }
+        favoriteSportIds: { type: array, items: { type: string }, x-go-name: FavoriteSportIDs }
+        createdAt: { type: string, format: date-time }
+        isBlocked: { type: boolean, description: Whether the signed-in user has blocked this user. }
     UserSummaryPage:
       type: object
       required: [items]

@@ -28,6 +28,11 @@ func (h ProfileHandler) GetHandleAvailability(ctx context.Context, request GetHa
 	return GetHandleAvailability200JSONResponse{Available: available}, err
 }
 
+func (h ProfileHandler) GetPublicProfile(ctx context.Context, request GetPublicProfileRequestObject) (GetPublicProfileResponseObject, error) {
+	publicProfile, err := h.Profiles.GetPublicProfile(ctx, getViewerID(ctx), request.UserID)
+	return GetPublicProfile200JSONResponse(publicProfile), err
+}
+
 func (h ProfileHandler) ListBlockedUsers(ctx context.Context, request ListBlockedUsersRequestObject) (ListBlockedUsersResponseObject, error) {
 	page, err := h.Profiles.ListBlockedUsers(ctx, getViewerID(ctx), pagination.Request(request.Params))
 	return ListBlockedUsers200JSONResponse(page), err

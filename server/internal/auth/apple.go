@@ -12,7 +12,6 @@ import (
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/problem"
-	"redcrest/server/internal/profile"
 )
 
 // ErrAppleCredentialInvalid means that a credential is forged, expired or for another app, not that Apple is unreachable.
@@ -48,7 +47,7 @@ func (s *Service) SignInWithApple(ctx context.Context, input apitypes.AppleCrede
 		return apitypes.Tokens{}, convertAppleError(err)
 	}
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) (apitypes.Tokens, error) {
-		user, err := profile.FindOrCreate(tx, "apple:"+subject)
+		user, err := s.findOrCreateUser(tx, "apple:"+subject)
 		if err != nil {
 			return apitypes.Tokens{}, err
 		}

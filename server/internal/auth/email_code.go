@@ -17,7 +17,6 @@ import (
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/problem"
-	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
 )
 
@@ -26,6 +25,7 @@ const (
 	maxWrongTryCount   = 5
 	maxCodesPerAddress = 5
 	addressLimitWindow = time.Hour
+	emailSubjectPrefix = "email:"
 )
 
 // A stadium's Wi-Fi puts thousands of fans behind one address.
@@ -42,7 +42,7 @@ type emailCode struct {
 
 // BuildEmailSubject returns the sign-in identity of an email address.
 func BuildEmailSubject(email string) string {
-	return "email:" + strings.ToLower(email)
+	return emailSubjectPrefix + strings.ToLower(email)
 }
 
 // RequestEmailCode emails a six-digit code, which replaces the address's earlier codes.
@@ -87,7 +87,7 @@ func (s *Service) VerifyEmailCode(ctx context.Context, email, code string) (apit
 		if err := tx.Model(&latest).Update("used", true).Error; err != nil {
 			return nil, err
 		}
-		user, err := profile.FindOrCreate(tx, BuildEmailSubject(email))
+		user, err := s.findOrCreateUser(tx, BuildEmailSubject(email))
 		if err != nil {
 			return nil, err
 		}

@@ -2,7 +2,6 @@
 package profile
 
 import (
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,8 +10,6 @@ import (
 	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/problem"
 )
-
-var freeIconIDs = []apitypes.IconID{apitypes.IconIDClassic, apitypes.IconIDHomeWhite, apitypes.IconIDGarnet}
 
 // Profile is a row of profiles. Only package ledger writes Coins, and only package streak the streak fields.
 type Profile struct {
@@ -106,16 +103,4 @@ func (p Profile) ToAPI(clock *calendar.Calendar) apitypes.Profile {
 		MutedUntil:       p.MutedUntil,
 		CreatedAt:        p.CreatedAt,
 	}
-}
-
-// revertLapsedAppearance returns a copy without the premium theme, frame and icon when there is no subscription.
-func (p Profile) revertLapsedAppearance(now time.Time) Profile {
-	if p.IsPremium(now) {
-		return p
-	}
-	p.ThemeID, p.FrameID = apitypes.ThemeIDBlackout, nil
-	if !slices.Contains(freeIconIDs, p.IconID) {
-		p.IconID = apitypes.IconIDClassic
-	}
-	return p
 }

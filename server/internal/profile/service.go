@@ -29,7 +29,10 @@ func NewService(db *gorm.DB, clock *calendar.Calendar) *Service {
 // UpdateProfile writes the fields that are present in input.
 func (s *Service) UpdateProfile(ctx context.Context, user Profile, input apitypes.ProfileInput) (apitypes.Profile, error) {
 	db := s.db.WithContext(ctx)
-	var columns []string
+	columns, err := user.applyAppearance(input, s.clock.Now())
+	if err != nil {
+		return apitypes.Profile{}, err
+	}
 	if input.Handle != nil {
 		if err := textfilter.CheckHandle(db, *input.Handle); err != nil {
 			return apitypes.Profile{}, err
@@ -52,7 +55,7 @@ func (s *Service) UpdateProfile(ctx context.Context, user Profile, input apitype
 		return user.ToAPI(s.clock), nil
 	}
 
-	err := db.Select(columns).Updates(&user).Error
+	err = db.Select(columns).Updates(&user).Error
 	if errors.Is(err, gorm.ErrDuplicatedKey) {
 		return apitypes.Profile{}, problem.Conflict("handle_taken", "handle %q belongs to another user", *user.Handle)
 	}
@@ -60,6 +63,24 @@ func (s *Service) UpdateProfile(ctx context.Context, user Profile, input apitype
 		return apitypes.Profile{}, fmt.Errorf("update profile %s: %w", user.ID, err)
 	}
 	return user.ToAPI(s.clock), nil
+}
+
+// GetPublicProfile returns what the viewer sees on a user's page.
+func (s *Service) GetPublicProfile(ctx context.Context, viewerID, userID uuid.UUID) (apitypes.PublicProfile, error) {
+	db := s.db.WithContext(ctx)
+	user, err := GetByID(db, userID)
+	if err != nil {
+		return apitypes.PublicProfile{}, err
+	}
+	isBlocked, err := HasBlocked(db, viewerID, userID)
+	return apitypes.PublicProfile{
+		User:              user.ToSummary(s.clock.Now()),
+		StreakDays:        user.CurrentStreakDays(s.clock.Today()),
+		LongestStreakDays: user.LongestStreakDays,
+		FavoriteSportIDs:  user.FavoriteSportIDs,
+		CreatedAt:         user.CreatedAt,
+		IsBlocked:         isBlocked,
+	}, err
 }
 
 // IsHandleAvailable reports whether the user could take the handle.
