@@ -1,21 +1,45 @@
-import { Avatar, Button, ListRow, RowGroup, Screen } from '../../components/ui';
-import { useSignOut } from '../../hooks/auth/useSession';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
+import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
+import { PaletteIcon } from 'phosphor-react-native/src/icons/Palette';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { PremiumBanner } from '../../components/billing/PremiumBanner';
+import { FeatureLinks } from '../../components/more/FeatureLinks';
+import { OwnProfileCard } from '../../components/more/OwnProfileCard';
+import { StaffLinks } from '../../components/more/StaffLinks';
+import { SettingsRow } from '../../components/settings/SettingsRow';
+import { RowGroup, Screen } from '../../components/ui';
+import { useInvalidateQueries } from '../../hooks/api';
 import { useProfile } from '../../hooks/profile/useProfile';
-import { formatCount } from '../../utils/text';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export function MoreScreen() {
-  const profile = useProfile();
-  const signOut = useSignOut();
+  const { navigate } = useAppNavigation();
+  const { isPremium } = useProfile();
+  const invalidateQueries = useInvalidateQueries();
   return (
-    <Screen kind="tab" title="More">
-      <RowGroup>
-        <ListRow
-          leading={<Avatar name={profile.handle} size={56} />}
-          title={profile.handle ?? ''}
-          subtitle={`${formatCount(profile.coins, 'coin')} · ${profile.streakDays} day streak`}
+    <Screen kind="tab" title="More" onRefresh={() => invalidateQueries('/me')}>
+      <OwnProfileCard />
+      <FeatureLinks />
+      {isPremium ? (
+        <PremiumBanner
+          title="Premium member"
+          subtitle="See your plan and benefits"
+          onPress={() => navigate('Subscription')}
         />
+      ) : (
+        <PremiumBanner
+          title="Go Premium"
+          subtitle="The insider feed, rooms and themes"
+          onPress={() => navigate('Paywall')}
+        />
+      )}
+      <RowGroup>
+        <SettingsRow icon={PaletteIcon} title="Appearance" onPress={() => navigate('Appearance')} />
+        <SettingsRow icon={BellIcon} title="Notifications" onPress={() => navigate('NotificationSettings')} />
+        <SettingsRow icon={ProhibitIcon} title="Blocked users" onPress={() => navigate('BlockedUsers')} />
+        <SettingsRow icon={GearSixIcon} title="Account" onPress={() => navigate('Account')} />
       </RowGroup>
-      <Button label="Sign out" variant="secondary" onPress={signOut.mutate} />
+      <StaffLinks />
     </Screen>
   );
 }
