@@ -14,6 +14,72 @@ info:
 security:
   - bearerAuth: []
 paths:
+  /me:
+    delete:
+      operationId: deleteOwnAccount
+      x-before-onboarding: true
+      parameters:
+        - name: deletePosts
+          in: query
+          description: Also deletes the user's posts, which otherwise remain without an author.
+          schema:
+            type: boolean
+      responses:
+        "204":
+          description: The account is deleted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - account
+    get:
+      operationId: getOwnProfile
+      x-before-onboarding: true
+      responses:
+        "200":
+          description: The signed-in user's profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - profile
+    patch:
+      operationId: updateOwnProfile
+      x-before-onboarding: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProfileInput"
+      responses:
+        "200":
+          description: The updated profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - profile
+  /contact:
+    get:
+      operationId: getContactDetails
+      security: []
+      responses:
+        "200":
+          description: How fans reach the operator.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ContactDetails"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - account
   /auth/email/request:
     post:
       operationId: requestEmailCode
@@ -111,6 +177,58 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - auth
+  /billing/transactions:
+    post:
+      operationId: submitStoreTransaction
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StoreTransactionInput"
+      responses:
+        "200":
+          description: The transaction is recorded. An expired or refunded one grants nothing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - billing
+  /billing/app-store-notifications:
+    post:
+      operationId: receiveAppStoreNotification
+      description: The endpoint for App Store Server Notifications V2. The payload's signature authenticates it.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AppStoreNotification"
+      responses:
+        "204":
+          description: The notification is applied or was already superseded.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - billing
+  /me/subscription:
+    get:
+      operationId: getSubscriptionStatus
+      responses:
+        "200":
+          description: The state of the signed-in user's App Store subscription.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SubscriptionStatus"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - billing
   /me/coin-transactions:
     get:
       operationId: listCoinTransactions
@@ -297,41 +415,6 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - media
-  /me:
-    get:
-      operationId: getOwnProfile
-      x-before-onboarding: true
-      responses:
-        "200":
-          description: The signed-in user's profile.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Profile"
-        default:
-          $ref: "#/components/responses/ProblemResponse"
-      tags:
-        - profile
-    patch:
-      operationId: updateOwnProfile
-      x-before-onboarding: true
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: "#/components/schemas/ProfileInput"
-      responses:
-        "200":
-          description: The updated profile.
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/Profile"
-        default:
-          $ref: "#/components/responses/ProblemResponse"
-      tags:
-        - profile
   /handles/{handle}:
     get:
       operationId: getHandleAvailability
@@ -349,6 +432,27 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/HandleAvailability"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - profile
+  /users/{userId}:
+    get:
+      operationId: getPublicProfile
+      parameters:
+        - name: userId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: What other fans see on the user's page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PublicProfile"
         default:
           $ref: "#/components/responses/ProblemResponse"
       tags:
@@ -837,7 +941,15 @@ components:
         - reward_retired
         - reward_stock_changed
         - service_unavailable
+        - subscription_in_use
+        - transaction_invalid
         - unauthenticated
+    ContactDetails:
+      type: object
+      properties:
+        email:
+          type: string
+          description: Absent when the server has no contact address.
     EmailAddress:
       type: string
       minLength: 1
@@ -905,6 +1017,48 @@ components:
           type: string
         refreshToken:
           type: string
+    StoreTransactionInput:
+      type: object
+      additionalProperties: false
+      required:
+        - signedTransaction
+      properties:
+        signedTransaction:
+          type: string
+          minLength: 1
+          maxLength: 20000
+    AppStoreNotification:
+      type: object
+      description: Apple defines this body, so properties that it adds later are ignored.
+      required:
+        - signedPayload
+      properties:
+        signedPayload:
+          type: string
+          minLength: 1
+          maxLength: 100000
+    SubscriptionPeriod:
+      type: string
+      enum:
+        - monthly
+        - yearly
+    SubscriptionState:
+      type: string
+      description: "`expiring` has auto-renewal turned off, and `gracePeriod` has a failed payment."
+      enum:
+        - inactive
+        - renewing
+        - expiring
+        - gracePeriod
+    SubscriptionStatus:
+      type: object
+      required:
+        - state
+      properties:
+        state:
+          $ref: "#/components/schemas/SubscriptionState"
+        period:
+          $ref: "#/components/schemas/SubscriptionPeriod"
     CoinReason:
       type: string
       enum:
@@ -1287,6 +1441,14 @@ components:
           nullable: true
           allOf:
             - $ref: "#/components/schemas/FlairId"
+        frameId:
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/FrameId"
+        themeId:
+          $ref: "#/components/schemas/ThemeId"
+        iconId:
+          $ref: "#/components/schemas/IconId"
         favoriteSportIds:
           type: array
           maxItems: 30
@@ -1320,6 +1482,33 @@ components:
           $ref: "#/components/schemas/FlairId"
         frameId:
           $ref: "#/components/schemas/FrameId"
+    PublicProfile:
+      type: object
+      required:
+        - user
+        - streakDays
+        - longestStreakDays
+        - favoriteSportIds
+        - createdAt
+        - isBlocked
+      properties:
+        user:
+          $ref: "#/components/schemas/UserSummary"
+        streakDays:
+          type: integer
+        longestStreakDays:
+          type: integer
+        favoriteSportIds:
+          type: array
+          items:
+            type: string
+          x-go-name: FavoriteSportIDs
+        createdAt:
+          type: string
+          format: date-time
+        isBlocked:
+          type: boolean
+          description: Whether the signed-in user has blocked this user.
     UserSummaryPage:
       type: object
       required:
