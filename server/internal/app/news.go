@@ -1,5 +1,15 @@
 package app
 
-type newsServices struct{}
+import (
+	"redcrest/server/internal/api"
+	"redcrest/server/internal/news"
+)
 
-func (a *App) wireNews() {}
+type newsServices struct {
+	News *news.Service
+}
+
+func (a *App) wireNews() {
+	a.News = news.NewService(a.DB, a.Clock, a.Media, a.limiter, a.deps.CacheLifetime)
+	a.handlers.NewsHandler = api.NewsHandler{News: a.News}
+}

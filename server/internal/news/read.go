@@ -1,0 +1,138 @@
+package news
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/database"
+	"redcrest/server/internal/pagination"
+	"redcrest/server/internal/problem"
+	"redcrest/server/internal/profile"
+)
+
+const (
+	tagSampleSize = 200
+	maxTagCount   = 12
+)
+
+var newestFirst = pagination.Order{TimeColumn: "published_at", IDColumn: "id"}
+
+type latestKey struct {
+	kind  apitypes.InsiderItemKind
+	limit int
+}
+
+// GetItem returns one item as the viewer may see it.
+func (s *Service) GetItem(ctx context.Context, viewer profile.Profile, itemID uuid.UUID) (apitypes.InsiderItem, error) {
+	db := s.db.WithContext(ctx)
+	query := db.Where("id = ?", itemID).Where(profile.NotBlockedBy(viewer.ID, "author_id"))
+	row, err := database.TakeRow[insiderItem](query, "insider item", itemID)
+	if err != nil {
+		return apitypes.InsiderItem{}, err
+	}
+	if !row.Published && !row.isManagedBy(viewer) {
+		return apitypes.InsiderItem{}, problem.NotFound("insider item %s does not exist", itemID)
+	}
+	return s.loadDetail(db, viewer, row)
+}
+
+// ListItems returns a page of published items.
+func (s *Service) ListItems(ctx context.Context, viewer profile.Profile, params apitypes.ListInsiderItemsParams) (apitypes.InsiderItemPage, error) {
+	query := s.selectVisible(ctx, viewer)
+	if params.Kind != nil {
+		query = query.Where("kind = ?", *params.Kind)
+	}
+	if params.SportID != nil {
+		query = query.Where("sport_id = ?", *params.SportID)
+	}
+	if params.Tag != nil {
+		query = query.Where("lower(tag) = lower(?)", *params.Tag)
+	}
+	return s.findPage(ctx, viewer, query, pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
+}
+
+// ListPublishedSince returns up to limit items published after since, newest first, as the viewer may see them.
+func (s *Service) ListPublishedSince(ctx context.Context, viewer profile.Profile, since time.Time, limit int) ([]apitypes.InsiderItem, error) {
+	query := s.selectVisible(ctx, viewer).Where("published_at > ?", since)
+	page, err := s.findPage(ctx, viewer, query, pagination.Request{Limit: &limit})
+	return page.Items, err
+}
+
+// ListDeskItems returns a page of the items that the viewer manages, published or not.
+func (s *Service) ListDeskItems(ctx context.Context, viewer profile.Profile, request pagination.Request) (apitypes.InsiderItemPage, error) {
+	query := s.db.WithContext(ctx)
+	if viewer.Role != apitypes.RoleModerator {
+		query = query.Where("author_id = ?", viewer.ID)
+	}
+	return s.findPage(ctx, viewer, query, request)
+}
+
+// ListLatest returns up to limit of the newest items of a kind. Only the viewer's blocks are read per request.
+func (s *Service) ListLatest(ctx context.Context, viewer profile.Profile, kind apitypes.InsiderItemKind, limit int) ([]apitypes.InsiderItem, error) {
+	items, err := s.latestItems.Get(ctx, latestKey{kind, limit}, s.loadLatest)
+	if err != nil {
+		return nil, err
+	}
+	var authorIDs, unblockedIDs []uuid.UUID
+	for _, item := range items {
+		if item.Author != nil {
+			authorIDs = append(authorIDs, item.Author.ID)
+		}
+	}
+	err = s.db.WithContext(ctx).Table("profiles").Where("id = ANY(?)", database.Array(authorIDs)).
+		Where(profile.NotBlockedBy(viewer.ID, "profiles.id")).Pluck("id", &unblockedIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("read authors not blocked by %s: %w", viewer.ID, err)
+	}
+	return slices.DeleteFunc(s.applyVisibility(viewer, items), func(item apitypes.InsiderItem) bool {
+		return item.Author != nil && !slices.Contains(unblockedIDs, item.Author.ID)
+	}), nil
+}
+
+// ListPostTags returns the tags of recent posts, most used first. The result is shared and read-only.
+func (s *Service) ListPostTags(ctx context.Context) ([]string, error) {
+	return s.recentTags.Get(ctx, apitypes.InsiderItemKindPost, func(ctx context.Context, kind apitypes.InsiderItemKind) ([]string, error) {
+		tags := []string{}
+		err := s.db.WithContext(ctx).Raw(`
+			SELECT mode() WITHIN GROUP (ORDER BY tag)
+			FROM (SELECT tag FROM insider_items WHERE published AND kind = ? ORDER BY published_at DESC LIMIT ?) AS recent
+			GROUP BY lower(tag) ORDER BY count(*) DESC, lower(tag) LIMIT ?`, kind, tagSampleSize, maxTagCount).Scan(&tags).Error
+		if err != nil {
+			return nil, fmt.Errorf("read %s tags: %w", kind, err)
+		}
+		return tags, nil
+	})
+}
+
+func (s *Service) selectVisible(ctx context.Context, viewer profile.Profile) *gorm.DB {
+	return s.db.WithContext(ctx).Where("published = true").Where(profile.NotBlockedBy(viewer.ID, "author_id"))
+}
+
+func (s *Service) loadLatest(ctx context.Context, key latestKey) ([]apitypes.InsiderItem, error) {
+	query := s.db.WithContext(ctx).Where("published AND kind = ?", key.kind)
+	page, err := s.findUnlockedPage(ctx, query, pagination.Request{Limit: &key.limit})
+	return page.Items, err
+}
+
+func (s *Service) findPage(ctx context.Context, viewer profile.Profile, query *gorm.DB, request pagination.Request) (apitypes.InsiderItemPage, error) {
+	page, err := s.findUnlockedPage(ctx, query, request)
+	page.Items = s.applyVisibility(viewer, page.Items)
+	return page, err
+}
+
+func (s *Service) findUnlockedPage(ctx context.Context, query *gorm.DB, request pagination.Request) (apitypes.InsiderItemPage, error) {
+	rows, nextCursor, err := pagination.FindPage(query.Omit("body"), request, newestFirst, func(row insiderItem) pagination.TimeKey {
+		return pagination.TimeKey{Time: row.PublishedAt, ID: row.ID}
+	})
+	if err != nil {
+		return apitypes.InsiderItemPage{}, err
+	}
+	items, err := s.loadUnlockedViews(s.db.WithContext(ctx), rows)
+	return apitypes.InsiderItemPage{Items: items, NextCursor: nextCursor}, err
+}
