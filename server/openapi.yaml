@@ -695,6 +695,127 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - profile
+  /prospects:
+    get:
+      operationId: listProspects
+      parameters:
+        - name: sportId
+          in: query
+          schema:
+            $ref: "#/components/schemas/SportId"
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/ProspectStatus"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The recruiting board, by stars and then most recently added.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProspectPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - recruiting
+    post:
+      operationId: createProspect
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProspectInput"
+      responses:
+        "201":
+          description: The new prospect.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Prospect"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - recruiting
+  /prospects/{prospectId}:
+    get:
+      operationId: getProspect
+      parameters:
+        - name: prospectId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The prospect.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Prospect"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - recruiting
+    put:
+      operationId: updateProspect
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - name: prospectId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProspectInput"
+      responses:
+        "200":
+          description: The updated prospect.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Prospect"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - recruiting
+    delete:
+      operationId: deleteProspect
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - name: prospectId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The prospect is not on the board.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - recruiting
   /rewards:
     get:
       operationId: listRewards
@@ -1041,6 +1162,48 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - sports
+  /sports/{sportId}/roster:
+    get:
+      operationId: getRoster
+      parameters:
+        - name: sportId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/SportId"
+      responses:
+        "200":
+          description: The sport's whole roster and its depth chart.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Roster"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - teams
+  /players/{playerId}:
+    get:
+      operationId: getPlayer
+      parameters:
+        - name: playerId
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 64
+            pattern: ^[A-Za-z0-9_-]+$
+      responses:
+        "200":
+          description: A current or former player, with statistics.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlayerDetail"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - teams
 components:
   securitySchemes:
     bearerAuth:
@@ -1846,6 +2009,140 @@ components:
             $ref: "#/components/schemas/UserSummary"
         nextCursor:
           type: string
+    ProspectStatus:
+      type: string
+      enum:
+        - target
+        - offered
+        - visited
+        - committed
+        - signed
+        - elsewhere
+    Prospect:
+      type: object
+      required:
+        - id
+        - sportId
+        - name
+        - position
+        - stars
+        - status
+        - classYear
+        - isTransfer
+        - school
+        - hometown
+        - notesLocked
+        - updatedAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        sportId:
+          type: string
+        name:
+          type: string
+        position:
+          type: string
+        stars:
+          type: integer
+          description: Zero means unrated.
+        status:
+          $ref: "#/components/schemas/ProspectStatus"
+        classYear:
+          type: integer
+          description: The year of enrollment.
+        isTransfer:
+          type: boolean
+        school:
+          type: string
+        hometown:
+          type: string
+        notes:
+          type: string
+          description: Absent unless the viewer reads premium content.
+        notesLocked:
+          type: boolean
+          description: There are notes that the viewer cannot read.
+        updatedAt:
+          type: string
+          format: date-time
+    ProspectInput:
+      type: object
+      additionalProperties: false
+      required:
+        - sportId
+        - name
+        - position
+        - stars
+        - status
+        - classYear
+        - isTransfer
+        - school
+        - hometown
+        - notes
+      properties:
+        sportId:
+          $ref: "#/components/schemas/SportId"
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        position:
+          type: string
+          minLength: 1
+          maxLength: 30
+        stars:
+          type: integer
+          minimum: 0
+          maximum: 5
+        status:
+          $ref: "#/components/schemas/ProspectStatus"
+        classYear:
+          type: integer
+          minimum: 2000
+          maximum: 2100
+        isTransfer:
+          type: boolean
+        school:
+          type: string
+          maxLength: 80
+        hometown:
+          type: string
+          maxLength: 80
+        notes:
+          type: string
+          maxLength: 2000
+    ProspectPage:
+      type: object
+      required:
+        - items
+        - summary
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Prospect"
+        nextCursor:
+          type: string
+        summary:
+          $ref: "#/components/schemas/RecruitingSummary"
+    RecruitingSummary:
+      type: object
+      description: Totals for the requested sport, whatever the status filter.
+      required:
+        - commitCount
+        - openCount
+      properties:
+        commitCount:
+          type: integer
+          description: Committed or signed.
+        openCount:
+          type: integer
+          description: Targeted, offered or visited.
+        averageCommitStars:
+          type: number
+          format: double
+          description: Absent without a rated commit.
     RewardArtId:
       type: string
       enum:
@@ -2153,3 +2450,163 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Sport"
+    Roster:
+      type: object
+      required:
+        - players
+        - depthChart
+      properties:
+        players:
+          type: array
+          description: Ordered by jersey number.
+          items:
+            $ref: "#/components/schemas/RosterPlayer"
+        depthChart:
+          type: array
+          items:
+            $ref: "#/components/schemas/DepthChartPosition"
+    RosterPlayer:
+      type: object
+      description: Text that the roster file left out is empty.
+      required:
+        - id
+        - name
+        - number
+        - position
+        - positionName
+        - classYear
+        - hometown
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        number:
+          type: string
+          description: Not unique, and "00" differs from "0".
+        position:
+          type: string
+          example: WR
+        positionName:
+          type: string
+          example: Wide Receiver
+        classYear:
+          type: string
+        heightInches:
+          type: integer
+        weightPounds:
+          type: integer
+        hometown:
+          type: string
+    DepthChartPosition:
+      type: object
+      required:
+        - unit
+        - position
+        - positionName
+        - playerIds
+      properties:
+        unit:
+          type: string
+          description: A heading such as "Offense", or empty.
+        position:
+          type: string
+        positionName:
+          type: string
+        playerIds:
+          type: array
+          description: The starter first.
+          items:
+            type: string
+          x-go-name: PlayerIDs
+    PlayerDetail:
+      type: object
+      required:
+        - player
+        - sportName
+        - bio
+        - onRoster
+        - highlights
+        - statTables
+      properties:
+        player:
+          $ref: "#/components/schemas/RosterPlayer"
+        sportName:
+          type: string
+        bio:
+          type: string
+        onRoster:
+          type: boolean
+        highlights:
+          type: array
+          description: Up to three figures from the last season of the first table.
+          items:
+            $ref: "#/components/schemas/PlayerHighlight"
+        statTables:
+          type: array
+          description: One table a category, starting with that of the player's position.
+          items:
+            $ref: "#/components/schemas/PlayerStatTable"
+    PlayerHighlight:
+      type: object
+      required:
+        - label
+        - value
+      properties:
+        label:
+          type: string
+        value:
+          type: string
+    PlayerStatTable:
+      type: object
+      required:
+        - category
+        - seasons
+        - statistics
+        - featuredStatisticId
+      properties:
+        category:
+          type: string
+          example: Receiving
+        seasons:
+          type: array
+          description: Oldest first.
+          items:
+            type: string
+        statistics:
+          type: array
+          items:
+            $ref: "#/components/schemas/PlayerStatistic"
+        featuredStatisticId:
+          type: string
+    PlayerStatistic:
+      type: object
+      required:
+        - id
+        - label
+        - abbreviation
+        - values
+      properties:
+        id:
+          type: string
+        label:
+          type: string
+        abbreviation:
+          type: string
+        values:
+          type: array
+          description: One for each of the table's seasons.
+          items:
+            $ref: "#/components/schemas/PlayerStatValue"
+    PlayerStatValue:
+      type: object
+      required:
+        - text
+      properties:
+        value:
+          type: number
+          format: double
+          description: Absent when it was not recorded.
+        text:
+          type: string
+          example: ".312"

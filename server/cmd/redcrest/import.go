@@ -10,30 +10,37 @@ import (
 	"redcrest/server/internal/app"
 )
 
+type importFlags struct {
+	isDryRun bool
+	sport    string
+}
+
 func init() {
-	var isDryRun bool
+	var flags importFlags
 	importCommand := &cobra.Command{
 		Use:     "import KIND FILE",
 		Short:   "Import a CSV file, all or nothing; docs/data-formats.md describes each KIND",
 		Example: "  redcrest import roster samples/roster.csv --dry-run",
 		Args:    cobra.ExactArgs(2),
 		RunE: func(command *cobra.Command, args []string) error {
-			return importFile(command, args[0], args[1], isDryRun)
+			return importFile(command, args[0], args[1], flags)
 		},
 	}
-	importCommand.Flags().BoolVar(&isDryRun, "dry-run", false, "check the file against the database and store nothing")
+	importCommand.Flags().BoolVar(&flags.isDryRun, "dry-run", false, "check the file against the database and store nothing")
+	importCommand.Flags().StringVar(&flags.sport, "sport", "", "the ID or name of the sport, for a file without a sport column")
 	rootCommand.AddCommand(importCommand)
 }
 
-func importFile(command *cobra.Command, kind, path string, isDryRun bool) error {
+func importFile(command *cobra.Command, kind, path string, flags importFlags) error {
 	file, err := os.Open(path) //nolint:gosec // The operator names the file.
 	if err != nil {
 		return err
 	}
 	err = runAdminTask(command.Context(), func(instance *app.App) error {
-		runImport, summaryFormat := instance.Importers.Import, "Imported %s. Rows: %d.\n"
-		if isDryRun {
-			runImport, summaryFormat = instance.Importers.DryRun, "Dry run of %s passed, and nothing was stored. Rows: %d.\n"
+		importers := instance.Importers.WithDefaults(map[string]string{"sport": flags.sport})
+		runImport, summaryFormat := importers.Import, "Imported %s. Rows: %d.\n"
+		if flags.isDryRun {
+			runImport, summaryFormat = importers.DryRun, "Dry run of %s passed, and nothing was stored. Rows: %d.\n"
 		}
 		result, err := runImport(command.Context(), kind, file)
 		if err != nil {

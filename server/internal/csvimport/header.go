@@ -2,6 +2,7 @@ package csvimport
 
 import (
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -15,6 +16,10 @@ type Columns struct {
 	Optional []string
 	// Aliases maps other accepted header names to their columns.
 	Aliases map[string]string
+	// CustomPattern, when set, accepts each other header cell that it matches as a column of that name.
+	CustomPattern *regexp.Regexp
+
+	defaults map[string]string
 }
 
 // NormalizeKey keeps only letters and digits, in lower case, so that "Class Year" equals "class_year".
@@ -43,6 +48,9 @@ func (c Columns) matchName(cell string) (string, bool) {
 		if alias == cell || (key != "" && NormalizeKey(alias) == key) {
 			return column, true
 		}
+	}
+	if c.CustomPattern != nil && c.CustomPattern.MatchString(cell) {
+		return cell, true
 	}
 	return "", false
 }
@@ -92,7 +100,7 @@ func (c Columns) indexHeader(header record) (map[string]int, error) {
 		faults = []string{"expected a header separated by commas, semicolons or tabs"}
 	}
 	for _, column := range c.Required {
-		if _, isPresent := cellIndexes[column]; !isPresent && len(cellIndexes) > 0 {
+		if _, isPresent := cellIndexes[column]; !isPresent && c.defaults[column] == "" && len(cellIndexes) > 0 {
 			faults = append(faults, fmt.Sprintf("missing column %q", column))
 		}
 	}

@@ -39,6 +39,7 @@ type Result struct {
 type Registry struct {
 	db        *gorm.DB
 	importers map[string]Importer
+	defaults  map[string]string
 }
 
 // NewRegistry returns an empty registry.
@@ -54,6 +55,11 @@ func (r *Registry) Register(importers ...Importer) {
 		}
 		r.importers[importer.Kind] = importer
 	}
+}
+
+// WithDefaults returns a registry that reads the given value, by column, wherever a file has none.
+func (r *Registry) WithDefaults(defaults map[string]string) *Registry {
+	return &Registry{db: r.db, importers: r.importers, defaults: defaults}
 }
 
 // ListKinds returns the registered kinds in alphabetical order.
@@ -76,6 +82,7 @@ func (r *Registry) runImporter(ctx context.Context, kind string, file io.Reader,
 	if !exists {
 		return Result{}, newFileError("unknown kind %q: use one of %s", kind, strings.Join(r.ListKinds(), ", "))
 	}
+	importer.Columns.defaults = r.defaults
 	table, err := ReadTable(file, importer.Columns)
 	if err != nil {
 		return Result{}, err

@@ -31,8 +31,8 @@ type fault struct {
 // Get returns the trimmed cell without validation, or "" when the column is absent.
 func (r *Row) Get(column string) string {
 	index, isPresent := r.table.cellIndexes[column]
-	if !isPresent || index >= len(r.cells) {
-		return ""
+	if !isPresent || index >= len(r.cells) || r.cells[index] == "" {
+		return r.table.defaults[column]
 	}
 	return r.cells[index]
 }

@@ -17,6 +17,7 @@ type Table struct {
 
 	delimiter   rune
 	cellIndexes map[string]int
+	defaults    map[string]string
 	// firstRowNumbers holds the row in which each unique key first appeared.
 	firstRowNumbers map[string]int
 	notes           []string
@@ -40,7 +41,7 @@ func ReadTable(file io.Reader, columns Columns) (*Table, error) {
 		return nil, newFileError("the file has more than the limit of %d rows", MaxRowCount)
 	}
 
-	table := &Table{delimiter: delimiter, firstRowNumbers: map[string]int{}}
+	table := &Table{delimiter: delimiter, defaults: columns.defaults, firstRowNumbers: map[string]int{}}
 	if table.cellIndexes, err = columns.indexHeader(records[headerIndex]); err != nil {
 		return nil, err
 	}
@@ -57,6 +58,11 @@ func ReadTable(file io.Reader, columns Columns) (*Table, error) {
 func (t *Table) HasColumn(column string) bool {
 	_, isPresent := t.cellIndexes[column]
 	return isPresent
+}
+
+// ListColumns returns the header's columns in alphabetical order.
+func (t *Table) ListColumns() []string {
+	return slices.Sorted(maps.Keys(t.cellIndexes))
 }
 
 // AddNote adds a sentence to the result of the import.

@@ -9,6 +9,7 @@ import (
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/csvimport"
+	"redcrest/server/internal/database"
 	"redcrest/server/internal/sliceutil"
 )
 
@@ -19,6 +20,10 @@ func ListSports(db *gorm.DB) ([]apitypes.Sport, error) {
 		return nil, fmt.Errorf("list sports: %w", err)
 	}
 	return sports, nil
+}
+
+func takeSport(db *gorm.DB, sportID string) (apitypes.Sport, error) {
+	return database.TakeRow[apitypes.Sport](db.Table("sports").Where("id = ?", sportID), "sport", sportID)
 }
 
 // SportResolver finds a sport by its ID or name, ignoring case, spaces and punctuation.
