@@ -246,6 +246,331 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - coins
+  /boards:
+    get:
+      operationId: listBoards
+      responses:
+        "200":
+          description: Every board, with a preview where the viewer can read it.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BoardList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+  /boards/{boardId}/threads:
+    get:
+      operationId: listThreads
+      parameters:
+        - name: boardId
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 40
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The board's threads by latest activity. Each body is an excerpt.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ThreadPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+    post:
+      operationId: createThread
+      description: Only on a discussion board. Different text under a used Idempotency-Key is a 409.
+      parameters:
+        - name: boardId
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 40
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ThreadInput"
+      responses:
+        "201":
+          description: The thread.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Thread"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+  /threads/{threadId}:
+    get:
+      operationId: getThread
+      parameters:
+        - name: threadId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: The thread's opening post.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Thread"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+    put:
+      operationId: updateThread
+      description: For the author. Without `mediaIds`, the attachments stay as they are.
+      parameters:
+        - name: threadId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ThreadInput"
+      responses:
+        "200":
+          description: The edited thread.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Thread"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+    delete:
+      operationId: deleteThread
+      description: For the author. It also deletes a ticket listing.
+      parameters:
+        - name: threadId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The thread and its replies are deleted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+  /threads/{threadId}/replies:
+    get:
+      operationId: listReplies
+      description: A cursor marks a point between two replies. Without one, a page starts at an end of the thread.
+      parameters:
+        - name: threadId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+        - name: backward
+          in: query
+          description: Returns the replies before the cursor, or the latest replies.
+          schema:
+            type: boolean
+            x-go-type-skip-optional-pointer: true
+      responses:
+        "200":
+          description: Consecutive replies, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReplyPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+    post:
+      operationId: createReply
+      description: Different text under a used Idempotency-Key is a 409.
+      parameters:
+        - name: threadId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReplyInput"
+      responses:
+        "201":
+          description: The reply.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Reply"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+  /games/{gameId}/thread:
+    get:
+      operationId: getGameThread
+      parameters:
+        - name: gameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/GameId"
+      responses:
+        "200":
+          description: The latest replies of the game thread.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GameThread"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+  /games/{gameId}/thread/replies:
+    post:
+      operationId: createGameReply
+      description: Creates the game thread when the game has none.
+      parameters:
+        - name: gameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/GameId"
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReplyInput"
+      responses:
+        "201":
+          description: The reply.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Reply"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+  /replies/{replyId}:
+    put:
+      operationId: updateReply
+      description: For the author.
+      parameters:
+        - name: replyId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReplyEditInput"
+      responses:
+        "200":
+          description: The edited reply.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Reply"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+    delete:
+      operationId: deleteReply
+      description: For the author.
+      parameters:
+        - name: replyId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The reply is deleted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+  /posts/{postId}/reactions/{emoji}:
+    put:
+      operationId: addReaction
+      description: A post is a thread or a reply.
+      parameters:
+        - name: postId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - name: emoji
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ReactionEmoji"
+      responses:
+        "204":
+          description: The viewer has reacted with the emoji.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
+    delete:
+      operationId: deleteReaction
+      parameters:
+        - name: postId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - name: emoji
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ReactionEmoji"
+      responses:
+        "204":
+          description: The viewer has no reaction with the emoji.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - community
   /healthz:
     get:
       operationId: getLiveness
@@ -1204,6 +1529,197 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - teams
+  /ticket-listings:
+    get:
+      operationId: listTicketListings
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+        - name: gameId
+          in: query
+          schema:
+            $ref: "#/components/schemas/GameId"
+      responses:
+        "200":
+          description: The approved listings of games that have not started, by latest activity.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ThreadPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - tickets
+    post:
+      operationId: createTicketListing
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TicketListingInput"
+      responses:
+        "201":
+          description: The thread of the pending listing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Thread"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - tickets
+  /me/ticket-listings:
+    get:
+      operationId: listOwnTicketListings
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The signed-in user's listings in every state, by latest activity.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ThreadPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - tickets
+  /ticket-games:
+    get:
+      operationId: listTicketGames
+      responses:
+        "200":
+          description: The university's games that have not started, soonest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TicketGameList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - tickets
+  /ticket-listings/{threadId}:
+    put:
+      operationId: updateTicketListing
+      description: For the seller. The listing needs approval again.
+      parameters:
+        - name: threadId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TicketListingInput"
+      responses:
+        "200":
+          description: The thread of the pending listing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Thread"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - tickets
+  /ticket-listings/{threadId}/sale:
+    post:
+      operationId: markTicketListingSold
+      description: For the seller of an approved listing.
+      parameters:
+        - name: threadId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The listing is sold.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - tickets
+  /pending-ticket-listings:
+    get:
+      operationId: listPendingTicketListings
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The listings that await review, longest waiting first, with their full text.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PendingTicketListingPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - tickets
+  /ticket-listings/{threadId}/approval:
+    post:
+      operationId: approveTicketListing
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - name: threadId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TicketApprovalInput"
+      responses:
+        "204":
+          description: The listing is approved.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - tickets
+  /ticket-listings/{threadId}/rejection:
+    post:
+      operationId: rejectTicketListing
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - name: threadId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TicketRejectionInput"
+      responses:
+        "204":
+          description: The listing is rejected.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - tickets
 components:
   securitySchemes:
     bearerAuth:
@@ -1262,6 +1778,7 @@ components:
     ProblemCode:
       type: string
       enum:
+        - already_posted
         - apple_credential_invalid
         - balance_negative
         - blocked_term
@@ -1275,6 +1792,9 @@ components:
         - insufficient_coins
         - internal_error
         - invalid_request
+        - listing_changed
+        - listing_game_unavailable
+        - listing_sold
         - media_unavailable
         - media_unsupported
         - muted
@@ -1459,6 +1979,277 @@ components:
             $ref: "#/components/schemas/CoinTxn"
         nextCursor:
           type: string
+    BoardKind:
+      type: string
+      enum:
+        - discussion
+        - games
+        - tickets
+    Board:
+      type: object
+      required:
+        - id
+        - name
+        - description
+        - kind
+        - premium
+        - locked
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        description:
+          type: string
+        kind:
+          $ref: "#/components/schemas/BoardKind"
+        premium:
+          type: boolean
+        locked:
+          type: boolean
+          description: The viewer cannot read the board's threads.
+        sportId:
+          type: string
+        latestThread:
+          $ref: "#/components/schemas/BoardPreview"
+        listingCount:
+          type: integer
+          description: The available listings of the ticket exchange.
+    BoardPreview:
+      type: object
+      required:
+        - title
+        - lastActivityAt
+      properties:
+        title:
+          type: string
+        lastActivityAt:
+          type: string
+          format: date-time
+    BoardList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Board"
+    ReactionEmoji:
+      type: string
+      enum:
+        - thumbsUp
+        - heart
+        - fire
+        - laugh
+        - clap
+        - angry
+    ReactionCount:
+      type: object
+      required:
+        - emoji
+        - count
+        - reacted
+      properties:
+        emoji:
+          $ref: "#/components/schemas/ReactionEmoji"
+        count:
+          type: integer
+        reacted:
+          type: boolean
+          description: The count includes the viewer.
+    Thread:
+      type: object
+      required:
+        - id
+        - boardId
+        - boardName
+        - kind
+        - title
+        - body
+        - media
+        - reactions
+        - replyCount
+        - hidden
+        - createdAt
+        - lastActivityAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        boardId:
+          type: string
+        boardName:
+          type: string
+        kind:
+          $ref: "#/components/schemas/BoardKind"
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        title:
+          type: string
+        body:
+          type: string
+        media:
+          type: array
+          items:
+            $ref: "#/components/schemas/Media"
+        reactions:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReactionCount"
+        replyCount:
+          type: integer
+        hidden:
+          type: boolean
+          description: Reports have hidden the thread from everyone but moderators.
+        game:
+          $ref: "#/components/schemas/Game"
+        listing:
+          $ref: "#/components/schemas/TicketListing"
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+        lastActivityAt:
+          type: string
+          format: date-time
+    ThreadPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Thread"
+        nextCursor:
+          type: string
+    ThreadInput:
+      type: object
+      additionalProperties: false
+      required:
+        - title
+        - body
+      properties:
+        title:
+          type: string
+          minLength: 5
+          maxLength: 120
+        body:
+          type: string
+          maxLength: 5000
+        mediaIds:
+          type: array
+          maxItems: 4
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+          x-go-name: MediaIDs
+    Reply:
+      type: object
+      required:
+        - id
+        - threadId
+        - cursor
+        - body
+        - reactions
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        threadId:
+          type: string
+          format: uuid
+        cursor:
+          type: string
+          description: The cursor of the page that starts at this reply.
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        body:
+          type: string
+        quote:
+          $ref: "#/components/schemas/ReplyQuote"
+        reactions:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReactionCount"
+        createdAt:
+          type: string
+          format: date-time
+        editedAt:
+          type: string
+          format: date-time
+    ReplyQuote:
+      type: object
+      description: Holds only `replyId` when the quoted reply is deleted, removed or by a blocked user.
+      required:
+        - replyId
+      properties:
+        replyId:
+          type: string
+          format: uuid
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        excerpt:
+          type: string
+    ReplyPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Reply"
+        nextCursor:
+          type: string
+        previousCursor:
+          type: string
+          description: Pass it with `backward`. That page may be empty.
+    ReplyBody:
+      type: string
+      minLength: 1
+      maxLength: 5000
+    ReplyInput:
+      type: object
+      additionalProperties: false
+      required:
+        - body
+      properties:
+        body:
+          $ref: "#/components/schemas/ReplyBody"
+        quotedReplyId:
+          type: string
+          format: uuid
+    ReplyEditInput:
+      type: object
+      additionalProperties: false
+      required:
+        - body
+      properties:
+        body:
+          $ref: "#/components/schemas/ReplyBody"
+    GameThread:
+      type: object
+      required:
+        - replyCount
+        - latestReplies
+      properties:
+        threadId:
+          type: string
+          format: uuid
+          description: Absent until the game has a thread.
+        replyCount:
+          type: integer
+        latestReplies:
+          type: array
+          description: Newest first.
+          items:
+            $ref: "#/components/schemas/Reply"
     GameId:
       type: string
       minLength: 1
@@ -2610,3 +3401,118 @@ components:
         text:
           type: string
           example: ".312"
+    TicketListingState:
+      type: string
+      enum:
+        - pending
+        - approved
+        - rejected
+        - sold
+        - expired
+    TicketListingRevision:
+      type: integer
+      minimum: 1
+      maximum: 1000000
+      description: Increases with each edit. A review of any revision but the current one is a 409.
+    TicketListing:
+      type: object
+      required:
+        - section
+        - quantity
+        - faceValueNote
+        - state
+        - revision
+      properties:
+        section:
+          type: string
+        quantity:
+          type: integer
+        faceValueNote:
+          type: string
+        state:
+          $ref: "#/components/schemas/TicketListingState"
+        revision:
+          $ref: "#/components/schemas/TicketListingRevision"
+        rejectionReason:
+          type: string
+    TicketListingInput:
+      type: object
+      additionalProperties: false
+      required:
+        - gameId
+        - section
+        - quantity
+        - faceValueNote
+      properties:
+        gameId:
+          $ref: "#/components/schemas/GameId"
+        section:
+          type: string
+          minLength: 1
+          maxLength: 20
+        quantity:
+          type: integer
+          minimum: 1
+          maximum: 8
+        faceValueNote:
+          type: string
+          minLength: 1
+          maxLength: 80
+        details:
+          type: string
+          maxLength: 500
+          x-go-type-skip-optional-pointer: true
+    TicketApprovalInput:
+      type: object
+      additionalProperties: false
+      required:
+        - revision
+      properties:
+        revision:
+          $ref: "#/components/schemas/TicketListingRevision"
+    TicketRejectionInput:
+      type: object
+      additionalProperties: false
+      required:
+        - revision
+        - reason
+      properties:
+        revision:
+          $ref: "#/components/schemas/TicketListingRevision"
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 200
+    PendingTicketListingPage:
+      type: object
+      required:
+        - items
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Thread"
+        nextCursor:
+          type: string
+        totalCount:
+          type: integer
+    TicketGame:
+      type: object
+      required:
+        - game
+        - listingCount
+      properties:
+        game:
+          $ref: "#/components/schemas/Game"
+        listingCount:
+          type: integer
+    TicketGameList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TicketGame"

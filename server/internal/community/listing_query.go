@@ -1,0 +1,87 @@
+package community
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/database"
+	"redcrest/server/internal/pagination"
+	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sliceutil"
+	"redcrest/server/internal/sports"
+)
+
+// maxTicketGameCount exceeds a year of games in every sport.
+const maxTicketGameCount = 500
+
+// ListAvailableListings returns a page of the approved, unexpired listings, of one game when gameID is set.
+func (s *Service) ListAvailableListings(ctx context.Context, viewer profile.Profile, gameID *string, page pagination.Request) (apitypes.ThreadPage, error) {
+	db := s.db.WithContext(ctx)
+	query := selectAvailableListings(db, viewer, s.clock.Now())
+	if gameID != nil {
+		query = query.Where("threads.game_id = ?", *gameID)
+	}
+	return s.findThreadPage(db, viewer, query, page)
+}
+
+// ListOwnListings returns a page of the seller's listings in every state.
+func (s *Service) ListOwnListings(ctx context.Context, seller profile.Profile, page pagination.Request) (apitypes.ThreadPage, error) {
+	db := s.db.WithContext(ctx)
+	query := selectThreads(db).Where(publicThreadCondition).Where("threads.board_id = ? AND threads.author_id = ?", ticketBoardID, seller.ID)
+	return s.findThreadPage(db, seller, query, page)
+}
+
+// ListTicketGames returns the games that take listings, each with the number of listings available to the viewer.
+func (s *Service) ListTicketGames(ctx context.Context, viewer profile.Profile) (apitypes.TicketGameList, error) {
+	type gameCount struct {
+		GameID       string
+		ListingCount int
+	}
+	db, now := s.db.WithContext(ctx), s.clock.Now()
+	games, err := sports.FindGames(selectTicketGames(db, now).Order("start_at, id").Limit(maxTicketGameCount))
+	if err != nil {
+		return apitypes.TicketGameList{}, err
+	}
+	var counts []gameCount
+	err = selectAvailableListings(db, viewer, now).Select("game_id, count(*) AS listing_count").Group("game_id").Find(&counts).Error
+	if err != nil {
+		return apitypes.TicketGameList{}, fmt.Errorf("count listings by game: %w", err)
+	}
+	countsByGameID := sliceutil.IndexBy(counts, func(count gameCount) string { return count.GameID })
+	return apitypes.TicketGameList{Items: sliceutil.Map(games, func(game sports.Game) apitypes.TicketGame {
+		return apitypes.TicketGame{Game: game.ToAPI(), ListingCount: countsByGameID[game.ID].ListingCount}
+	})}, nil
+}
+
+func selectTicketGames(db *gorm.DB, now time.Time) *gorm.DB {
+	return db.Scopes(sports.InvolvingUniversity).Where(isUpcomingGame(now))
+}
+
+// loadListingViews returns listings by thread ID. A pending or approved listing is expired once it cannot be bought.
+func loadListingViews(db *gorm.DB, threadIDs []uuid.UUID, now time.Time) (map[uuid.UUID]*apitypes.TicketListing, error) {
+	views := make(map[uuid.UUID]*apitypes.TicketListing, len(threadIDs))
+	if len(threadIDs) == 0 {
+		return views, nil
+	}
+	var rows []struct {
+		apitypes.TicketListing
+		ThreadID uuid.UUID
+	}
+	isOpen := hasUnexpiredListing(now, apitypes.TicketListingStatePending, apitypes.TicketListingStateApproved)
+	err := db.Table("ticket_listings").Joins("JOIN threads ON threads.id = thread_id").
+		Select(`thread_id, section, quantity, face_value_note, rejection_reason, revision,
+			CASE WHEN state IN ('rejected', 'sold') OR ? THEN state ELSE 'expired' END AS state`, isOpen).
+		Where("thread_id = ANY(?)", database.Array(threadIDs)).Find(&rows).Error
+	if err != nil {
+		return nil, fmt.Errorf("read %d listings: %w", len(threadIDs), err)
+	}
+	for _, row := range rows {
+		views[row.ThreadID] = &row.TicketListing
+	}
+	return views, nil
+}

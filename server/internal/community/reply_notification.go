@@ -1,0 +1,44 @@
+package community
+
+import (
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"redcrest/server/internal/notification"
+	"redcrest/server/internal/profile"
+)
+
+// enqueueReplyNotifications notifies the authors of the thread and of the quoted reply, if they can read the reply.
+func enqueueReplyNotifications(tx *gorm.DB, author profile.Profile, parent thread, created reply, quotedAuthorID *uuid.UUID) error {
+	var recipients []profile.Profile
+	err := tx.Where("id IN (?, ?) AND id <> ?", parent.AuthorID, quotedAuthorID, author.ID).
+		Where(profile.NotBlocking(author.ID, "profiles.id")).Find(&recipients).Error
+	if err != nil {
+		return fmt.Errorf("read recipients of reply %s: %w", created.ID, err)
+	}
+	body := buildExcerpt(created.Body)
+	if parent.BoardPremium {
+		// A subscription can lapse before delivery, so no premium text enters the outbox.
+		body = fmt.Sprintf("Read it in the %s room.", parent.BoardName)
+	}
+	var notifications []notification.Notification
+	for _, recipient := range recipients {
+		canRead, err := canReadThread(tx, recipient, parent.ID, created.CreatedAt)
+		if err != nil {
+			return err
+		}
+		if canRead {
+			notifications = append(notifications, notification.Notification{
+				EventKey: "reply:" + created.ID.String(),
+				UserID:   &recipient.ID,
+				Topic:    notification.TopicReplies,
+				Title:    *author.Handle + " replied to you",
+				Body:     body,
+				Path:     GetThreadPath(parent.ID) + "?cursor=" + created.formatCursor(),
+			})
+		}
+	}
+	return notification.Enqueue(tx, notifications...)
+}

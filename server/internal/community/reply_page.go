@@ -1,0 +1,117 @@
+package community
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strconv"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/database"
+	"redcrest/server/internal/pagination"
+	"redcrest/server/internal/problem"
+	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sliceutil"
+)
+
+// formatCursor returns the cursor of the point just before the reply. Both paging directions take the same cursors.
+func (r reply) formatCursor() string {
+	return strconv.FormatInt(r.Sequence, 10)
+}
+
+// ListReplies returns the replies after the cursor or, with isBackward, before it. Every page is one index range scan.
+func (s *Service) ListReplies(ctx context.Context, viewer profile.Profile, threadID uuid.UUID, page pagination.Request, isBackward bool) (apitypes.ReplyPage, error) {
+	db := s.db.WithContext(ctx)
+	if _, err := getReadableThread(db, viewer, threadID, s.clock.Now()); err != nil {
+		return apitypes.ReplyPage{}, err
+	}
+	return s.findReplyPage(db, viewer, threadID, page, isBackward)
+}
+
+func (s *Service) findReplyPage(db *gorm.DB, viewer profile.Profile, threadID uuid.UUID, page pagination.Request, isBackward bool) (result apitypes.ReplyPage, err error) {
+	condition, order := "sequence >= ?", "sequence"
+	if isBackward {
+		condition, order = "sequence < ?", "sequence DESC"
+	}
+	query := selectVisibleReplies(db, viewer).Where("thread_id = ?", threadID)
+	if page.Cursor != nil {
+		sequence, err := strconv.ParseInt(*page.Cursor, 10, 64)
+		if err != nil {
+			return result, problem.Invalid("invalid_request", "cursor %q is not a cursor of replies", *page.Cursor)
+		}
+		query = query.Where(condition, sequence)
+	}
+	var rows []reply
+	if err := query.Order(order).Limit(page.Size() + 1).Find(&rows).Error; err != nil {
+		return result, fmt.Errorf("read replies of thread %s: %w", threadID, err)
+	}
+
+	hasMore := len(rows) > page.Size()
+	replies := rows[:min(len(rows), page.Size())]
+	if isBackward {
+		slices.Reverse(replies)
+		result.NextCursor = page.Cursor
+		if hasMore {
+			result.PreviousCursor = new(replies[0].formatCursor())
+		}
+	} else {
+		result.PreviousCursor = page.Cursor
+		if hasMore {
+			result.NextCursor = new(rows[page.Size()].formatCursor())
+		}
+	}
+	result.Items, err = s.buildReplyViews(db, viewer, threadID, replies)
+	return result, err
+}
+
+func (s *Service) buildReplyView(ctx context.Context, viewer profile.Profile, row reply) (apitypes.Reply, error) {
+	views, err := s.buildReplyViews(s.db.WithContext(ctx), viewer, row.ThreadID, []reply{row})
+	if err != nil {
+		return apitypes.Reply{}, err
+	}
+	return views[0], nil
+}
+
+// buildReplyViews reads each quote from the quoted reply, so a quote follows edits, removals and blocks.
+func (s *Service) buildReplyViews(db *gorm.DB, viewer profile.Profile, threadID uuid.UUID, replies []reply) ([]apitypes.Reply, error) {
+	var quotedReplies []reply
+	if quotedIDs := collectValues(replies, func(row reply) *uuid.UUID { return row.QuotedReplyID }); len(quotedIDs) > 0 {
+		err := selectVisibleReplies(db, viewer).Where("id = ANY(?)", database.Array(quotedIDs)).Find(&quotedReplies).Error
+		if err != nil {
+			return nil, fmt.Errorf("read quoted replies of thread %s: %w", threadID, err)
+		}
+	}
+	authorIDs := collectValues(slices.Concat(replies, quotedReplies), func(row reply) *uuid.UUID { return row.AuthorID })
+	authors, err := profile.LoadSummaries(db, authorIDs, s.clock.Now())
+	if err != nil {
+		return nil, err
+	}
+	getID := func(row reply) uuid.UUID { return row.ID }
+	reactions, err := loadReactionCounts(db, viewer.ID, sliceutil.Map(replies, getID))
+	if err != nil {
+		return nil, err
+	}
+	quotedByID := sliceutil.IndexBy(quotedReplies, getID)
+	return sliceutil.Map(replies, func(row reply) apitypes.Reply {
+		view := apitypes.Reply{
+			ID:        row.ID,
+			ThreadID:  row.ThreadID,
+			Cursor:    row.formatCursor(),
+			Author:    authors.Find(row.AuthorID),
+			Body:      row.Body,
+			Reactions: reactions.list(row.ID),
+			CreatedAt: row.CreatedAt,
+			EditedAt:  row.EditedAt,
+		}
+		if row.QuotedReplyID != nil {
+			view.Quote = &apitypes.ReplyQuote{ReplyID: *row.QuotedReplyID}
+			if quoted, isVisible := quotedByID[*row.QuotedReplyID]; isVisible {
+				view.Quote.Author, view.Quote.Excerpt = authors.Find(quoted.AuthorID), new(buildExcerpt(quoted.Body))
+			}
+		}
+		return view
+	}), nil
+}
