@@ -30,7 +30,7 @@ CREATE TABLE games (
     distance integer NOT NULL CHECK (distance >= 0),
     possession text NOT NULL CHECK (possession IN ('', 'home', 'away')),
     is_overridden boolean NOT NULL,
-    feed_updated_at timestamptz,
+    reported_at timestamptz,
     revision integer NOT NULL,
     started_at timestamptz,
     finalized_at timestamptz,

@@ -48,8 +48,8 @@ type Game struct {
 	GameState
 	// IsOverridden is set while staff keep the score.
 	IsOverridden bool
-	// FeedUpdatedAt is the feed's timestamp on the last entry that was applied.
-	FeedUpdatedAt *time.Time
+	// ReportedAt is when the feed, an import or staff reported the state. Older feed entries are out of date.
+	ReportedAt *time.Time
 
 	// StartDate is the day of StartAt in the home time zone.
 	StartDate calendar.Date

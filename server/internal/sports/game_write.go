@@ -56,11 +56,7 @@ func SaveGame(tx *gorm.DB, clock *calendar.Calendar, gameID string, change func(
 	if stored.Revision == 0 {
 		writeRow = tx.Create
 	}
-	err := writeRow(&game).Error
-	if errors.Is(err, gorm.ErrForeignKeyViolated) {
-		return problem.NotFound("game %s: sport %q, team %q or team %q does not exist", gameID, game.SportID, game.HomeTeamID, game.AwayTeamID)
-	}
-	if err != nil {
+	if err := writeRow(&game).Error; err != nil {
 		return fmt.Errorf("save game %s: %w", gameID, err)
 	}
 	return nil

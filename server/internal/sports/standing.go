@@ -6,6 +6,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/sliceutil"
 )
 
@@ -29,6 +30,15 @@ type Standing struct {
 
 	// Team is loaded by FindStandings.
 	Team Team `gorm:"-"`
+}
+
+// ToAPI converts a standing that was loaded with its team.
+func (s Standing) ToAPI() apitypes.TeamStanding {
+	return apitypes.TeamStanding{
+		Conference: s.Conference, Team: s.Team.ToAPI(), UpdatedAt: s.UpdatedAt,
+		Wins: s.Wins, Losses: s.Losses, Ties: s.Ties,
+		ConfWins: s.ConfWins, ConfLosses: s.ConfLosses, ConfTies: s.ConfTies,
+	}
 }
 
 // FindStandings returns the rows that the query selects with their teams, by conference and leader first.

@@ -44,7 +44,7 @@ func (t Team) ToAPI() apitypes.Team {
 
 // SaveTeams inserts the teams, or replaces those with the same IDs.
 func SaveTeams(db *gorm.DB, teams ...Team) error {
-	if err := db.Clauses(clause.OnConflict{UpdateAll: true}).Create(&teams).Error; err != nil {
+	if err := db.Clauses(clause.OnConflict{UpdateAll: true}).CreateInBatches(teams, gameDayBatchSize).Error; err != nil {
 		return fmt.Errorf("save teams: %w", err)
 	}
 	return nil
@@ -109,4 +109,11 @@ func omitZeroValue[Value comparable](value Value) *Value {
 		return nil
 	}
 	return &value
+}
+
+func getValueOrZero[Value any](pointer *Value) (value Value) {
+	if pointer != nil {
+		value = *pointer
+	}
+	return value
 }

@@ -1,0 +1,206 @@
+package sports_test
+
+import (
+	"fmt"
+	"io"
+	"log/slog"
+	"net/http"
+	"net/http/httptest"
+	"strings"
+	"sync/atomic"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"redcrest/server/internal/adapter/gamefeed"
+	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/app"
+	"redcrest/server/internal/servertest"
+	"redcrest/server/internal/sports/sportstest"
+)
+
+// feedFixture is a server with one scheduled game, "game", and an HTTP feed.
+type feedFixture struct {
+	*servertest.Server
+	insider      *servertest.Client
+	body         atomic.Value
+	requestCount atomic.Int64
+	log          strings.Builder
+}
+
+func newFeedFixture(t *testing.T) *feedFixture {
+	t.Helper()
+	fixture := &feedFixture{}
+	feedServer := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
+		fixture.requestCount.Add(1)
+		_, _ = io.WriteString(writer, fixture.body.Load().(string))
+	}))
+	t.Cleanup(feedServer.Close)
+	client, err := gamefeed.NewClient(gamefeed.Settings{URL: feedServer.URL, Timeout: time.Minute})
+	require.NoError(t, err)
+	fixture.Server = servertest.New(t, func(deps *app.Dependencies) {
+		deps.GameFeed, deps.Logger = client, slog.New(slog.NewTextHandler(&fixture.log, nil))
+	})
+	fixture.insider = fixture.CreateInsider()
+	sportstest.CreateGame(t, fixture.Server, sportstest.GameOptions{ID: "game"})
+	return fixture
+}
+
+// buildEntry returns a live entry that was updated now. A field in extraFields replaces an earlier one.
+func (f *feedFixture) buildEntry(gameID string, homeScore int, extraFields ...string) string {
+	fields := fmt.Sprintf(`"id":%q,"updatedAt":%q,"status":"live","homeScore":%d,"awayScore":0`, gameID, f.Clock.Now().Format(time.RFC3339), homeScore)
+	return "{" + strings.Join(append([]string{fields}, extraFields...), ",") + "}"
+}
+
+func buildFeedBody(entries ...string) string {
+	return `{"games":[` + strings.Join(entries, ",") + `]}`
+}
+
+func (f *feedFixture) publishEntries(entries ...string) {
+	f.body.Store(buildFeedBody(entries...))
+	f.RunJobs()
+}
+
+func (f *feedFixture) overrideScore(homeScore int) {
+	f.insider.Put("/games/game/override", servertest.Body{"status": "live", "homeScore": homeScore, "awayScore": 0}).RequireSuccess()
+}
+
+func TestFeedUpdatesAGame(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+
+	fixture.publishEntries(fixture.buildEntry("game", 7, `"period":"Q2","clock":"8:42","down":2,"distance":6,"possession":"away"`))
+
+	game := fetchGame(fixture.insider, "game")
+	assert.Equal(t, "live 7 Q2 8:42 2 6 away\n", fmt.Sprintln(game.Status, game.HomeScore, *game.Period, *game.Clock, *game.Down, *game.Distance, *game.Possession))
+}
+
+func TestFeedAddsAGameWithItsWeather(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+
+	fixture.publishEntries(fixture.buildEntry("added", 0, `"sportId":"football","homeTeamId":"lakeview","awayTeamId":"cardinals"`,
+		`"startAt":"2026-10-14T11:00:00-04:00","weather":{"condition":"snow","temperatureF":0}`))
+
+	preview := servertest.Decode[apitypes.GamePreview](fixture.insider.Get("/games/added/preview"))
+	assert.Equal(t, apitypes.WeatherConditionSnow, preview.Forecast.Condition)
+}
+
+func TestFeedPlaceholderMidnightMeansTimeTBA(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+
+	fixture.publishEntries(fixture.buildEntry("game", 0, `"status":"scheduled","startAt":"2026-10-17T04:00:00Z"`))
+
+	game := fetchGame(fixture.insider, "game")
+	assert.True(t, game.IsTimeTBA)
+	assert.Equal(t, fixture.ParseTime("2026-10-17 12:00"), game.StartAt)
+}
+
+func TestBadFeedResponseFailsAndChangesNothing(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+	sportstest.CreateGame(t, fixture.Server, sportstest.GameOptions{ID: "second"})
+	expectedGame := fetchGame(fixture.insider, "game")
+	withBadEntry := func(field string) string {
+		return buildFeedBody(fixture.buildEntry("game", 7), fixture.buildEntry("second", 0, field))
+	}
+
+	for body, expectedError := range map[string]string{
+		"":                                "malformed",
+		"<html>":                          "malformed",
+		"{}":                              "no games",
+		buildFeedBody():                   "no games",
+		withBadEntry(`"homeScore":"7"`):   "malformed",
+		withBadEntry(`"homeScore":-1`):    "must be from 0",
+		withBadEntry(`"homeScore":null`):  "required with status live",
+		withBadEntry(`"status":"paused"`): `status "paused"`,
+		withBadEntry(`"down":5`):          "down 5",
+		withBadEntry(`"weather":{}`):      "weather",
+		withBadEntry(`"updatedAt":"2099-01-01T00:00:00Z"`): "in the future",
+	} {
+		fixture.body.Store(body)
+		assert.ErrorContains(t, fixture.FeedPoller.PollFeed(t.Context()), expectedError, body)
+		assert.Equal(t, expectedGame, fetchGame(fixture.insider, "game"), body)
+	}
+}
+
+func TestOutOfDateFeedEntryIsLoggedAndIgnored(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+	olderEntry := fixture.buildEntry("game", 7)
+	fixture.FakeClock.Advance(time.Second)
+	fixture.publishEntries(fixture.buildEntry("game", 14))
+
+	fixture.publishEntries(olderEntry)
+
+	assert.Equal(t, 14, fetchGame(fixture.insider, "game").HomeScore)
+	assert.Contains(t, fixture.log.String(), "out of date")
+}
+
+func TestUnknownFeedGamesDoNotBlockTheOthers(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+
+	fixture.publishEntries(
+		fixture.buildEntry("a-game", 0),
+		fixture.buildEntry("a-team", 0, `"sportId":"football","homeTeamId":"nowhere","awayTeamId":"cardinals","startAt":"2026-10-14T15:00:00Z"`),
+		fixture.buildEntry("game", 7),
+	)
+
+	assert.Equal(t, []string{"game"}, listGameIDs(fixture.insider, "status=live"))
+}
+
+func TestUnchangedFeedEntryRefreshesTheUpdateTimeButNotTheRevision(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+	fixture.publishEntries(fixture.buildEntry("game", 7))
+	expectedGame := fetchGame(fixture.insider, "game")
+	fixture.FakeClock.Advance(time.Minute)
+
+	fixture.publishEntries(fixture.buildEntry("game", 7))
+
+	expectedGame.UpdatedAt = fixture.Clock.Now()
+	assert.Equal(t, expectedGame, fetchGame(fixture.insider, "game"))
+}
+
+func TestStaffEditOverridesTheFeedUntilReleased(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+	fixture.overrideScore(3)
+	fixture.publishEntries(fixture.buildEntry("game", 7))
+	require.Equal(t, 3, fetchGame(fixture.insider, "game").HomeScore)
+
+	fixture.insider.Delete("/games/game/override").RequireSuccess()
+	fixture.RunJobs()
+
+	assert.Equal(t, 7, fetchGame(fixture.insider, "game").HomeScore)
+}
+
+func TestStalledFeedDoesNotUndoAReleasedStaffEdit(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+	fixture.publishEntries(fixture.buildEntry("game", 7))
+	fixture.FakeClock.Advance(time.Hour)
+	fixture.overrideScore(21)
+
+	fixture.insider.Delete("/games/game/override").RequireSuccess()
+	fixture.RunJobs()
+
+	assert.Equal(t, 21, fetchGame(fixture.insider, "game").HomeScore)
+}
+
+func TestFrequentFeedPollWaitsUntilAGameIsDue(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+	fixture.body.Store(buildFeedBody(fixture.buildEntry("game", 0)))
+	require.NoError(t, fixture.FeedPoller.PollFeedIfActive(t.Context()))
+	require.Zero(t, fixture.requestCount.Load())
+
+	fixture.FakeClock.Advance(24*time.Hour - 10*time.Minute)
+	require.NoError(t, fixture.FeedPoller.PollFeedIfActive(t.Context()))
+
+	assert.EqualValues(t, 1, fixture.requestCount.Load())
+}
