@@ -36,16 +36,16 @@ type teamResolver map[string]string
 func (d teamDirectory) buildResolver() teamResolver {
 	resolver := teamResolver{}
 	for teamID, team := range d {
-		resolver[NormalizeName(team.Name)] = teamID
+		resolver[csvimport.NormalizeKey(team.Name)] = teamID
 	}
 	for teamID := range d {
-		resolver[NormalizeName(teamID)] = cmp.Or(resolver[NormalizeName(teamID)], teamID)
+		resolver[csvimport.NormalizeKey(teamID)] = cmp.Or(resolver[csvimport.NormalizeKey(teamID)], teamID)
 	}
 	return resolver
 }
 
 func (r teamResolver) readTeamID(row *csvimport.Row, column string) string {
-	teamID, exists := r[NormalizeName(row.Get(column))]
+	teamID, exists := r[csvimport.NormalizeKey(row.Get(column))]
 	if !exists {
 		row.Reject(column, "%.40q is not a team: check the spelling, or import it with the kind teams", row.Get(column))
 	}
@@ -75,8 +75,8 @@ func importTeams(tx *gorm.DB, table *csvimport.Table) error {
 	storedIDs := directory.buildResolver()
 	teams := make([]Team, len(table.Rows))
 	for index, row := range table.Rows {
-		nameKey := NormalizeName(row.Get("name"))
-		teamID := cmp.Or(row.ReadText("id", maxTeamNameLength), storedIDs[nameKey], strings.ReplaceAll(nameKey, " ", "-"))
+		nameKey := csvimport.NormalizeKey(row.Get("name"))
+		teamID := cmp.Or(row.ReadText("id", maxTeamNameLength), storedIDs[nameKey], nameKey)
 		if storedID, exists := storedIDs[nameKey]; exists && storedID != teamID {
 			row.Reject("name", "%.40q already belongs to the team with the id %q", row.Get("name"), storedID)
 		} else if nameKey == "" {
