@@ -1,5 +1,26 @@
 package app
 
-type showServices struct{}
+import (
+	"github.com/gin-gonic/gin"
 
-func (a *App) wireShows() {}
+	"redcrest/server/internal/api"
+	"redcrest/server/internal/chat"
+	"redcrest/server/internal/chat/relay"
+	"redcrest/server/internal/show"
+)
+
+type showServices struct {
+	Shows *show.Service
+}
+
+func (a *App) wireShows() {
+	chatRelay := relay.New(a.redis, a.deps.RedisNamespace, a.deps.Logger)
+	a.Shows = show.NewService(a.DB, a.Clock, a.limiter, chatRelay, a.deps.CacheLifetime)
+	a.handlers.ShowsHandler = api.ShowsHandler{Shows: a.Shows}
+
+	chatServer := chat.NewServer(chat.Options{
+		DB: a.DB, Auth: a.Auth, Shows: a.Shows, Relay: chatRelay, Logger: a.deps.Logger, DecodeMessage: api.DecodeChatMessage,
+	})
+	a.router.GET("/socket.io/*any", gin.WrapH(chatServer))
+	a.closers = append(a.closers, chatServer.Close)
+}

@@ -1,0 +1,121 @@
+package show
+
+import (
+	"context"
+	"fmt"
+	"strconv"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/chat/relay"
+	"redcrest/server/internal/database"
+	"redcrest/server/internal/moderatorlog"
+	"redcrest/server/internal/pagination"
+	"redcrest/server/internal/problem"
+	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sliceutil"
+)
+
+const maxRemovedIDCount = 200
+
+// Message is a row of chat_messages. AuthorID is nil once the author's account is deleted.
+type Message struct {
+	ID             uuid.UUID
+	ShowID         uuid.UUID
+	Sequence       int
+	AuthorID       *uuid.UUID
+	Text           string
+	IdempotencyKey string
+	Removed        bool
+	CreatedAt      time.Time
+}
+
+// TableName implements GORM's Tabler.
+func (Message) TableName() string { return "chat_messages" }
+
+func (m Message) toAPI(author *apitypes.UserSummary) apitypes.ChatMessage {
+	return apitypes.ChatMessage{ID: m.ID, Sequence: m.Sequence, Author: author, Text: m.Text, IdempotencyKey: m.IdempotencyKey, CreatedAt: m.CreatedAt}
+}
+
+// FindMessages returns the messages with the given IDs, removed ones included. It skips unknown IDs.
+func FindMessages(db *gorm.DB, messageIDs []uuid.UUID) ([]Message, error) {
+	var messages []Message
+	if err := db.Where("id = ANY(?)", database.Array(messageIDs)).Find(&messages).Error; err != nil {
+		return nil, fmt.Errorf("read %d chat messages: %w", len(messageIDs), err)
+	}
+	return messages, nil
+}
+
+// ListMessages returns a page of the messages that the viewer may see, newest first.
+func (s *Service) ListMessages(ctx context.Context, viewerID, showID uuid.UUID, page pagination.Request) (apitypes.ChatMessagePage, error) {
+	db := s.db.WithContext(ctx)
+	if _, err := readShow(db, showID); err != nil {
+		return apitypes.ChatMessagePage{}, err
+	}
+	messages, nextCursor, err := readMessagePage(db, viewerID, showID, page)
+	if err != nil {
+		return apitypes.ChatMessagePage{}, err
+	}
+	removedIDs := []uuid.UUID{}
+	err = db.Model(&Message{}).Where("show_id = ? AND removed", showID).Order("sequence DESC").Limit(maxRemovedIDCount).Pluck("id", &removedIDs).Error
+	if err != nil {
+		return apitypes.ChatMessagePage{}, fmt.Errorf("list removed messages of show %s: %w", showID, err)
+	}
+	authors, err := s.loadUsers(db, sliceutil.Map(messages, func(message Message) *uuid.UUID { return message.AuthorID }))
+	items := sliceutil.Map(messages, func(message Message) apitypes.ChatMessage { return message.toAPI(authors.Find(message.AuthorID)) })
+	return apitypes.ChatMessagePage{Items: items, NextCursor: nextCursor, RemovedMessageIDs: removedIDs}, err
+}
+
+// readMessagePage uses a sequence as its cursor, so that a client can page from any message that it holds.
+func readMessagePage(db *gorm.DB, viewerID, showID uuid.UUID, page pagination.Request) ([]Message, *string, error) {
+	query := db.Where("show_id = ? AND NOT removed", showID).Where(profile.NotBlockedBy(viewerID, "author_id"))
+	if page.Cursor != nil {
+		sequence, err := strconv.Atoi(*page.Cursor)
+		if err != nil {
+			return nil, nil, problem.Invalid("invalid_request", "cursor %q is not a message sequence", *page.Cursor)
+		}
+		query = query.Where("sequence < ?", sequence)
+	}
+	var messages []Message
+	if err := query.Order("sequence DESC").Limit(page.Size() + 1).Find(&messages).Error; err != nil {
+		return nil, nil, fmt.Errorf("list messages of show %s: %w", showID, err)
+	}
+	if len(messages) <= page.Size() {
+		return messages, nil, nil
+	}
+	return messages[:page.Size()], new(strconv.Itoa(messages[page.Size()-1].Sequence)), nil
+}
+
+// RemoveMessage hides a message from every viewer at once, as the show's host or a moderator, and records the action.
+// Repeating it changes nothing.
+func (s *Service) RemoveMessage(ctx context.Context, viewer profile.Profile, messageID uuid.UUID) error {
+	db := s.db.WithContext(ctx)
+	message, err := database.TakeRow[Message](db.Where("id = ?", messageID), "chat message", messageID)
+	if err != nil {
+		return err
+	}
+	row, err := readShow(db, message.ShowID)
+	if err != nil {
+		return err
+	}
+	if err := row.requireManager(viewer); err != nil {
+		return err
+	}
+	err = db.Transaction(func(tx *gorm.DB) error {
+		update := tx.Model(&message).Where("NOT removed").Update("removed", true)
+		if update.Error != nil || update.RowsAffected == 0 {
+			return update.Error
+		}
+		return moderatorlog.RecordAction(tx, viewer.ID, moderatorlog.Action{
+			Kind: "removeChatMessage", TargetID: messageID.String(), TargetUserID: message.AuthorID, Detail: row.Title,
+		})
+	})
+	if err != nil {
+		return fmt.Errorf("remove chat message %s: %w", messageID, err)
+	}
+	s.relay.Publish(ctx, relay.Event{Name: relay.EventRemoved, ShowID: row.ID, Payload: map[string]any{"messageId": messageID}})
+	return nil
+}
