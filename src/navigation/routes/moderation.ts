@@ -1,3 +1,4 @@
+import { ModerationQueueScreen } from '../../screens/moderation/ModerationQueueScreen';
 import type { Routes } from './RouteDefinition';
 
 export type ModerationParamList = {
@@ -5,4 +6,6 @@ export type ModerationParamList = {
   Report: { targetId: string };
 };
 
-export const moderationRoutes: Routes<ModerationParamList> = {};
+export const moderationRoutes: Routes<ModerationParamList> = {
+  ModerationQueue: { component: ModerationQueueScreen, path: 'moderation' },
+};

@@ -1,0 +1,60 @@
+import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
+import type { Redemption } from '../../api/schema';
+import { RedemptionTicket } from '../../components/rewards/RedemptionTicket';
+import { RedemptionTimeline } from '../../components/rewards/RedemptionTimeline';
+import { Button, Notice, OfflineNotice, QueryView, Screen, SkeletonBlocks, Text } from '../../components/ui';
+import { useCancelRedemption, useRedemption } from '../../hooks/rewards/useRedemptions';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+function RedemptionAction({ redemption }: { redemption: Redemption }) {
+  const navigation = useAppNavigation();
+  const cancelRedemption = useCancelRedemption();
+  if (redemption.state !== 'requested') {
+    return (
+      <Button
+        label="View coin history"
+        variant="secondary"
+        onPress={() => navigation.navigate('CoinHistory')}
+      />
+    );
+  }
+  return (
+    <>
+      <OfflineNotice action="cancel" />
+      <Button
+        label="Cancel request"
+        variant="danger"
+        requiresNetwork
+        busy={cancelRedemption.isPending}
+        onPress={() => cancelRedemption.mutate(redemption)}
+      />
+    </>
+  );
+}
+
+export function RedemptionScreen({ route }: ScreenProps<'Redemption'>) {
+  const query = useRedemption(route.params.redemptionId);
+  return (
+    <Screen
+      title="Your reward"
+      onRefresh={query.refetch}
+      footer={query.data && <RedemptionAction redemption={query.data} />}
+    >
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[366, 184]} />}>
+        {redemption => (
+          <>
+            <RedemptionTicket redemption={redemption} />
+            {redemption.moderatorNote ? (
+              <Notice icon={ChatTextIcon} color={redemption.state === 'rejected' ? 'danger' : 'success'}>
+                <Text variant="captionStrong">Moderator's note: </Text>
+                {redemption.moderatorNote}
+              </Notice>
+            ) : null}
+            <RedemptionTimeline redemption={redemption} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
