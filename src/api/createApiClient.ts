@@ -2,6 +2,7 @@ import axios, { type AxiosRequestConfig } from 'axios';
 import type { SecureStorage } from '../platform';
 import { synchronizeServerClock } from '../utils/serverClock';
 import { ApiError, convertToApiError } from './ApiError';
+import { ETagCache } from './ETagCache';
 import { createRequests, type Requests } from './requests';
 import { Session } from './Session';
 
@@ -24,11 +25,12 @@ export function createApiClient({ baseUrl, secureStorage }: ApiClientOptions): A
     timeout: REQUEST_TIMEOUT_MS,
     paramsSerializer: { indexes: null },
   });
+  const etagCache = new ETagCache(http);
 
   async function sendRequest(config: AxiosRequestConfig, accessToken?: string): Promise<unknown> {
     try {
       const headers = { ...config.headers, Authorization: accessToken && `Bearer ${accessToken}` };
-      const response = await http.request<unknown>({ ...config, headers });
+      const response = await etagCache.sendRequest({ ...config, headers });
       synchronizeServerClock(String(response.headers.date));
       return response.data;
     } catch (error) {
@@ -38,6 +40,7 @@ export function createApiClient({ baseUrl, secureStorage }: ApiClientOptions): A
 
   const anonymous = createRequests(sendRequest);
   const session = new Session(secureStorage, anonymous);
+  session.status.subscribe(() => etagCache.clearEntries());
 
   async function sendAuthenticatedRequest(config: AxiosRequestConfig): Promise<unknown> {
     const accessToken = await session.getAccessToken();
