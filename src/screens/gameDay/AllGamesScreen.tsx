@@ -1,0 +1,32 @@
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { useState } from 'react';
+import { GameRow } from '../../components/gameDay/GameRow';
+import { EmptyState, PagedList, Screen, SegmentedControl } from '../../components/ui';
+import { useGameList } from '../../hooks/gameDay/useGameDay';
+import type { ScreenProps } from '../../navigation/types';
+
+const segments = [
+  { value: 'scheduled', label: 'Coming up' },
+  { value: 'final', label: 'Results' },
+] as const;
+
+const emptyTexts = {
+  scheduled: { title: 'No games scheduled', message: 'Check back when the schedule is out.' },
+  final: { title: 'No results yet', message: 'Check back after the first game.' },
+};
+
+export function AllGamesScreen({ route }: ScreenProps<'AllGames'>) {
+  const [status, setStatus] = useState<keyof typeof emptyTexts>('scheduled');
+  return (
+    <Screen title="All games" scrolls={false}>
+      <SegmentedControl options={segments} value={status} onChange={setStatus} />
+      <PagedList
+        key={status}
+        query={useGameList(route.params.sportId, status)}
+        getKey={game => game.id}
+        renderItem={game => <GameRow game={game} />}
+        empty={<EmptyState icon={CalendarBlankIcon} {...emptyTexts[status]} />}
+      />
+    </Screen>
+  );
+}

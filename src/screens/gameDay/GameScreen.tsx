@@ -1,0 +1,89 @@
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { useState, type ComponentType } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Game } from '../../api/schema';
+import { GameBackdrop } from '../../components/gameDay/GameBackdrop';
+import { GameSituationRow } from '../../components/gameDay/GameSituationRow';
+import { Scoreboard } from '../../components/gameDay/Scoreboard';
+import { ScorekeepingRow } from '../../components/gameDay/ScorekeepingRow';
+import { StandingsPanel } from '../../components/gameDay/StandingsPanel';
+import { WeatherPanel } from '../../components/gameDay/WeatherPanel';
+import {
+  IconButton,
+  QueryView,
+  RowGroup,
+  Screen,
+  SegmentedControl,
+  SkeletonBlocks,
+} from '../../components/ui';
+import { useGame, useRefreshGamePage } from '../../hooks/gameDay/useGame';
+import { useProfile } from '../../hooks/profile/useProfile';
+import { useSports } from '../../hooks/sports/useSports';
+import type { ScreenProps } from '../../navigation/types';
+import { usePlatform } from '../../platform';
+import { showToast } from '../../services/toast';
+import { spacing } from '../../styles';
+import { describeGame } from '../../utils/gameFormat';
+
+interface GameSegment {
+  label: string;
+  Panel: ComponentType<{ game: Game }>;
+  /** Stays at the foot of the screen while the segment is open. */
+  Footer?: ComponentType<{ gameId: string }>;
+}
+
+const segments: [GameSegment, ...GameSegment[]] = [
+  { label: 'Standings', Panel: StandingsPanel },
+  { label: 'Weather', Panel: WeatherPanel },
+];
+const segmentOptions = segments.map(segment => ({ value: segment.label, label: segment.label }));
+
+export function GameScreen({ route }: ScreenProps<'Game'>) {
+  const { shareText } = usePlatform();
+  const isStaff = useProfile().role !== 'fan';
+  const query = useGame(route.params.gameId);
+  const loadedGame = query.data;
+  const sport = useSports().data?.find(({ id }) => id === loadedGame?.sportId);
+  const [selectedLabel, setSelectedLabel] = useState<string>();
+  const { label, Panel, Footer } = segments.find(segment => segment.label === selectedLabel) ?? segments[0];
+
+  function shareGame(game: Game): void {
+    shareText(`${describeGame(game)}. Follow along on Redcrest.`).catch(() =>
+      showToast("Couldn't share this game. Try again.", 'error'),
+    );
+  }
+
+  return (
+    <Screen
+      title={sport?.name}
+      headerRight={
+        loadedGame && (
+          <View style={styles.shareButton}>
+            <IconButton icon={ExportIcon} label="Share this game" onPress={() => shareGame(loadedGame)} />
+          </View>
+        )
+      }
+      backdrop={loadedGame && <GameBackdrop game={loadedGame} />}
+      footer={loadedGame && Footer && <Footer gameId={loadedGame.id} />}
+      onRefresh={useRefreshGamePage()}
+    >
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[[104, 104, 104], 96, 44, 300]} />}>
+        {game => (
+          <>
+            <Scoreboard game={game} />
+            <RowGroup>
+              <GameSituationRow game={game} />
+              {isStaff && <ScorekeepingRow game={game} />}
+            </RowGroup>
+            <SegmentedControl options={segmentOptions} value={label} onChange={setSelectedLabel} />
+            <Panel game={game} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  shareButton: { marginRight: -spacing.md },
+});
