@@ -49,7 +49,7 @@ export function useSwipeNavigation({
   const gesture = usePanGesture({
     maxPointers: 1,
     // A single page leaves horizontal drags to a clip's seek slider.
-    ...(pageCount === 1 && { activeOffsetY: VERTICAL_ACTIVATION_DISTANCE }),
+    activeOffsetY: pageCount === 1 ? VERTICAL_ACTIVATION_DISTANCE : undefined,
     onActivate: () => {
       'worklet';
       axis.set(null);
