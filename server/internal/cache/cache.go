@@ -4,40 +4,32 @@ package cache
 import (
 	"context"
 	"time"
-
-	"github.com/maypok86/otter/v2"
-)
-
-const (
-	maxEntryCount = 1000
-	loadTimeout   = 10 * time.Second
 )
 
 // Cache holds read-only values for a lifetime measured in real time. Clone a value before changing it.
 type Cache[Key comparable, Value any] struct {
-	entries *otter.Cache[Key, Value]
+	store store
 }
 
 // New returns a cache. With a lifetime of zero, every Get calls its load function.
 func New[Key comparable, Value any](lifetime time.Duration) *Cache[Key, Value] {
-	if lifetime == 0 {
-		return &Cache[Key, Value]{}
-	}
-	return &Cache[Key, Value]{entries: otter.Must(&otter.Options[Key, Value]{
-		MaximumSize:      maxEntryCount,
-		ExpiryCalculator: otter.ExpiryWriting[Key, Value](lifetime),
-	})}
+	return &Cache[Key, Value]{store: newStore(lifetime, 0)}
+}
+
+// NewRefreshing returns a cache for values that are slow to load. After three lifetimes a value is
+// reloaded in the background, and after five it is no longer served.
+func NewRefreshing[Key comparable, Value any](lifetime time.Duration) *Cache[Key, Value] {
+	return &Cache[Key, Value]{store: newStore(5*lifetime, 3*lifetime)}
 }
 
 // Get returns the value for key. Concurrent misses share one call of load.
 func (c *Cache[Key, Value]) Get(ctx context.Context, key Key, load func(context.Context, Key) (Value, error)) (Value, error) {
-	if c.entries == nil {
-		return load(ctx, key)
-	}
-	return c.entries.Get(ctx, key, otter.LoaderFunc[Key, Value](func(ctx context.Context, key Key) (Value, error) {
-		// Other requests wait for this load, so the first request's cancellation must not end it.
-		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
-		defer cancel()
-		return load(ctx, key)
-	}))
+	stored, err := c.store.getValue(ctx, key, func(ctx context.Context) (any, error) { return load(ctx, key) })
+	value, _ := stored.(Value) // stored can be nil after an error.
+	return value, err
+}
+
+// Set replaces the value for key.
+func (c *Cache[Key, Value]) Set(key Key, value Value) {
+	c.store.setValue(key, value)
 }
