@@ -85,7 +85,7 @@ test.describe('without rewards', () => {
   test.use({ hasSampleSeason: false });
 
   test('empty states', async ({ phone, camera }) => {
-    await phone.launch(moderator, '/rewards');
+    await phone.launch({ ...moderator, role: 'moderator' }, '/rewards');
     await camera.capture('rewards-catalog-empty');
     await phone.relaunch('/moderation/rewards');
     await camera.capture('rewards-manage-empty');
