@@ -114,7 +114,5 @@ func TestRetainedMuteIsDeletedWhenItEnds(t *testing.T) {
 	server.SetTime("2026-10-21 12:00")
 	server.RunJobs()
 
-	var rowCount int64
-	require.NoError(t, server.DB.Table("retained_mutes").Count(&rowCount).Error)
-	assert.Zero(t, rowCount)
+	assert.Zero(t, countRows(t, server, "retained_mutes"))
 }

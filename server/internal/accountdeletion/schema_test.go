@@ -9,6 +9,11 @@ import (
 	"redcrest/server/internal/servertest"
 )
 
+func countRows(t *testing.T, server *servertest.Server, tableName string) (rowCount int64) {
+	require.NoError(t, server.DB.Table(tableName).Count(&rowCount).Error)
+	return rowCount
+}
+
 // listBlockingForeignKeys follows the cascades from profiles, and returns each foreign key on the way
 // that neither cascades nor sets a nullable column to null.
 func listBlockingForeignKeys(t *testing.T, server *servertest.Server) []string {
