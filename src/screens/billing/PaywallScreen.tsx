@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Logo } from '../../assets/art/Logo';
 import { LegalLink } from '../../components/auth/LegalLink';
 import { BillingNotice } from '../../components/billing/BillingNotice';
@@ -56,20 +56,6 @@ function PremiumOffer() {
       }
       footer={
         <>
-          {products.isLoading && <SkeletonBlocks heights={[[PLAN_HEIGHT, PLAN_HEIGHT]]} />}
-          {products.isLoadingError && (
-            <Notice color="danger" action={{ label: 'Retry', onPress: products.refetch }}>
-              We couldn't load prices from the App Store.
-            </Notice>
-          )}
-          {products.data && (
-            <PlanPicker
-              products={products.data}
-              selectedId={product?.id}
-              disabled={isBusy}
-              onSelect={setSelectedId}
-            />
-          )}
           <BillingNotice outcome={latestRequest.data} />
           <OfflineNotice action="subscribe" />
           <Button
@@ -82,7 +68,6 @@ function PremiumOffer() {
             disabled={!product || restore.isPending}
             busy={purchase.isPending}
             onPress={() => product && purchase.mutate(product.id)}
-            style={styles.subscribeButton}
           />
           <Text variant="caption" color="muted" align="center">
             Renews until you cancel. <LegalLink documentId="terms" /> · <LegalLink documentId="privacy" />
@@ -92,9 +77,27 @@ function PremiumOffer() {
     >
       <PaywallHero title="Hear it first" message="Go inside the program with Premium." />
       <PremiumBenefits />
-      <Text variant="caption" color="muted" align="center" style={styles.renewalTerms}>
-        Billed to your Apple Account. Cancel in the App Store at least 24 hours before it renews.
-      </Text>
+      <View style={styles.plans}>
+        {products.isLoading && <SkeletonBlocks heights={[[PLAN_HEIGHT, PLAN_HEIGHT]]} />}
+        {products.isLoadingError && (
+          <Notice color="danger" action={{ label: 'Retry', onPress: products.refetch }}>
+            We couldn't load prices from the App Store.
+          </Notice>
+        )}
+        {products.data && (
+          <PlanPicker
+            products={products.data}
+            selectedId={product?.id}
+            disabled={isBusy}
+            onSelect={setSelectedId}
+          />
+        )}
+      </View>
+      {!latestRequest.data && (
+        <Text variant="caption" color="muted" align="center">
+          Billed to your Apple Account. Cancel in the App Store at least 24 hours before it renews.
+        </Text>
+      )}
     </Screen>
   );
 }
@@ -113,6 +116,5 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>) {
 const styles = StyleSheet.create({
   hero: { marginBottom: spacing.sm },
   title: { marginTop: spacing.xs },
-  renewalTerms: { marginTop: 'auto' },
-  subscribeButton: { marginTop: spacing.xs },
+  plans: { marginTop: spacing.sm },
 });
