@@ -752,6 +752,20 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - health
+  /home:
+    get:
+      operationId: getHomeFeed
+      responses:
+        "200":
+          description: The whole Home tab, with the viewer's favorite sports first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HomeFeed"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - home
   /media:
     post:
       operationId: uploadMedia
@@ -2973,6 +2987,32 @@ components:
           enum:
             - ok
             - degraded
+    HomeFeed:
+      type: object
+      required:
+        - shows
+        - posts
+        - articles
+      properties:
+        game:
+          description: The university's live game, or else its next game, or else its last result.
+          allOf:
+            - $ref: "#/components/schemas/Game"
+        forecast:
+          $ref: "#/components/schemas/GameForecast"
+        shows:
+          type: array
+          description: The live shows, or else the next one.
+          items:
+            $ref: "#/components/schemas/Show"
+        posts:
+          type: array
+          items:
+            $ref: "#/components/schemas/InsiderItem"
+        articles:
+          type: array
+          items:
+            $ref: "#/components/schemas/InsiderItem"
     MediaKind:
       type: string
       enum:

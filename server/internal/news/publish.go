@@ -123,6 +123,14 @@ func (s *Service) SetPublished(ctx context.Context, user profile.Profile, itemID
 	})
 }
 
+// DeleteItemsOf deletes every item by the author. Call it before deleting the profile, which takes the cover photos along.
+func DeleteItemsOf(tx *gorm.DB, authorID uuid.UUID) error {
+	if err := tx.Delete(&insiderItem{}, "author_id = ?", authorID).Error; err != nil {
+		return fmt.Errorf("delete insider items of user %s: %w", authorID, err)
+	}
+	return nil
+}
+
 // changeItem locks the item, applies change and stores the result in one transaction.
 func (s *Service) changeItem(ctx context.Context, user profile.Profile, itemID uuid.UUID, change func(*gorm.DB, *insiderItem) error) (apitypes.InsiderItem, error) {
 	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) (apitypes.InsiderItem, error) {

@@ -12,6 +12,7 @@ import (
 
 	"redcrest/server/internal/media/mediatest"
 	"redcrest/server/internal/moderatorlog"
+	"redcrest/server/internal/news"
 	"redcrest/server/internal/notification"
 	"redcrest/server/internal/servertest"
 	"redcrest/server/internal/textfilter"
@@ -182,4 +183,16 @@ func TestModeratorsUnpublishingIsRecorded(t *testing.T) {
 	var action moderatorlog.Action
 	require.NoError(t, server.DB.Where("target_id = ?", item.ID.String()).Take(&action).Error)
 	assert.Equal(t, "unpublishInsiderItem", action.Kind)
+}
+
+func TestDeleteItemsOfKeepsOtherAuthorsItems(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	insider := server.CreateInsider()
+	publishItem(insider, nil)
+	otherItem := publishItem(server.CreateInsider(), nil)
+
+	require.NoError(t, news.DeleteItemsOf(server.DB, insider.UserID))
+
+	assert.Equal(t, getIDs(otherItem), getIDs(readPage(insider, "/insider-items").Items...))
 }
