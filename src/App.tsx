@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { createQueryClient } from './api/createQueryClient';
 import { AppProviders } from './AppProviders';
+import { PodcastAudio } from './components/podcast/PodcastAudio';
 import { AppNavigation } from './navigation/AppNavigation';
 import type { Platform } from './platform';
 
@@ -18,6 +19,7 @@ export function App({ platform }: { platform: Platform }) {
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? windowlessMetrics}>
       <AppProviders platform={platform} queryClient={queryClient}>
         <AppNavigation />
+        <PodcastAudio />
       </AppProviders>
     </SafeAreaProvider>
   );

@@ -1,9 +1,14 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { DotsThreeCircleIcon } from 'phosphor-react-native/src/icons/DotsThreeCircle';
 import { FootballIcon } from 'phosphor-react-native/src/icons/Football';
 import { GameControllerIcon } from 'phosphor-react-native/src/icons/GameController';
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
+import { MiniPlayer } from '../components/podcast/MiniPlayer';
 import { Icon } from '../components/ui';
 import { ArcadeScreen } from '../screens/arcade/ArcadeScreen';
 import { CommunityScreen } from '../screens/community/CommunityScreen';
@@ -30,10 +35,20 @@ export type TabParamList = Record<'Home' | 'GameDay' | 'Community' | 'Arcade' | 
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
+function renderTabBar(props: BottomTabBarProps) {
+  return (
+    <>
+      <MiniPlayer />
+      <BottomTabBar {...props} />
+    </>
+  );
+}
+
 export function MainTabs() {
   const { colors } = useTheme();
   return (
     <Tab.Navigator
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.text,

@@ -1,0 +1,52 @@
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { ItemFields } from '../../components/news/ItemFields';
+import { Button, IconButton, OfflineNotice, Screen } from '../../components/ui';
+import { useItemForm } from '../../hooks/news/useItemForm';
+import { usePublishItem } from '../../hooks/news/useItemMutations';
+import { useFormDraft } from '../../hooks/useFormDraft';
+import type { ScreenProps } from '../../navigation/types';
+import { usePlatform } from '../../platform';
+import { showToast } from '../../services/toast';
+
+export function InsiderComposerScreen({ navigation }: ScreenProps<'InsiderComposer'>) {
+  const { dialogs } = usePlatform();
+  const itemForm = useItemForm();
+  const deleteDraft = useFormDraft('insider-item', itemForm.form);
+  const publishItem = usePublishItem(itemForm.uploads, deleteDraft);
+
+  const submitItem = itemForm.form.handleSubmit(values =>
+    publishItem.mutate(values, {
+      onSuccess(item) {
+        showToast('Published');
+        navigation.replace('InsiderItem', { itemId: item.id });
+      },
+    }),
+  );
+
+  async function discardDraft() {
+    if (
+      !(await dialogs.confirm({ title: 'Discard this draft?', confirmLabel: 'Discard', destructive: true }))
+    )
+      return;
+    await deleteDraft();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      kind="cover"
+      title="Composer"
+      headerRight={
+        <IconButton icon={TrashIcon} label="Discard draft" weight="regular" onPress={discardDraft} />
+      }
+      footer={
+        <>
+          <OfflineNotice action="publish" />
+          <Button label="Publish" requiresNetwork busy={publishItem.isPending} onPress={submitItem} />
+        </>
+      }
+    >
+      <ItemFields itemForm={itemForm} />
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
+import { Byline } from '../../components/news/Byline';
+import { ItemBody } from '../../components/news/ItemBody';
+import { ItemHero } from '../../components/news/ItemHero';
+import { itemKinds } from '../../components/news/itemKinds';
+import { ItemOverline } from '../../components/news/ItemOverline';
+import { LockedPanel } from '../../components/news/LockedPanel';
+import { EpisodeControls } from '../../components/podcast/EpisodeControls';
+import {
+  Column,
+  Divider,
+  IconButton,
+  Notice,
+  QueryView,
+  Row,
+  Screen,
+  SkeletonBlocks,
+  Text,
+} from '../../components/ui';
+import { useInsiderItem } from '../../hooks/news/useInsiderItems';
+import { useItemMenu } from '../../hooks/news/useItemMenu';
+import { getItemPath } from '../../hooks/news/useOpenItem';
+import type { ScreenProps } from '../../navigation/types';
+import { usePlatform } from '../../platform';
+import { isWithdrawn } from '../../utils/errors';
+
+export function InsiderItemScreen({ route }: ScreenProps<'InsiderItem'>) {
+  const { shareText } = usePlatform();
+  const query = useInsiderItem(route.params.itemId);
+  const shownItem = isWithdrawn(query.error) ? undefined : query.data;
+  const showMenu = useItemMenu(shownItem);
+
+  return (
+    <Screen
+      title={shownItem && itemKinds[shownItem.kind].label}
+      tint={shownItem?.kind === 'podcast' ? 'accent' : undefined}
+      headerRight={
+        shownItem && (
+          <Row>
+            {shownItem.published && (
+              <IconButton
+                icon={ExportIcon}
+                label="Share"
+                onPress={() => shareText(`${shownItem.title}\nredcrest://${getItemPath(shownItem)}`)}
+              />
+            )}
+            {showMenu && <IconButton icon={DotsThreeIcon} label="Manage" onPress={showMenu} />}
+          </Row>
+        )
+      }
+    >
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[200, 58, 40, 16, 16, 16, 16]} />}>
+        {item => (
+          <Column gap="lg">
+            {!item.published && <Notice icon={EyeSlashIcon}>Unpublished. Fans can't see this.</Notice>}
+            <ItemHero item={item} />
+            <Column gap="xs">
+              <ItemOverline item={item} detail={item.tag} color="accentText" />
+              <Text variant="title" role="heading">
+                {item.title}
+              </Text>
+            </Column>
+            <Byline item={item} />
+            {item.kind === 'podcast' && !item.locked && <EpisodeControls episode={item} />}
+            <Divider />
+            {item.body === undefined ? <LockedPanel item={item} /> : <ItemBody body={item.body} />}
+          </Column>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
