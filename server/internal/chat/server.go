@@ -45,6 +45,8 @@ type Server struct {
 	viewers *viewerRegistry
 	cancel  context.CancelFunc
 	loops   sync.WaitGroup
+	// relayStarted is closed when the first subscription has succeeded or failed.
+	relayStarted chan struct{}
 }
 
 // NewServer returns a server that relays events until Close.
@@ -60,13 +62,15 @@ func NewServer(options Options) *Server {
 	s.sockets.Use(s.acceptConnection)
 	s.sockets.Of("/", func(arguments ...any) { arguments[0].(*socket.Socket).Data().(*connection).startListening() })
 
-	s.loops.Go(func() { options.Relay.Subscribe(ctx, s.deliverEvent) })
+	s.relayStarted = make(chan struct{})
+	s.loops.Go(func() { s.relayEvents(ctx) })
 	s.loops.Go(func() { s.reportViewers(ctx) })
 	return s
 }
 
 // ServeHTTP upgrades a request to a Socket.IO connection.
 func (s *Server) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+	<-s.relayStarted
 	// maxPacketBytes counts compressed bytes, so compression is never negotiated.
 	request.Header.Del("Sec-WebSocket-Extensions")
 	s.handler.ServeHTTP(writer, request)
@@ -83,6 +87,15 @@ func (s *Server) Close() error {
 func getShowRoom(showID uuid.UUID) socket.Room { return socket.Room("show:" + showID.String()) }
 
 func getUserRoom(userID uuid.UUID) socket.Room { return socket.Room("user:" + userID.String()) }
+
+func (s *Server) relayEvents(ctx context.Context) {
+	markStarted := sync.OnceFunc(func() { close(s.relayStarted) })
+	defer markStarted()
+	s.options.Relay.Subscribe(ctx, func(event relay.Event) {
+		s.deliverEvent(event)
+		markStarted()
+	})
+}
 
 // deliverEvent encodes the event once and writes it to this instance's viewers.
 func (s *Server) deliverEvent(event relay.Event) {
