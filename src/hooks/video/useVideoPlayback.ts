@@ -1,4 +1,4 @@
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { ReactVideoProps, VideoRef } from 'react-native-video';
 import { useIsScreenActive } from '../useIsScreenActive';
 import { useExclusivePlayback } from './useExclusivePlayback';
@@ -15,14 +15,18 @@ export function useVideoPlayback(videoRef: RefObject<VideoRef | null>, autoPlays
   const [positionSeconds, setPositionSeconds] = useState(0);
   const [durationSeconds, setDurationSeconds] = useState(0);
   const isScreenActive = useIsScreenActive();
+  const playsOnActivation = useRef(autoPlays);
 
   useEffect(() => {
-    if (autoPlays) setIsPlaying(true);
-  }, [autoPlays, setIsPlaying]);
-
-  useEffect(() => {
-    if (!isScreenActive) setIsPlaying(false);
-  }, [isScreenActive, setIsPlaying]);
+    if (isScreenActive && playsOnActivation.current) {
+      playsOnActivation.current = false;
+      setIsPlaying(true);
+    } else if (!isScreenActive && isPlaying) {
+      // A video that starts by itself also resumes by itself.
+      playsOnActivation.current = autoPlays;
+      setIsPlaying(false);
+    }
+  }, [autoPlays, isPlaying, isScreenActive, setIsPlaying]);
 
   function seekTo(seconds: number) {
     videoRef.current?.seek(seconds);

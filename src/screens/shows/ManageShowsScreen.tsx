@@ -1,0 +1,71 @@
+import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useState } from 'react';
+import type { Show } from '../../api/schema';
+import { ManagedShowCard } from '../../components/shows/ManagedShowCard';
+import { ReplaySheet } from '../../components/shows/ReplaySheet';
+import {
+  Button,
+  Column,
+  EmptyState,
+  OfflineNotice,
+  PagedList,
+  Screen,
+  SectionHeader,
+  SkeletonBlocks,
+} from '../../components/ui';
+import { useManagedShows } from '../../hooks/shows/useShows';
+import type { ScreenProps } from '../../navigation/types';
+
+export function ManageShowsScreen({ navigation }: ScreenProps<'ManageShows'>) {
+  const query = useManagedShows();
+  const [replayShow, setReplayShow] = useState<Show>();
+  const { liveShows = [], upcomingShows = [], items = [] } = query.data?.pages[0] ?? {};
+
+  const renderCard = (show: Show) => (
+    <ManagedShowCard key={show.id} show={show} onEditReplay={() => setReplayShow(show)} />
+  );
+
+  const header = (
+    <Column gap="md">
+      {liveShows.map(renderCard)}
+      {upcomingShows.length > 0 && <SectionHeader title="Scheduled" />}
+      {upcomingShows.map(renderCard)}
+      {items.length > 0 && <SectionHeader title="Past shows" />}
+    </Column>
+  );
+  const footer = query.data && (
+    <>
+      <OfflineNotice action="manage shows" />
+      <Button
+        label="Schedule a show"
+        icon={PlusIcon}
+        requiresNetwork
+        onPress={() => navigation.navigate('ShowEditor')}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <Screen title="Manage shows" scrolls={false} footer={footer}>
+        <PagedList
+          query={query}
+          appearance="spaced"
+          header={header}
+          getKey={show => show.id}
+          renderItem={renderCard}
+          skeleton={<SkeletonBlocks heights={[140, 140, 140]} />}
+          empty={
+            <EmptyState
+              icon={BroadcastIcon}
+              title="No past shows"
+              message="Schedule a show and go live. When it ends, attach its replay here."
+            />
+          }
+        />
+      </Screen>
+      {replayShow && <ReplaySheet show={replayShow} onClose={() => setReplayShow(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { MonitorPlayIcon } from 'phosphor-react-native/src/icons/MonitorPlay';
+import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
+import { ShowBanner } from '../../components/shows/ShowBanner';
+import { ShowRow } from '../../components/shows/ShowRow';
+import {
+  Column,
+  EmptyState,
+  IconButton,
+  ListRow,
+  PagedList,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  SkeletonBlocks,
+} from '../../components/ui';
+import { useProfile } from '../../hooks/profile/useProfile';
+import { useShows } from '../../hooks/shows/useShows';
+import type { ScreenProps } from '../../navigation/types';
+
+export function ShowsScreen({ navigation }: ScreenProps<'Shows'>) {
+  const query = useShows();
+  const isStaff = useProfile().role !== 'fan';
+  const { liveShows = [], upcomingShows = [] } = query.data?.pages[0] ?? {};
+
+  const header = (
+    <Column gap="md">
+      {liveShows.map(show => (
+        <ShowBanner key={show.id} show={show} isLarge />
+      ))}
+      <SectionHeader title="Upcoming" />
+      <RowGroup>
+        {upcomingShows.map(show => (
+          <ShowRow key={show.id} show={show} />
+        ))}
+        {upcomingShows.length === 0 && (
+          <ListRow title="No shows scheduled" subtitle="Check back closer to game day." />
+        )}
+      </RowGroup>
+      <SectionHeader title="Replays" />
+    </Column>
+  );
+
+  return (
+    <Screen
+      title="Live shows"
+      scrolls={false}
+      headerRight={
+        isStaff && (
+          <IconButton
+            icon={SlidersHorizontalIcon}
+            label="Manage shows"
+            onPress={() => navigation.navigate('ManageShows')}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={query}
+        header={header}
+        getKey={show => show.id}
+        renderItem={show => <ShowRow show={show} />}
+        skeleton={<SkeletonBlocks heights={[290, 84, 84, 84]} />}
+        empty={
+          <EmptyState
+            icon={MonitorPlayIcon}
+            title="No replays"
+            message="Miss a show and you can catch it here afterward."
+          />
+        }
+      />
+    </Screen>
+  );
+}
