@@ -3,7 +3,7 @@ import type { Media } from '../../api/schema';
 import { usePlatform, type MenuAction } from '../../platform';
 import { showToast } from '../../services/toast';
 
-export const PERMISSION_DENIED_MESSAGE = 'Allow Redcrest to add to your photos in Settings, then save again.';
+export const PERMISSION_DENIED_MESSAGE = 'Allow Redcrest to add to your photos.';
 
 type SavableMedia = Pick<Media, 'url' | 'kind'>;
 
