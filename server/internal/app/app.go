@@ -15,6 +15,7 @@ import (
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/api"
+	"redcrest/server/internal/arcade/content"
 	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/jobs"
@@ -102,13 +103,16 @@ func (a *App) Handler() http.Handler {
 	return a.router
 }
 
-// Migrate brings the database up to this release.
+// Migrate brings the schema and the shipped arcade content up to this release.
 func (a *App) Migrate(ctx context.Context) error {
 	pool, err := a.DB.DB()
 	if err != nil {
 		return err
 	}
-	return migrations.Apply(ctx, pool)
+	if err := migrations.Apply(ctx, pool); err != nil {
+		return err
+	}
+	return content.LoadShippedBanks(a.DB.WithContext(ctx))
 }
 
 // Close releases resources in the reverse order of their creation.

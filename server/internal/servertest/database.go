@@ -18,6 +18,7 @@ import (
 
 	"redcrest/server/dev/scratchdb"
 	"redcrest/server/internal/app"
+	"redcrest/server/internal/arcade/content"
 	"redcrest/server/migrations"
 )
 
@@ -36,7 +37,7 @@ func CreateEmptyDatabase(t testing.TB) string {
 func createDatabase(t testing.TB) string {
 	t.Helper()
 	template.once.Do(func() {
-		template.name = "redcrest_template_" + hashFiles(t, migrations.Files)
+		template.name = "redcrest_template_" + hashFiles(t, migrations.Files, content.ShippedFiles)
 		template.err = createTemplateIfMissing(t, template.name)
 	})
 	require.NoError(t, template.err, "tests need PostgreSQL: start it or set DATABASE_URL")

@@ -1,0 +1,7 @@
+package sample
+
+import "context"
+
+func (s *season) loadPickem(context.Context) error {
+	return nil
+}

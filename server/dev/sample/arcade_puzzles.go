@@ -1,0 +1,7 @@
+package sample
+
+import "context"
+
+func (s *season) playPuzzles(context.Context, arcadePlayer) error {
+	return nil
+}
