@@ -80,6 +80,50 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - account
+  /arcade:
+    get:
+      operationId: getArcadeOverview
+      responses:
+        "200":
+          description: The whole Arcade tab.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ArcadeOverview"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - arcade
+  /arcade/statistics:
+    get:
+      operationId: getArcadeStatistics
+      responses:
+        "200":
+          description: The signed-in user's streak history and totals.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ArcadeStatistics"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - arcade
+  /arcade/announcements/dismissals:
+    post:
+      operationId: dismissCoinAnnouncements
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AnnouncementDismissalInput"
+      responses:
+        "204":
+          description: The announcements will not be returned again.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - arcade
   /auth/email/request:
     post:
       operationId: requestEmailCode
@@ -766,6 +810,28 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - home
+  /leaderboards/{period}:
+    get:
+      operationId: getLeaderboard
+      parameters:
+        - name: period
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/LeaderboardPeriod"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Fans by coins earned, then by who reached that total first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LeaderboardPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - leaderboards
   /media:
     post:
       operationId: uploadMedia
@@ -1093,6 +1159,47 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - news
+  /arcade/poll:
+    get:
+      operationId: getPoll
+      responses:
+        "200":
+          description: Today's poll and the signed-in user's vote.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PollGame"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - poll
+  /arcade/poll/{arcadeGameId}/votes:
+    post:
+      operationId: castPollVote
+      x-skip-profile-read: true
+      parameters:
+        - name: arcadeGameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ArcadeGameId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PollVoteInput"
+      responses:
+        "200":
+          description: The poll with its results.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PollMove"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - poll
   /handles/{handle}:
     get:
       operationId: getHandleAvailability
@@ -2129,6 +2236,47 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - tickets
+  /arcade/trivia:
+    get:
+      operationId: getTrivia
+      responses:
+        "200":
+          description: Today's trivia and the signed-in user's progress.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TriviaGame"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - trivia
+  /arcade/trivia/{arcadeGameId}/answers:
+    post:
+      operationId: answerTriviaQuestion
+      x-skip-profile-read: true
+      parameters:
+        - name: arcadeGameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ArcadeGameId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TriviaAnswerInput"
+      responses:
+        "200":
+          description: The game after the answer.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TriviaMove"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - trivia
 components:
   securitySchemes:
     bearerAuth:
@@ -2187,6 +2335,7 @@ components:
     ProblemCode:
       type: string
       enum:
+        - already_answered
         - already_posted
         - apple_credential_invalid
         - balance_negative
@@ -2197,6 +2346,8 @@ components:
         - code_incorrect
         - email_invalid
         - forbidden
+        - game_locked
+        - game_unavailable
         - handle_taken
         - insufficient_coins
         - internal_error
@@ -2235,6 +2386,210 @@ components:
         email:
           type: string
           description: Absent when the server has no contact address.
+    ArcadeGameId:
+      type: string
+      minLength: 1
+      maxLength: 200
+    ArcadeGameKind:
+      type: string
+      enum:
+        - trivia
+        - word
+        - nameplayer
+        - poll
+        - pickem
+        - showdown
+        - prediction
+    ArcadeTile:
+      type: object
+      required:
+        - id
+        - kind
+        - state
+        - detail
+        - coinsEarned
+      properties:
+        id:
+          type: string
+          description: The ID of a daily game, and otherwise the kind.
+        kind:
+          $ref: "#/components/schemas/ArcadeGameKind"
+        state:
+          type: string
+          enum:
+            - playable
+            - done
+            - unavailable
+          description: "`playable` means that the user has a move to make."
+        detail:
+          type: string
+          description: One line of progress, such as "2 of 6 picked".
+        coinsEarned:
+          type: integer
+    PlayReceipt:
+      type: object
+      description: What one move changed. A repeated move changes nothing.
+      required:
+        - coinsAwarded
+        - streakBonusCoins
+        - streakExtended
+        - streakDays
+        - balance
+      properties:
+        coinsAwarded:
+          type: integer
+        streakBonusCoins:
+          type: integer
+        streakExtended:
+          type: boolean
+          description: True for the first play of the day.
+        streakDays:
+          type: integer
+        balance:
+          type: integer
+    Streak:
+      type: object
+      required:
+        - days
+        - longestDays
+        - playedToday
+        - bonusCoins
+        - bonusEarnedToday
+        - nextBonusDay
+        - cycle
+      properties:
+        days:
+          type: integer
+        longestDays:
+          type: integer
+        playedToday:
+          type: boolean
+        bonusCoins:
+          type: integer
+        bonusEarnedToday:
+          type: boolean
+        nextBonusDay:
+          type: integer
+          description: The streak length that pays the next bonus.
+        cycle:
+          type: array
+          description: The seven days of the current bonus cycle, which include today.
+          items:
+            $ref: "#/components/schemas/StreakDay"
+    StreakDay:
+      type: object
+      required:
+        - date
+        - played
+        - isToday
+      properties:
+        date:
+          type: string
+          format: date
+        played:
+          type: boolean
+        isToday:
+          type: boolean
+    CoinAnnouncement:
+      type: object
+      description: Coins from a settlement that the user has not been told about.
+      required:
+        - gameId
+        - kind
+        - title
+        - amount
+      properties:
+        gameId:
+          type: string
+        kind:
+          $ref: "#/components/schemas/ArcadeGameKind"
+        title:
+          type: string
+        amount:
+          type: integer
+    AnnouncementDismissalInput:
+      type: object
+      additionalProperties: false
+      required:
+        - gameIds
+      properties:
+        gameIds:
+          type: array
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/ArcadeGameId"
+          x-go-name: GameIDs
+    ArcadeOverview:
+      type: object
+      required:
+        - coins
+        - streak
+        - games
+        - resetsAt
+        - rewardsInReachCount
+        - announcements
+      properties:
+        coins:
+          type: integer
+        streak:
+          $ref: "#/components/schemas/Streak"
+        games:
+          type: array
+          items:
+            $ref: "#/components/schemas/ArcadeTile"
+        resetsAt:
+          type: string
+          format: date-time
+        weeklyRank:
+          type: integer
+        rewardsInReachCount:
+          type: integer
+        announcements:
+          type: array
+          items:
+            $ref: "#/components/schemas/CoinAnnouncement"
+    ArcadeGameTotals:
+      type: object
+      required:
+        - kind
+        - playedCount
+        - paidCount
+        - coins
+      properties:
+        kind:
+          $ref: "#/components/schemas/ArcadeGameKind"
+        playedCount:
+          type: integer
+        paidCount:
+          type: integer
+          description: The games that earned coins.
+        coins:
+          type: integer
+    ArcadeStatistics:
+      type: object
+      required:
+        - today
+        - streak
+        - playedDates
+        - games
+      properties:
+        today:
+          type: string
+          format: date
+        streak:
+          $ref: "#/components/schemas/Streak"
+        playedDates:
+          type: array
+          items:
+            type: string
+            format: date
+          description: Oldest first.
+        games:
+          type: array
+          items:
+            $ref: "#/components/schemas/ArcadeGameTotals"
+        bestWeeklyFinish:
+          $ref: "#/components/schemas/WeeklyFinish"
     EmailAddress:
       type: string
       minLength: 1
@@ -3013,6 +3368,78 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/InsiderItem"
+    LeaderboardPeriod:
+      type: string
+      enum:
+        - weekly
+        - season
+        - last-week
+    LeaderboardEntry:
+      type: object
+      required:
+        - rank
+        - coins
+        - user
+      properties:
+        rank:
+          type: integer
+        coins:
+          type: integer
+        user:
+          $ref: "#/components/schemas/UserSummary"
+    OwnLeaderboardEntry:
+      type: object
+      required:
+        - coins
+      properties:
+        rank:
+          type: integer
+          description: Absent until the user has earned coins in the period.
+        coins:
+          type: integer
+        coinsToPass:
+          type: integer
+          description: The coins needed to pass the fan one rank above.
+    LeaderboardPage:
+      type: object
+      required:
+        - items
+        - currentUserEntry
+        - firstDay
+        - lastDay
+        - endsAt
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/LeaderboardEntry"
+        nextCursor:
+          type: string
+        currentUserEntry:
+          $ref: "#/components/schemas/OwnLeaderboardEntry"
+        firstDay:
+          type: string
+          format: date
+        lastDay:
+          type: string
+          format: date
+        endsAt:
+          type: string
+          format: date-time
+    WeeklyFinish:
+      type: object
+      required:
+        - weekStart
+        - rank
+        - coins
+      properties:
+        weekStart:
+          type: string
+          format: date
+        rank:
+          type: integer
+        coins:
+          type: integer
     MediaKind:
       type: string
       enum:
@@ -3232,6 +3659,71 @@ components:
           type: array
           items:
             type: string
+    PollVoteInput:
+      type: object
+      additionalProperties: false
+      required:
+        - optionIndex
+      properties:
+        optionIndex:
+          type: integer
+          minimum: 0
+          maximum: 3
+    PollResult:
+      type: object
+      required:
+        - optionIndex
+        - voteCount
+        - percents
+        - coinsAwarded
+      properties:
+        optionIndex:
+          type: integer
+        voteCount:
+          type: integer
+        percents:
+          type: array
+          items:
+            type: integer
+          description: One per option.
+        coinsAwarded:
+          type: integer
+    PollGame:
+      type: object
+      description: "`result` is present once the user has voted."
+      required:
+        - id
+        - date
+        - locksAt
+        - question
+        - options
+      properties:
+        id:
+          type: string
+        date:
+          type: string
+          format: date
+        locksAt:
+          type: string
+          format: date-time
+        question:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        result:
+          $ref: "#/components/schemas/PollResult"
+    PollMove:
+      type: object
+      required:
+        - game
+        - receipt
+      properties:
+        game:
+          $ref: "#/components/schemas/PollGame"
+        receipt:
+          $ref: "#/components/schemas/PlayReceipt"
     Handle:
       type: string
       minLength: 3
@@ -4292,3 +4784,110 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/TicketGame"
+    TriviaAnswerInput:
+      type: object
+      additionalProperties: false
+      required:
+        - questionIndex
+        - optionIndex
+      properties:
+        questionIndex:
+          type: integer
+          minimum: 0
+          maximum: 4
+        optionIndex:
+          type: integer
+          minimum: 0
+          maximum: 3
+    TriviaResult:
+      type: object
+      required:
+        - optionIndex
+        - correctOptionIndex
+        - explanation
+        - correctPercent
+        - voided
+        - coinsAwarded
+      properties:
+        optionIndex:
+          type: integer
+        correctOptionIndex:
+          type: integer
+        explanation:
+          type: string
+        correctPercent:
+          type: integer
+        voided:
+          type: boolean
+          description: A voided question pays everyone who answered it.
+        coinsAwarded:
+          type: integer
+    TriviaQuestion:
+      type: object
+      required:
+        - category
+        - text
+        - options
+      properties:
+        category:
+          type: string
+        text:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        result:
+          $ref: "#/components/schemas/TriviaResult"
+    TriviaStatistics:
+      type: object
+      required:
+        - playedCount
+        - correctPercent
+        - perfectCount
+      properties:
+        playedCount:
+          type: integer
+        correctPercent:
+          type: integer
+        perfectCount:
+          type: integer
+    TriviaGame:
+      type: object
+      description: A question has `result` once answered, and the game has `statistics` once finished.
+      required:
+        - id
+        - date
+        - locksAt
+        - questions
+        - score
+        - coinsAwarded
+      properties:
+        id:
+          type: string
+        date:
+          type: string
+          format: date
+        locksAt:
+          type: string
+          format: date-time
+        questions:
+          type: array
+          items:
+            $ref: "#/components/schemas/TriviaQuestion"
+        score:
+          type: integer
+        coinsAwarded:
+          type: integer
+        statistics:
+          $ref: "#/components/schemas/TriviaStatistics"
+    TriviaMove:
+      type: object
+      required:
+        - game
+        - receipt
+      properties:
+        game:
+          $ref: "#/components/schemas/TriviaGame"
+        receipt:
+          $ref: "#/components/schemas/PlayReceipt"

@@ -54,6 +54,7 @@ func newDevServer(config *settings, baseURL string) (*devServer, error) {
 	if err != nil {
 		return nil, err
 	}
+	s.routes.GET("/dev/arcade/:arcadeGameId/answer", respondWithJSON(s.getArcadeAnswer))
 	s.routes.GET("/dev/clock", respondWithJSON(s.getClock))
 	s.routes.PUT("/dev/clock", respondWithJSON(s.putClock))
 	s.routes.POST("/dev/jobs/run", respondWithJSON(s.runJobs))

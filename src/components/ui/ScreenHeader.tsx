@@ -13,10 +13,12 @@ export interface ScreenHeaderProps {
   /** `tab` has a large title, `detail` a back button, and `cover` a close button. */
   kind?: 'tab' | 'detail' | 'cover';
   title?: string;
+  /** Follows the title of a `detail` or `cover` screen. */
+  titleAccessory?: ReactNode;
   headerRight?: ReactNode;
 }
 
-export function ScreenHeader({ kind = 'detail', title, headerRight }: ScreenHeaderProps) {
+export function ScreenHeader({ kind = 'detail', title, titleAccessory, headerRight }: ScreenHeaderProps) {
   const navigation = useNavigation();
   if (kind === 'tab') {
     return (
@@ -53,6 +55,7 @@ export function ScreenHeader({ kind = 'detail', title, headerRight }: ScreenHead
           {title}
         </Text>
       ) : null}
+      {titleAccessory}
       <Row fill justify="flex-end">
         {headerRight || <OfflineBadge />}
       </Row>

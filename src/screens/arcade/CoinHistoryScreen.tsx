@@ -1,0 +1,49 @@
+import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
+import { Coin } from '../../assets/art/Coin';
+import { CoinTxnRow } from '../../components/arcade/CoinTxnRow';
+import { Column, EmptyState, PagedList, Row, Screen, Text } from '../../components/ui';
+import { useCoinHistory } from '../../hooks/arcade/useArcade';
+import { useProfile } from '../../hooks/profile/useProfile';
+import type { ScreenProps } from '../../navigation/types';
+import { formatNumber } from '../../utils/text';
+import { formatDate } from '../../utils/time';
+
+export function CoinHistoryScreen({ navigation }: ScreenProps<'CoinHistory'>) {
+  const { coins } = useProfile();
+  return (
+    <Screen title="Coin history" tint="coin" scrolls={false}>
+      <Column align="center">
+        <Row gap="sm">
+          <Coin size={40} />
+          <Text variant="hero">{formatNumber(coins)}</Text>
+        </Row>
+        <Text variant="caption" align="center">
+          Coins are earned by playing and have no cash value.
+        </Text>
+      </Column>
+      <PagedList
+        query={useCoinHistory()}
+        getKey={txn => txn.id}
+        renderItem={({ reason, amount, description, createdAt }) => (
+          <CoinTxnRow
+            reason={reason}
+            amount={amount}
+            detail={[description, formatDate(createdAt, 'monthDayTime')].filter(Boolean).join(' · ')}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={CoinsIcon}
+            color="coin"
+            title="No coins yet"
+            message="Every coin you earn or spend shows up here."
+            action={{
+              label: 'Go to the Arcade',
+              onPress: () => navigation.popTo('Tabs', { screen: 'Arcade' }),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

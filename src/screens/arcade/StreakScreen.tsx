@@ -1,0 +1,64 @@
+import type { ArcadeGameTotals } from '../../api/schema';
+import { arcadeGameKinds, arcadeGames } from '../../components/arcade/arcadeGames';
+import { PlayCalendar } from '../../components/streak/PlayCalendar';
+import { StreakCard } from '../../components/streak/StreakCard';
+import {
+  CoinAmount,
+  IconTile,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  SkeletonBlocks,
+  StatGroup,
+} from '../../components/ui';
+import { useArcadeStatistics } from '../../hooks/arcade/useArcade';
+import { formatNumber } from '../../utils/text';
+
+function describeTotals({ kind, playedCount, paidCount }: ArcadeGameTotals): string {
+  const { winLabel } = arcadeGames[kind];
+  return `${formatNumber(playedCount)} played${winLabel ? ` · ${formatNumber(paidCount)} ${winLabel}` : ''}`;
+}
+
+export function StreakScreen() {
+  const query = useArcadeStatistics();
+  return (
+    <Screen title="Streak and stats" onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[140, 74, 290, 120]} />}>
+        {({ today, streak, playedDates, games, bestWeeklyFinish }) => (
+          <>
+            <StreakCard streak={streak} />
+            <StatGroup
+              stats={[
+                { label: 'Longest streak', value: streak.longestDays },
+                { label: 'Days played', value: playedDates.length },
+                {
+                  label: 'Best week',
+                  value: bestWeeklyFinish ? `#${formatNumber(bestWeeklyFinish.rank)}` : '–',
+                },
+              ]}
+            />
+            <PlayCalendar today={today} playedDates={playedDates} />
+            <SectionHeader title="By game" detail="All time" />
+            <RowGroup>
+              {arcadeGameKinds.map(kind => {
+                const { title, icon, color } = arcadeGames[kind];
+                const totals = games.find(game => game.kind === kind);
+                return (
+                  <ListRow
+                    key={kind}
+                    leading={<IconTile icon={icon} color={color} size={36} />}
+                    title={title}
+                    subtitle={totals ? describeTotals(totals) : 'Not played yet'}
+                    trailing={totals && <CoinAmount amount={totals.coins} />}
+                  />
+                );
+              })}
+            </RowGroup>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
