@@ -13,17 +13,16 @@ interface AttachmentTileProps {
   uploads: AttachmentUploads;
   /** Identifies the attachment for VoiceOver, such as "photo 2". */
   name: string;
-  aspectRatio?: number;
 }
 
 /** The preview of one attachment, with its upload state and a button that removes it. */
-export function AttachmentTile({ attachment, uploads, name, aspectRatio = 1 }: AttachmentTileProps) {
+export function AttachmentTile({ attachment, uploads, name }: AttachmentTileProps) {
   const styles = useStyles();
   const { id, file, uploaded } = attachment;
   const progress = uploads.progressById[id];
   return (
     <DarkSurface>
-      <View style={[styles.tile, { aspectRatio }]}>
+      <View style={styles.tile}>
         {file.kind === 'photo' ? (
           <Photo uris={[file.uri, uploaded?.thumbnailUrl]} />
         ) : (
@@ -70,7 +69,13 @@ export function AttachmentTile({ attachment, uploads, name, aspectRatio = 1 }: A
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  tile: { width: '100%', borderRadius: radii.control, overflow: 'hidden', backgroundColor: colors.raised },
+  tile: {
+    width: '100%',
+    aspectRatio: 1,
+    borderRadius: radii.control,
+    overflow: 'hidden',
+    backgroundColor: colors.raised,
+  },
   overlay: { position: 'absolute', inset: 0, padding: spacing.sm, backgroundColor: fixedColors.scrim },
   removeTarget: {
     alignSelf: 'flex-end',

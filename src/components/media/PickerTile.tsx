@@ -5,15 +5,14 @@ import { Touchable } from '../ui';
 interface PickerTileProps {
   /** What VoiceOver reads. */
   label: string;
-  aspectRatio?: number;
   onPress(): void;
   children: ReactNode;
 }
 
 /** The dashed outline of an attachment that can be added. */
-export function PickerTile({ label, aspectRatio = 1, onPress, children }: PickerTileProps) {
+export function PickerTile({ label, onPress, children }: PickerTileProps) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[useStyles().tile, { aspectRatio }]}>
+    <Touchable aria-label={label} onPress={() => onPress()} style={useStyles().tile}>
       {children}
     </Touchable>
   );
@@ -22,6 +21,7 @@ export function PickerTile({ label, aspectRatio = 1, onPress, children }: Picker
 const useStyles = createThemedStyles(({ colors }) => ({
   tile: {
     width: '100%',
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
