@@ -47,7 +47,7 @@ test('scorekeeping', async ({ phone, camera, server }) => {
   await camera.capture('gameDay-score-release');
   await server.setTime('2026-10-16T19:12:00Z');
   await phone.relaunch('/games/football-live');
-  await expect(phone.getText(/^Updated/)).toBeVisible();
+  await expect(phone.getText(/^Updated \d+m ago/)).toBeVisible();
   await camera.capture('gameDay-game-stale');
 });
 

@@ -19,14 +19,21 @@ const (
 
 func (s *devServer) configureGameDay(deps *app.Dependencies) (err error) {
 	feed := fake.NewGameFeed()
-	s.routes.GET("/dev/game-feed", respondWithJSON(func(c *gin.Context) (any, error) {
-		entries, err := feed.ListEntries(s.app.DB.WithContext(c.Request.Context()), s.app.Clock)
-		return gin.H{"games": entries}, err
-	}))
+	s.routes.GET("/dev/game-feed", respondWithJSON(func(c *gin.Context) (any, error) { return s.getGameFeed(c, feed) }))
 	s.routes.GET("/dev/games", respondWithJSON(s.listAdvanceableGames))
 	s.routes.POST("/dev/games/:gameId/advance", respondWithJSON(func(c *gin.Context) (any, error) { return s.advanceGame(c, feed) }))
 	deps.GameFeed, err = gamefeed.NewClient(gamefeed.Settings{URL: s.baseURL + "/dev/game-feed", Timeout: gameFeedTimeout})
 	return err
+}
+
+func (s *devServer) getGameFeed(c *gin.Context, feed *fake.GameFeed) (any, error) {
+	db := s.app.DB.WithContext(c.Request.Context())
+	// After the clock is moved back, earlier reports would make every entry look out of date.
+	if err := db.Exec("UPDATE games SET reported_at = NULL WHERE reported_at > ?", s.app.Clock.Now()).Error; err != nil {
+		return nil, err
+	}
+	entries, err := feed.ListEntries(db, s.app.Clock)
+	return gin.H{"games": entries}, err
 }
 
 func (s *devServer) listAdvanceableGames(c *gin.Context) (any, error) {
@@ -43,10 +50,6 @@ func (s *devServer) advanceGame(c *gin.Context, feed *fake.GameFeed) (any, error
 		return nil, err
 	}
 	if err := feed.AdvanceGame(game); err != nil {
-		return nil, err
-	}
-	// After the clock is moved back, earlier reports would make the step look out of date.
-	if err := db.Exec("UPDATE games SET reported_at = NULL WHERE reported_at > ?", s.app.Clock.Now()).Error; err != nil {
 		return nil, err
 	}
 	if err := s.app.FeedPoller.PollFeed(c.Request.Context()); err != nil {

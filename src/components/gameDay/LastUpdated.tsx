@@ -1,6 +1,6 @@
 import type { Game } from '../../api/schema';
 import { useClock } from '../../hooks/useClock';
-import { formatDuration, MINUTE_MS, SECOND_MS } from '../../utils/time';
+import { formatDuration, MINUTE_MS } from '../../utils/time';
 import { Text } from '../ui';
 
 const STALE_AFTER_MS = 2 * MINUTE_MS;
@@ -10,7 +10,7 @@ export function LastUpdated({ game }: { game: Game }) {
   const age = useClock(nowMs => {
     const ageMs = nowMs - Date.parse(game.updatedAt);
     return ageMs > STALE_AFTER_MS && formatDuration(ageMs);
-  }, 5 * SECOND_MS);
+  });
   return age ? (
     <Text variant="badge" color="warning" align="center">
       Updated {age} ago

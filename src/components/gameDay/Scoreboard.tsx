@@ -68,7 +68,7 @@ function Score({ game: { awayScore, homeScore } }: { game: Game }) {
   const variant = Math.max(awayScore, homeScore) > 99 ? 'displayLarge' : 'hero';
   const textProps = { variant, tabular: true, allowFontScaling: false } as const;
   return (
-    <Row gap="sm" aria-hidden>
+    <Row gap="xs" aria-hidden>
       <Text {...textProps} color={awayScore < homeScore ? 'muted' : 'text'}>
         {awayScore}
       </Text>

@@ -1,10 +1,12 @@
+import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { StyleSheet } from 'react-native';
 import type { Game, GameStatus } from '../../api/schema';
 import { useScorekeeping } from '../../hooks/gameDay/useScorekeeping';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePlatform } from '../../platform';
-import { gameStatusLabels } from '../../utils/gameFormat';
-import { Button, ChipPicker, Column, OfflineNotice, Row, Screen, Text } from '../ui';
+import { describeGame, gameStatusLabels } from '../../utils/gameFormat';
+import { Button, ChipPicker, Column, Icon, ListRow, OfflineNotice, Row, RowGroup, Screen } from '../ui';
+import { GameBackdrop } from './GameBackdrop';
 import { ScorePad } from './ScorePad';
 import { getClockError, getScoringRules } from './scoringRules';
 import { SituationFields } from './SituationFields';
@@ -80,12 +82,25 @@ export function ScorekeepingForm({ game }: { game: Game }) {
   );
 
   return (
-    <Screen title="Keep score" headerRight={releaseButton} footer={footer}>
-      <Text variant="caption" color={game.isOverridden ? 'warning' : 'muted'} align="center">
-        {game.isOverridden
-          ? 'The feed is paused until you release this game.'
-          : 'Publishing pauses the feed for this game.'}
-      </Text>
+    <Screen
+      title="Keep score"
+      headerRight={releaseButton}
+      backdrop={<GameBackdrop game={game} />}
+      footer={footer}
+    >
+      <RowGroup>
+        <ListRow
+          leading={
+            <Icon source={BroadcastIcon} color={game.isOverridden ? 'warning' : 'success'} weight="fill" />
+          }
+          title={describeGame(game)}
+          subtitle={
+            game.isOverridden
+              ? 'The feed is paused until you release it.'
+              : 'Publishing pauses the feed for this game.'
+          }
+        />
+      </RowGroup>
       <Column gap="md" justify="flex-end" style={styles.controls}>
         <ChipPicker
           options={statusOptions}

@@ -14,7 +14,7 @@ const innings = Array.from({ length: MAX_INNING_COUNT }, (_, index) => [
 ]).flat();
 
 const rulesBySportId: Record<string, ScoringRules> = {
-  football: { periods: quarters, increments: [1, 2, 3, 6] },
+  football: { periods: quarters, increments: [6, 1, 3, 2] },
   'mens-basketball': { periods: halves, increments: [1, 2, 3] },
   'womens-basketball': { periods: quarters, increments: [1, 2, 3] },
   baseball: { periods: innings, increments: [1] },
