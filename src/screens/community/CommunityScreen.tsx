@@ -1,10 +1,25 @@
-import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
-import { EmptyState, Screen } from '../../components/ui';
+import type { Board } from '../../api/schema';
+import { BoardRow } from '../../components/community/BoardRow';
+import { QueryView, RowGroup, Screen, SectionHeader, SkeletonRows } from '../../components/ui';
+import { useBoards } from '../../hooks/community/useBoards';
+
+function renderBoard(board: Board) {
+  return <BoardRow key={board.id} board={board} />;
+}
 
 export function CommunityScreen() {
+  const query = useBoards();
   return (
-    <Screen kind="tab" title="Community">
-      <EmptyState icon={ChatsCircleIcon} title="No threads yet, start one" message="The boards are quiet." />
+    <Screen kind="tab" title="Community" onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<SkeletonRows count={10} />}>
+        {boards => (
+          <>
+            <RowGroup>{boards.filter(board => !board.premium).map(renderBoard)}</RowGroup>
+            <SectionHeader title="Premium rooms" />
+            <RowGroup>{boards.filter(board => board.premium).map(renderBoard)}</RowGroup>
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

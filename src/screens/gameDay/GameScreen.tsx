@@ -1,7 +1,9 @@
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { useState, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Game } from '../../api/schema';
+import type { Game, Reply } from '../../api/schema';
+import { GameThread } from '../../components/community/GameThread';
+import { ReplyComposer } from '../../components/community/ReplyComposer';
 import { GameBackdrop } from '../../components/gameDay/GameBackdrop';
 import { GameSituationRow } from '../../components/gameDay/GameSituationRow';
 import { Scoreboard } from '../../components/gameDay/Scoreboard';
@@ -16,6 +18,7 @@ import {
   SegmentedControl,
   SkeletonBlocks,
 } from '../../components/ui';
+import { useReplyComposer } from '../../hooks/community/useReplyComposer';
 import { useGame, useRefreshGamePage } from '../../hooks/gameDay/useGame';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useSports } from '../../hooks/sports/useSports';
@@ -27,12 +30,11 @@ import { describeGame } from '../../utils/gameFormat';
 
 interface GameSegment {
   label: string;
-  Panel: ComponentType<{ game: Game }>;
-  /** Stays at the foot of the screen while the segment is open. */
-  Footer?: ComponentType<{ gameId: string }>;
+  Panel: ComponentType<{ game: Game; onQuote(reply: Reply): void }>;
 }
 
 const segments: [GameSegment, ...GameSegment[]] = [
+  { label: 'Game thread', Panel: GameThread },
   { label: 'Standings', Panel: StandingsPanel },
   { label: 'Weather', Panel: WeatherPanel },
 ];
@@ -45,7 +47,8 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
   const loadedGame = query.data;
   const sport = useSports().data?.find(({ id }) => id === loadedGame?.sportId);
   const [selectedLabel, setSelectedLabel] = useState<string>();
-  const { label, Panel, Footer } = segments.find(segment => segment.label === selectedLabel) ?? segments[0];
+  const { label, Panel } = segments.find(segment => segment.label === selectedLabel) ?? segments[0];
+  const composer = useReplyComposer({ gameId: route.params.gameId });
 
   function shareGame(game: Game): void {
     shareText(`${describeGame(game)}. Follow along on Redcrest.`).catch(() =>
@@ -64,7 +67,10 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
         )
       }
       backdrop={loadedGame && <GameBackdrop game={loadedGame} />}
-      footer={loadedGame && Footer && <Footer gameId={loadedGame.id} />}
+      footer={
+        loadedGame &&
+        Panel === GameThread && <ReplyComposer composer={composer} placeholder="Join the game thread" />
+      }
       onRefresh={useRefreshGamePage()}
     >
       <QueryView query={query} skeleton={<SkeletonBlocks heights={[[104, 104, 104], 96, 44, 300]} />}>
@@ -76,7 +82,7 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
               {isStaff && <ScorekeepingRow game={game} />}
             </RowGroup>
             <SegmentedControl options={segmentOptions} value={label} onChange={setSelectedLabel} />
-            <Panel game={game} />
+            <Panel game={game} onQuote={composer.quoteReply} />
           </>
         )}
       </QueryView>

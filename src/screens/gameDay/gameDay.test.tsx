@@ -67,7 +67,11 @@ function buildTabOptions(games: Game[]): RenderOptions {
 function buildPageOptions(game: Game): RenderOptions {
   return {
     params: { gameId: game.id },
-    responses: { 'GET /games/{gameId}': game, 'GET /games/{gameId}/preview': preview },
+    responses: {
+      'GET /games/{gameId}': game,
+      'GET /games/{gameId}/preview': preview,
+      'GET /games/{gameId}/thread': { replyCount: 0, latestReplies: [] },
+    },
   };
 }
 

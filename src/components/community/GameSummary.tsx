@@ -1,0 +1,43 @@
+import type { Game } from '../../api/schema';
+import { useSports } from '../../hooks/sports/useSports';
+import { formatGameClock, formatGameDay, formatGameTime, gameStatusLabels } from '../../utils/gameFormat';
+import { Crest } from '../gameDay/Crest';
+import { Column, LiveIndicator, Row, Text } from '../ui';
+
+function formatGameStatus(game: Game): string {
+  const score = `${game.awayScore}–${game.homeScore}`;
+  return {
+    ...gameStatusLabels,
+    scheduled: `${formatGameDay(game, 'weekdayMonthDay')} · ${formatGameTime(game)}`,
+    live: `${score} · ${formatGameClock(game)}`,
+    final: `${formatGameDay(game)} · Final ${score}`,
+  }[game.status];
+}
+
+/** Both crests, the matchup, the sport and the time or score. It fills a `Row`. */
+export function GameSummary({ game }: { game: Game }) {
+  const sport = useSports().data?.find(({ id }) => id === game.sportId);
+  return (
+    <Row fill gap="md">
+      <Row>
+        <Crest team={game.away} size={30} />
+        <Crest team={game.home} size={30} />
+      </Row>
+      <Column fill>
+        <Text variant="overline" color="muted">
+          {sport?.name}
+        </Text>
+        <Text variant="bodyStrong">
+          {game.awayTeam} at {game.homeTeam}
+        </Text>
+        {game.status === 'live' ? (
+          <LiveIndicator label={formatGameStatus(game)} />
+        ) : (
+          <Text variant="caption" color={game.status === 'postponed' ? 'warning' : 'muted'}>
+            {formatGameStatus(game)}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,18 @@
+import type { UserSummary } from '../../api/schema';
+import { UserLabel } from '../profile/UserLabel';
+import { Age, Text } from '../ui';
+
+interface PostBylineProps {
+  author: UserSummary | undefined;
+  timestamp: string;
+}
+
+export function PostByline({ author, timestamp }: PostBylineProps) {
+  return (
+    <UserLabel user={author}>
+      <Text variant="caption" color="muted">
+        <Age timestamp={timestamp} />
+      </Text>
+    </UserLabel>
+  );
+}

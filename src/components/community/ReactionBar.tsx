@@ -1,0 +1,82 @@
+import { SmileyIcon } from 'phosphor-react-native/src/icons/Smiley';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useState } from 'react';
+import type { ReactionCount, Reply, Thread } from '../../api/schema';
+import { useMutedUntil } from '../../hooks/community/useMute';
+import { useReactions } from '../../hooks/community/useReactions';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePlatform } from '../../platform';
+import { createThemedStyles, mixColors, radii, sizes, spacing } from '../../styles';
+import { formatNumber } from '../../utils/text';
+import { Icon, Row, Text, Touchable } from '../ui';
+import { describeReactions } from './reactionEmojis';
+
+const PILL_HEIGHT = 30;
+
+export function ReactionBar({ post }: { post: Thread | Reply }) {
+  const styles = useStyles();
+  const { triggerHaptic } = usePlatform();
+  const { reactions, toggleReaction } = useReactions(post);
+  const isOnline = useIsOnline();
+  const canReact = !useMutedUntil() && isOnline;
+  // A list reuses this component for other posts, so the state names its post.
+  const [expandedPostId, setExpandedPostId] = useState<string>();
+  const isExpanded = canReact && expandedPostId === post.id;
+
+  function pickReaction(reaction: ReactionCount) {
+    triggerHaptic('selection');
+    setExpandedPostId(undefined);
+    toggleReaction(reaction);
+  }
+
+  return (
+    <Row wrap style={styles.bar}>
+      {describeReactions(reactions)
+        .filter(({ count }) => isExpanded || count > 0)
+        .map(reaction => (
+          <Touchable
+            key={reaction.emoji}
+            aria-label={`${reaction.label}, ${reaction.count}`}
+            aria-selected={reaction.reacted}
+            disabled={!canReact}
+            onPress={() => pickReaction(reaction)}
+            style={styles.target}
+          >
+            <Row gap="xs" justify="center" style={[styles.pill, reaction.reacted && styles.reacted]}>
+              <Text variant="segment">{reaction.glyph}</Text>
+              {reaction.count > 0 && (
+                <Text variant="captionStrong" tabular>
+                  {formatNumber(reaction.count)}
+                </Text>
+              )}
+            </Row>
+          </Touchable>
+        ))}
+      <Touchable
+        aria-label={isExpanded ? 'Close reactions' : 'Add a reaction'}
+        disabled={!canReact}
+        onPress={() => setExpandedPostId(isExpanded ? undefined : post.id)}
+        style={styles.target}
+      >
+        <Row justify="center" style={[styles.pill, !canReact && styles.disabled]}>
+          <Icon source={isExpanded ? XIcon : SmileyIcon} size={17} color="muted" />
+        </Row>
+      </Touchable>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { columnGap: spacing.xs + spacing.xxs },
+  target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  pill: {
+    minHeight: PILL_HEIGHT,
+    paddingHorizontal: spacing.sm + spacing.xxs,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.raised,
+    backgroundColor: colors.raised,
+  },
+  reacted: { borderColor: colors.accent, backgroundColor: mixColors(colors.background, colors.accent, 0.2) },
+  disabled: { opacity: 0.5 },
+}));
