@@ -22,6 +22,8 @@ export function ReactionBar({ post }: { post: Thread | Reply }) {
   // A list reuses this component for other posts, so the state names its post.
   const [expandedPostId, setExpandedPostId] = useState<string>();
   const isExpanded = canReact && expandedPostId === post.id;
+  const targetStyle = [styles.target, isExpanded && styles.pickerTarget];
+  const pillStyle = [styles.pill, isExpanded && styles.pickerPill];
 
   function pickReaction(reaction: ReactionCount) {
     triggerHaptic('selection');
@@ -30,7 +32,7 @@ export function ReactionBar({ post }: { post: Thread | Reply }) {
   }
 
   return (
-    <Row wrap style={styles.bar}>
+    <Row wrap={!isExpanded} style={!isExpanded && styles.bar}>
       {describeReactions(reactions)
         .filter(({ count }) => isExpanded || count > 0)
         .map(reaction => (
@@ -40,11 +42,11 @@ export function ReactionBar({ post }: { post: Thread | Reply }) {
             aria-selected={reaction.reacted}
             disabled={!canReact}
             onPress={() => pickReaction(reaction)}
-            style={styles.target}
+            style={targetStyle}
           >
-            <Row gap="xs" justify="center" style={[styles.pill, reaction.reacted && styles.reacted]}>
+            <Row gap="xs" justify="center" style={[pillStyle, reaction.reacted && styles.reacted]}>
               <Text variant="segment">{reaction.glyph}</Text>
-              {reaction.count > 0 && (
+              {!isExpanded && (
                 <Text variant="captionStrong" tabular>
                   {formatNumber(reaction.count)}
                 </Text>
@@ -56,9 +58,9 @@ export function ReactionBar({ post }: { post: Thread | Reply }) {
         aria-label={isExpanded ? 'Close reactions' : 'Add a reaction'}
         disabled={!canReact}
         onPress={() => setExpandedPostId(isExpanded ? undefined : post.id)}
-        style={styles.target}
+        style={targetStyle}
       >
-        <Row justify="center" style={[styles.pill, !canReact && styles.disabled]}>
+        <Row justify="center" style={[pillStyle, !canReact && styles.disabled]}>
           <Icon source={isExpanded ? XIcon : SmileyIcon} size={17} color="muted" />
         </Row>
       </Touchable>
@@ -77,6 +79,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.raised,
     backgroundColor: colors.raised,
   },
+  // The six choices and the close button share one line.
+  pickerTarget: { flex: 1, minWidth: 0, maxWidth: sizes.button },
+  pickerPill: { paddingHorizontal: 0, marginRight: spacing.xs },
   reacted: { borderColor: colors.accent, backgroundColor: mixColors(colors.background, colors.accent, 0.2) },
   disabled: { opacity: 0.5 },
 }));

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { ArrowLineDownIcon } from 'phosphor-react-native/src/icons/ArrowLineDown';
-import { ArrowLineUpIcon } from 'phosphor-react-native/src/icons/ArrowLineUp';
+import { CaretDoubleDownIcon } from 'phosphor-react-native/src/icons/CaretDoubleDown';
+import { CaretDoubleUpIcon } from 'phosphor-react-native/src/icons/CaretDoubleUp';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import type { Reply, Thread } from '../../api/schema';
@@ -98,7 +98,7 @@ export function ReplyList({ thread, replies, onQuote }: ReplyListProps) {
         )}
         {hasPreviousPage && isOnline && (
           <IconButton
-            icon={ArrowLineUpIcon}
+            icon={CaretDoubleUpIcon}
             label="Jump to the first post"
             fill="border"
             onPress={replies.jumpToFirst}
@@ -106,7 +106,7 @@ export function ReplyList({ thread, replies, onQuote }: ReplyListProps) {
         )}
         {(hasNextPage ? isOnline : isFarFromEnd) && (
           <IconButton
-            icon={ArrowLineDownIcon}
+            icon={CaretDoubleDownIcon}
             label="Jump to the latest reply"
             color="inverseText"
             fill="text"
