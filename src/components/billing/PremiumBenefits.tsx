@@ -9,7 +9,7 @@ const benefits = [
   {
     icon: ChatsCircleIcon,
     title: 'Five premium rooms',
-    detail: 'Football, both hoops teams, baseball, recruiting',
+    detail: 'Football, hoops, baseball and recruiting',
   },
   { icon: SparkleIcon, title: 'More Ask Redcrest', detail: '100 questions a day, up from 10' },
   { icon: PaletteIcon, title: 'Make it yours', detail: 'Themes, profile frames and every app icon' },
@@ -17,7 +17,7 @@ const benefits = [
 
 export function PremiumBenefits() {
   return (
-    <Column gap="lg">
+    <Column gap="md">
       {benefits.map(({ icon, title, detail }) => (
         <Row key={title} gap="md" accessible>
           <IconTile icon={icon} color="coin" />

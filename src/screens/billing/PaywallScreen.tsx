@@ -27,7 +27,7 @@ const PLAN_HEIGHT = 113;
 function PaywallHero({ title, message }: { title: string; message: string }) {
   return (
     <Column align="center" style={styles.hero}>
-      <Logo size={76} />
+      <Logo size={64} />
       <Text variant="displayLarge" role="heading" align="center" style={styles.title}>
         {title}
       </Text>
