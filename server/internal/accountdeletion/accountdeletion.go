@@ -10,13 +10,14 @@ import (
 
 	"redcrest/server/internal/auth"
 	"redcrest/server/internal/community"
+	"redcrest/server/internal/news"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/reward"
 	"redcrest/server/internal/show"
 )
 
 // postDeletionSteps delete the content that would otherwise remain without an author.
-var postDeletionSteps = []func(tx *gorm.DB, authorID uuid.UUID) error{community.DeletePostsOf, show.DeleteMessagesOf}
+var postDeletionSteps = []func(tx *gorm.DB, authorID uuid.UUID) error{community.DeletePostsOf, news.DeleteItemsOf, show.DeleteMessagesOf}
 
 // Service deletes accounts.
 type Service struct {

@@ -68,6 +68,19 @@ func TestDeletePostsRemovesThreads(t *testing.T) {
 	server.CreateFan().Get(threadPath).RequireProblem(http.StatusNotFound, "not_found")
 }
 
+func TestDeletePostsRemovesInsiderItems(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	author := server.CreateInsider()
+	author.Post("/insider-items", servertest.Body{
+		"title": "Weekend visitors", "body": "Three prospects visit.", "sportId": "football", "tag": "Recruiting", "premium": true,
+	}).RequireSuccess()
+
+	author.Delete("/me?deletePosts=true").RequireSuccess()
+
+	assert.Zero(t, countRows(t, server, "insider_items"))
+}
+
 func TestDeletePostsErasesChatMessages(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
