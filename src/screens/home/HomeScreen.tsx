@@ -1,10 +1,15 @@
-import { NewspaperIcon } from 'phosphor-react-native/src/icons/Newspaper';
-import { EmptyState, Screen } from '../../components/ui';
+import { HomeSections } from '../../components/home/HomeSections';
+import { HomeTopBar } from '../../components/home/HomeTopBar';
+import { QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { useHomeFeed } from '../../hooks/home/useHomeFeed';
 
 export function HomeScreen() {
+  const query = useHomeFeed();
   return (
-    <Screen kind="tab" title="Home">
-      <EmptyState icon={NewspaperIcon} title="No news yet" message="Games, shows and stories appear here." />
+    <Screen kind="tab" header={<HomeTopBar />} onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[124, 68, 46, 24, 134, 24, 76, 76]} />}>
+        {feed => <HomeSections feed={feed} />}
+      </QueryView>
     </Screen>
   );
 }
