@@ -5,8 +5,9 @@ import type { Session } from '../api/Session';
 import { hasErrorCode } from '../utils/errors';
 
 const ACKNOWLEDGMENT_TIMEOUT_MS = 8000;
+const CONNECT_TIMEOUT_MS = 8000;
 const MIN_RECONNECT_DELAY_MS = 500;
-const MAX_RECONNECT_DELAY_MS = 15_000;
+const MAX_RECONNECT_DELAY_MS = 10_000;
 
 export interface ChatSocketListener {
   /** Events arrive from now on, but earlier ones may have been missed. */
@@ -42,6 +43,7 @@ export class ChatSocket {
     this.socket = io(options.baseUrl, {
       transports: ['websocket'],
       forceNew: true,
+      timeout: CONNECT_TIMEOUT_MS,
       reconnectionDelay: MIN_RECONNECT_DELAY_MS,
       reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
       auth: async sendCredentials => {

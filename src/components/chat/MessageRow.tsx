@@ -4,7 +4,7 @@ import type { ChatMessage } from '../../api/schema';
 import { spacing } from '../../styles';
 import { UserAvatar } from '../profile/UserAvatar';
 import { getDisplayName, UserBadge } from '../profile/UserLabel';
-import { Badge, Column, Row, Text } from '../ui';
+import { Badge, Row, Text } from '../ui';
 import { ChatBubble } from './ChatBubble';
 
 const AVATAR_SIZE = 28;
@@ -40,16 +40,19 @@ export const MessageRow = memo(function MessageRow({
     </Row>
   );
   return (
-    <Row gap="sm" align="flex-end" style={isFirstInGroup ? styles.firstInGroup : styles.continued}>
+    <Row
+      gap="sm"
+      align="flex-end"
+      justify={isOwn ? 'flex-end' : 'flex-start'}
+      style={isFirstInGroup ? styles.firstInGroup : styles.continued}
+    >
       <View style={styles.avatar}>{showsAuthor && <UserAvatar user={author} size={AVATAR_SIZE} />}</View>
-      <Column fill>
-        <ChatBubble
-          text={message.text}
-          isOwn={isOwn}
-          header={header}
-          onLongPress={onShowMenu && (() => onShowMenu(message))}
-        />
-      </Column>
+      <ChatBubble
+        text={message.text}
+        isOwn={isOwn}
+        header={header}
+        onLongPress={onShowMenu && (() => onShowMenu(message))}
+      />
     </Row>
   );
 });
