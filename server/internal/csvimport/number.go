@@ -9,7 +9,7 @@ import (
 )
 
 var (
-	decimalPointPattern = regexp.MustCompile(`^[+-]?(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?$`)
+	decimalPointPattern = regexp.MustCompile(`^[+-]?(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?([eE][+-]?\d{1,2})?$`)
 	decimalCommaPattern = regexp.MustCompile(`^[+-]?(\d+|[1-9]\d{0,2}(\.\d{3})+),\d+$`)
 	// 2.000 is two in one locale and two thousand in another.
 	groupedByPointPattern = regexp.MustCompile(`^[+-]?[1-9]\d{0,2}\.000$`)
@@ -20,10 +20,19 @@ var (
 
 // ReadDecimal returns a number from minimum to maximum. It accepts 1234.5, 1,234.5 and 1234,5.
 func (r *Row) ReadDecimal(column string, minimum, maximum float64) float64 {
+	return r.readNumber(column, "", minimum, maximum)
+}
+
+// ReadPercentage returns a number from 0 to 100. It accepts 63.8 and 63.8%.
+func (r *Row) ReadPercentage(column string) float64 {
+	return r.readNumber(column, "%", 0, 100)
+}
+
+func (r *Row) readNumber(column, optionalSuffix string, minimum, maximum float64) float64 {
 	if !r.Has(column) {
 		return 0
 	}
-	value, err := parseNumber(r.Get(column), r.table.delimiter)
+	value, err := parseNumber(strings.TrimSpace(strings.TrimSuffix(r.Get(column), optionalSuffix)), r.table.delimiter)
 	if err != nil {
 		r.Reject(column, "%.40q %v", r.Get(column), err)
 		return 0

@@ -5,6 +5,7 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
 	"redcrest/server/internal/sliceutil"
@@ -28,7 +29,7 @@ type fault struct {
 	message string
 }
 
-// Get returns the trimmed cell without validation, or "" when the column is absent.
+// Get returns the trimmed cell without validation. A blank or absent cell yields the column's default, if any.
 func (r *Row) Get(column string) string {
 	index, isPresent := r.table.cellIndexes[column]
 	if !isPresent || index >= len(r.cells) || r.cells[index] == "" {
@@ -76,6 +77,10 @@ func (r *Row) ReadText(column string, maxLength int) string {
 	text := r.Get(column)
 	if length := utf8.RuneCountInString(text); length > maxLength {
 		r.Reject(column, "the text has %d characters, and the limit is %d", length, maxLength)
+		return ""
+	}
+	if strings.ContainsFunc(text, func(character rune) bool { return unicode.IsControl(character) && !unicode.IsSpace(character) }) {
+		r.Reject(column, "%.40q contains a control character", text)
 		return ""
 	}
 	return text

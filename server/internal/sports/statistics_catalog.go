@@ -132,6 +132,10 @@ func (d statDefinition) getMaxDecimalCount() int {
 	return d.decimalCount
 }
 
+func (d statDefinition) isPercentage() bool {
+	return strings.HasSuffix(d.abbreviation, "%")
+}
+
 // formatValue returns text such as "1,234", "18.0" or ".312".
 func (d statDefinition) formatValue(value float64) string {
 	decimal := number.Decimal(value, number.MinFractionDigits(d.decimalCount), number.MaxFractionDigits(d.getMaxDecimalCount()))

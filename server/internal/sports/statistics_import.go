@@ -4,12 +4,14 @@ import (
 	"fmt"
 	"regexp"
 	"strconv"
+	"strings"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
 	"redcrest/server/internal/csvimport"
 	"redcrest/server/internal/database"
+	"redcrest/server/internal/problem"
 	"redcrest/server/internal/sliceutil"
 )
 
@@ -36,6 +38,9 @@ func importStatistics(tx *gorm.DB, table *csvimport.Table) error {
 		return err
 	}
 	definitions := listStatDefinitions(table.ListColumns())
+	if len(definitions) == 0 {
+		return problem.Invalid("invalid_request", "the header has no statistic column")
+	}
 	seasons := sliceutil.Map(table.Rows, func(row *csvimport.Row) PlayerSeason {
 		season := PlayerSeason{PlayerID: index.requirePlayer(row).ID, Season: readSeasonLabel(row), Stats: readStatValues(row, definitions)}
 		row.RequireUnique("player and season", season.PlayerID, season.Season)
@@ -66,7 +71,10 @@ func readStatValues(row *csvimport.Row, definitions []statDefinition) map[string
 	values := map[string]float64{}
 	for _, definition := range definitions {
 		switch {
-		case !row.Has(definition.id):
+		// Stat sheets print a dash for a statistic that does not apply.
+		case strings.Trim(row.Get(definition.id), "-–—") == "":
+		case definition.isPercentage():
+			values[definition.id] = row.ReadPercentage(definition.id)
 		case definition.getMaxDecimalCount() == 0:
 			values[definition.id] = float64(row.ReadInteger(definition.id, -maxStatMagnitude, maxStatMagnitude))
 		default:
