@@ -1,0 +1,5 @@
+import { useApiQuery } from '../api';
+
+export function usePlayer(playerId: string) {
+  return useApiQuery('/players/{playerId}', { path: { playerId } });
+}

@@ -1,0 +1,43 @@
+import { ProspectForm } from '../../components/recruiting/ProspectForm';
+import { buildBlankValues, buildEditValues } from '../../components/recruiting/prospectFormValues';
+import { QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { useEditableProspect } from '../../hooks/recruiting/useProspects';
+import { useClock } from '../../hooks/useClock';
+import type { ScreenProps } from '../../navigation/types';
+import { HOUR_MS } from '../../utils/time';
+
+const EDIT_TITLE = 'Edit prospect';
+
+function NewProspectForm({ sportId = 'football' }: { sportId?: string }) {
+  const nextYear = useClock(nowMs => new Date(nowMs).getFullYear() + 1, HOUR_MS);
+  return <ProspectForm title="New prospect" defaultValues={buildBlankValues(sportId, nextYear)} />;
+}
+
+function StoredProspectForm({ prospectId }: { prospectId: string }) {
+  const prospectQuery = useEditableProspect(prospectId);
+  if (prospectQuery.data) {
+    return (
+      <ProspectForm
+        title={EDIT_TITLE}
+        prospectId={prospectId}
+        defaultValues={buildEditValues(prospectQuery.data)}
+      />
+    );
+  }
+  return (
+    <Screen title={EDIT_TITLE}>
+      <QueryView query={prospectQuery} skeleton={<SkeletonBlocks heights={[74, [74, 74], 110, 110, 120]} />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function ProspectEditorScreen({ route }: ScreenProps<'ProspectEditor'>) {
+  const { prospectId, sportId } = route.params ?? {};
+  return prospectId ? (
+    <StoredProspectForm key={prospectId} prospectId={prospectId} />
+  ) : (
+    <NewProspectForm sportId={sportId} />
+  );
+}
