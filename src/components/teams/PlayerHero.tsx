@@ -6,7 +6,7 @@ import { Column, Text } from '../ui';
 import { joinDetails } from './playerText';
 
 const HERO_HEIGHT = 150;
-// The font's digits are 70% as tall as its size.
+// Digits are shorter than the font size, so this size fills the hero's height.
 const NUMBER_SIZE = HERO_HEIGHT / 0.8;
 
 export function PlayerHero({ player }: { player: RosterPlayer }) {
