@@ -53,6 +53,6 @@ export function FeaturedGameCard({ game, forecast }: { game: Game; forecast?: Ga
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
+  card: { paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
   status: { width: '40%', alignSelf: 'center' },
 });

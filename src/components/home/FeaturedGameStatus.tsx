@@ -29,7 +29,7 @@ export function FeaturedGameStatus({ game, forecast }: { game: Game; forecast?: 
   return (
     <>
       <Text variant="overline" align="center">
-        {formatDownAndDistance(game) ?? sportName}
+        {hasScore(game) ? (formatDownAndDistance(game) ?? sportName) : day}
       </Text>
       <Text
         variant={hasScore(game) ? 'displayLarge' : 'display'}
@@ -48,7 +48,9 @@ export function FeaturedGameStatus({ game, forecast }: { game: Game; forecast?: 
       {game.status === 'final' && <Text variant="caption">Final · {day}</Text>}
       {game.status === 'scheduled' && (
         <>
-          <Text variant="captionStrong">{day}</Text>
+          <Text variant="captionStrong" align="center">
+            {sportName}
+          </Text>
           <Row gap="xs" justify="center" wrap>
             {game.broadcast ? (
               <Text variant="caption">{forecast ? `${game.broadcast} ·` : game.broadcast}</Text>

@@ -11,8 +11,8 @@ export function NoGameCard() {
       <Card style={styles.card}>
         <CoverArt sportId="football" scene="venue" />
         <Gradient
-          colors={[applyOpacity(fixedColors.black, 0), applyOpacity(fixedColors.black, 0.75)]}
-          locations={[0.25, 0.65]}
+          colors={[applyOpacity(fixedColors.black, 0), applyOpacity(fixedColors.black, 0.88)]}
+          locations={[0.3, 0.62]}
         />
         <Text variant="display">No games scheduled</Text>
         <Text>Keep your streak going until the next one.</Text>
@@ -28,6 +28,6 @@ export function NoGameCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 260, justifyContent: 'flex-end' },
+  card: { minHeight: 280, justifyContent: 'flex-end' },
   action: { alignSelf: 'flex-start', marginTop: spacing.md },
 });

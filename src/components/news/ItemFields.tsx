@@ -50,6 +50,7 @@ export function ItemFields({ itemForm }: { itemForm: ItemForm }) {
         control={control}
         name="body"
         label="Body"
+        placeholder="What you know, and how you know it"
         hint="Start a line with ## for a heading, > for a quote or - for a list."
         rule={rules.body}
         multiline
