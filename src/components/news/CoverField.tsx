@@ -4,7 +4,7 @@ import { coverScenes, type ItemForm } from '../../hooks/news/useItemForm';
 import { createThemedStyles, radii, spacing } from '../../styles';
 import { AttachmentErrors } from '../media/AttachmentErrors';
 import { AttachmentTile } from '../media/AttachmentTile';
-import { Button, Field, Row, Touchable } from '../ui';
+import { Button, Field, Grid, Row, Touchable } from '../ui';
 import { ItemCover } from './ItemCover';
 
 /** Offers the sport's drawings until a photo is chosen. */
@@ -18,7 +18,9 @@ export function CoverField({ itemForm: { form, uploads, setField } }: { itemForm
   return (
     <Field label="Cover">
       {attachment && (
-        <AttachmentTile attachment={attachment} uploads={uploads} name="cover photo" aspectRatio={16 / 9} />
+        <Grid columnCount={2}>
+          <AttachmentTile attachment={attachment} uploads={uploads} name="cover photo" />
+        </Grid>
       )}
       {savedCover && (
         <>
