@@ -36,7 +36,7 @@ export function BoardRow({ board }: { board: Board }) {
               {getPreviewText(board)}
             </Text>
             {board.latestThread && (
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" style={styles.age}>
                 · <Age timestamp={board.latestThread.lastActivityAt} />
               </Text>
             )}
@@ -55,4 +55,5 @@ export function BoardRow({ board }: { board: Board }) {
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm + 1 },
   preview: { flexShrink: 1 },
+  age: { flexShrink: 0 },
 });

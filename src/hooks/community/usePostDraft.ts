@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import { createIdempotencyKey } from '../../utils/createIdempotencyKey';
 import { hasErrorCode } from '../../utils/errors';
@@ -11,6 +11,15 @@ export function usePostDraft<Fields extends FieldValues>(storageKey: string, emp
   const addNewKey = (fields: Fields): Values => ({ ...fields, idempotencyKey: createIdempotencyKey() });
   const [defaultValues] = useState(() => addNewKey(emptyFields) as DefaultValues<Values>);
   const form = useForm<Values>({ defaultValues });
+
+  // A link can give the screen another target. This effect precedes useFormDraft's, so the reset is never stored.
+  const previousStorageKey = useRef(storageKey);
+  useEffect(() => {
+    if (previousStorageKey.current === storageKey) return;
+    previousStorageKey.current = storageKey;
+    form.reset(addNewKey(emptyFields));
+  });
+
   const deleteDraft = useFormDraft(storageKey, form);
   const refreshMute = useRefreshMute();
 

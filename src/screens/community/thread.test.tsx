@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import type { GameStatus } from '../../api/schema';
 import { GameThread } from '../../components/community/GameThread';
+import { ReplyComposer } from '../../components/community/ReplyComposer';
+import { Button } from '../../components/ui';
+import { useReplyComposer } from '../../hooks/community/useReplyComposer';
 import {
   advanceTime,
   buildProfile,
@@ -194,4 +198,26 @@ test.each<[GameStatus, number]>([
   await advanceTime(6 * SECOND_MS);
 
   expect(server.getRequests('GET /games/{gameId}/thread')).toHaveLength(expectedCount);
+});
+
+function GameSwitcher() {
+  const [isFirstGame, setIsFirstGame] = useState(true);
+  const composer = useReplyComposer({ gameId: isFirstGame ? 'first' : 'second' });
+  return (
+    <>
+      <Button label="Switch game" onPress={() => setIsFirstGame(!isFirstGame)} />
+      <ReplyComposer composer={composer} placeholder="Write a reply" />
+    </>
+  );
+}
+
+test('a reply draft stays with its game when the page changes to another', async () => {
+  await renderScreen(GameSwitcher);
+  await typeText('Write a reply', 'Run the ball');
+
+  await pressControl('Switch game');
+  expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('');
+
+  await pressControl('Switch game');
+  expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Run the ball');
 });
