@@ -38,14 +38,25 @@ type FeedGame struct {
 	Possession apitypes.GameSide   `json:"possession,omitempty"`
 
 	// These replace the stored values only when present.
-	StartAt   time.Time `json:"startAt,omitzero"`
-	Broadcast string    `json:"broadcast,omitempty"`
-	Weather   *Weather  `json:"weather,omitempty"`
+	StartAt   time.Time    `json:"startAt,omitzero"`
+	Broadcast string       `json:"broadcast,omitempty"`
+	Weather   *FeedWeather `json:"weather,omitempty"`
 
 	// With StartAt, these add a game that is not on the schedule.
 	SportID    string `json:"sportId,omitempty"`
 	HomeTeamID string `json:"homeTeamId,omitempty"`
 	AwayTeamID string `json:"awayTeamId,omitempty"`
+}
+
+// FeedWeather is Weather in which a missing temperature differs from 0 °F.
+type FeedWeather struct {
+	Weather
+	TemperatureF *int `json:"temperatureF"`
+}
+
+func (f FeedWeather) toWeather() Weather {
+	f.Weather.TemperatureF = getValueOrZero(f.TemperatureF)
+	return f.Weather
 }
 
 var (
@@ -66,8 +77,8 @@ func (f FeedGame) validateFields(now time.Time) error {
 		return fmt.Errorf("homeScore and awayScore are required with status %s", f.Status)
 	case len([]rune(f.Broadcast)) > maxBroadcastLength:
 		return fmt.Errorf("broadcast has more than %d characters", maxBroadcastLength)
-	case f.Weather != nil && !f.Weather.isValid():
-		return errors.New("weather has an unknown condition or a number out of range")
+	case f.Weather != nil && (f.Weather.TemperatureF == nil || !f.Weather.toWeather().isValid()):
+		return errors.New("weather has no temperatureF, an unknown condition or a number out of range")
 	}
 	return nil
 }

@@ -83,7 +83,7 @@ func (p *FeedPoller) applyEntry(tx *gorm.DB, entry FeedGame) error {
 	if err != nil || entry.Weather == nil {
 		return err
 	}
-	return SaveForecasts(tx, Forecast{GameID: entry.ID, Weather: *entry.Weather})
+	return SaveForecasts(tx, Forecast{GameID: entry.ID, Weather: entry.Weather.toWeather()})
 }
 
 // requireSportAndTeams checks before the insert, because a foreign key violation would abort the transaction.

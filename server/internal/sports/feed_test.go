@@ -118,7 +118,7 @@ func TestBadFeedResponseFailsAndChangesNothing(t *testing.T) {
 		withBadEntry(`"homeScore":null`):  "required with status live",
 		withBadEntry(`"status":"paused"`): `status "paused"`,
 		withBadEntry(`"down":5`):          "down 5",
-		withBadEntry(`"weather":{}`):      "weather",
+		withBadEntry(`"weather":{"condition":"rain"}`):     "weather",
 		withBadEntry(`"updatedAt":"2099-01-01T00:00:00Z"`): "in the future",
 	} {
 		fixture.body.Store(body)
