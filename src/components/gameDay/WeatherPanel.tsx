@@ -1,15 +1,7 @@
-import { CloudIcon } from 'phosphor-react-native/src/icons/Cloud';
-import { CloudFogIcon } from 'phosphor-react-native/src/icons/CloudFog';
-import { CloudLightningIcon } from 'phosphor-react-native/src/icons/CloudLightning';
-import { CloudRainIcon } from 'phosphor-react-native/src/icons/CloudRain';
-import { CloudSnowIcon } from 'phosphor-react-native/src/icons/CloudSnow';
 import { CloudSunIcon } from 'phosphor-react-native/src/icons/CloudSun';
-import { MoonStarsIcon } from 'phosphor-react-native/src/icons/MoonStars';
-import { SunIcon } from 'phosphor-react-native/src/icons/Sun';
-import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
-import type { Game, GameForecast, WeatherCondition } from '../../api/schema';
+import type { Game, GameForecast } from '../../api/schema';
 import { useGamePreview } from '../../hooks/gameDay/useGame';
-import { mixColors, useTheme, type ColorToken } from '../../styles';
+import { mixColors, useTheme } from '../../styles';
 import { formatDate } from '../../utils/time';
 import {
   Card,
@@ -22,20 +14,8 @@ import {
   SkeletonBlocks,
   StatGroup,
   Text,
-  type IconSource,
 } from '../ui';
-
-const conditions: Record<WeatherCondition, { label: string; icon: IconSource; color: ColorToken }> = {
-  sunny: { label: 'Sunny', icon: SunIcon, color: 'coin' },
-  clear: { label: 'Clear', icon: MoonStarsIcon, color: 'violet' },
-  partlyCloudy: { label: 'Partly cloudy', icon: CloudSunIcon, color: 'blue' },
-  cloudy: { label: 'Cloudy', icon: CloudIcon, color: 'muted' },
-  fog: { label: 'Fog', icon: CloudFogIcon, color: 'muted' },
-  windy: { label: 'Windy', icon: WindIcon, color: 'cyan' },
-  rain: { label: 'Rain', icon: CloudRainIcon, color: 'blue' },
-  storms: { label: 'Storms', icon: CloudLightningIcon, color: 'violet' },
-  snow: { label: 'Snow', icon: CloudSnowIcon, color: 'cyan' },
-};
+import { weatherConditions } from './weatherConditions';
 
 export function WeatherPanel({ game }: { game: Game }) {
   const emptyMessage =
@@ -55,7 +35,7 @@ export function WeatherPanel({ game }: { game: Game }) {
 
 function Forecast({ forecast, venueName = 'Game time' }: { forecast: GameForecast; venueName?: string }) {
   const { colors } = useTheme();
-  const { label, icon, color } = conditions[forecast.condition];
+  const { label, icon, color } = weatherConditions[forecast.condition];
   const stats = [
     { label: 'Precipitation', amount: forecast.precipitationPercent, unit: '%' },
     { label: 'Wind', amount: forecast.windMph, unit: ' mph' },
