@@ -13,10 +13,9 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
-	"github.com/redis/go-redis/v9"
-	"github.com/redis/go-redis/v9/logging"
 
 	"redcrest/server/dev/scratchdb"
+	"redcrest/server/internal/redisclient"
 )
 
 type settings struct {
@@ -59,7 +58,7 @@ func runDevServer(ctx context.Context) (err error) {
 		return fmt.Errorf("cannot use PostgreSQL: start it or set DATABASE_URL (%w)", err)
 	}
 	if config.DropDatabaseOnExit {
-		defer func() { err = errors.Join(err, scratchdb.Drop(context.WithoutCancel(ctx), config.DatabaseURL)) }()
+		defer func() { err = errors.Join(err, deleteStoredData(context.WithoutCancel(ctx), config.DatabaseURL)) }()
 	}
 
 	server, err := newDevServer(&config, "http://"+listener.Addr().String())
@@ -75,11 +74,17 @@ func runDevServer(ctx context.Context) (err error) {
 }
 
 func checkRedis(ctx context.Context, url string) error {
-	logging.Disable()
-	options, err := redis.ParseURL(url)
+	client, err := redisclient.Open(url, "")
 	if err != nil {
 		return err
 	}
-	client := redis.NewClient(options)
-	return errors.Join(client.Ping(ctx).Err(), client.Close())
+	return errors.Join(client.Ping(ctx), client.Close())
+}
+
+func deleteStoredData(ctx context.Context, databaseURL string) error {
+	databaseName, err := scratchdb.GetName(databaseURL)
+	if err != nil {
+		return err
+	}
+	return errors.Join(scratchdb.Drop(ctx, databaseURL), os.RemoveAll(getMediaDirectory(databaseName)))
 }

@@ -4,11 +4,11 @@ import (
 	"context"
 	"time"
 
-	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/problem"
+	"redcrest/server/internal/redisclient"
 )
 
 const readinessTimeout = time.Second
@@ -16,7 +16,7 @@ const readinessTimeout = time.Second
 // HealthHandler serves the health tag.
 type HealthHandler struct {
 	DB    *gorm.DB
-	Redis *redis.Client
+	Redis redisclient.Client
 }
 
 func (HealthHandler) GetLiveness(context.Context, GetLivenessRequestObject) (GetLivenessResponseObject, error) {
@@ -30,7 +30,7 @@ func (h HealthHandler) GetReadiness(ctx context.Context, _ GetReadinessRequestOb
 		return nil, problem.Unavailable("service_unavailable", "PostgreSQL", err)
 	}
 	status := apitypes.HealthStatusOk
-	if h.Redis.Ping(ctx).Err() != nil {
+	if h.Redis.Ping(ctx) != nil {
 		status = apitypes.HealthStatusDegraded
 	}
 	return GetReadiness200JSONResponse{Status: status}, nil

@@ -4,14 +4,12 @@ package app
 import (
 	"context"
 	"errors"
-	"fmt"
 	"log/slog"
 	"net/http"
 	"slices"
 	"time"
 
 	"github.com/gin-gonic/gin"
-	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/api"
@@ -20,6 +18,7 @@ import (
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/jobs"
 	"redcrest/server/internal/ratelimit"
+	"redcrest/server/internal/redisclient"
 	"redcrest/server/migrations"
 )
 
@@ -65,7 +64,7 @@ type App struct {
 	teamServices
 
 	deps     Dependencies
-	redis    *redis.Client
+	redis    redisclient.Client
 	limiter  *ratelimit.Limiter
 	router   *gin.Engine
 	handlers api.Handlers
@@ -134,15 +133,12 @@ func (a *App) openInfrastructure() (err error) {
 	}
 	a.closers = append(a.closers, pool.Close)
 
-	redisOptions, err := redis.ParseURL(a.deps.RedisURL)
-	if err != nil {
-		return fmt.Errorf("parse Redis URL: %w", err)
+	if a.redis, err = redisclient.Open(a.deps.RedisURL, a.deps.RedisNamespace); err != nil {
+		return err
 	}
-	redisOptions.ContextTimeoutEnabled = true
-	a.redis = redis.NewClient(redisOptions)
 	a.closers = append(a.closers, a.redis.Close)
 
-	a.limiter = ratelimit.New(a.redis, a.deps.RedisNamespace, a.deps.Logger)
+	a.limiter = ratelimit.New(a.redis, a.deps.Logger)
 	a.Jobs = jobs.NewRunner(a.DB, jobs.Options{
 		RedisURL:    a.deps.RedisURL,
 		QueueName:   a.deps.RedisNamespace,

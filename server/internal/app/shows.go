@@ -14,7 +14,7 @@ type showServices struct {
 }
 
 func (a *App) wireShows() {
-	chatRelay := relay.New(a.redis, a.deps.RedisNamespace, a.deps.Logger)
+	chatRelay := relay.New(a.redis, a.deps.Logger)
 	a.Shows = show.NewService(a.DB, a.Clock, a.limiter, chatRelay, a.deps.CacheLifetime)
 	a.handlers.ShowsHandler = api.ShowsHandler{Shows: a.Shows}
 

@@ -6,10 +6,8 @@ import (
 	"log/slog"
 	"time"
 
-	"github.com/go-redis/redis_rate/v10"
-	"github.com/redis/go-redis/v9"
-
 	"redcrest/server/internal/problem"
+	"redcrest/server/internal/redisclient"
 )
 
 const redisTimeout = 100 * time.Millisecond
@@ -23,14 +21,13 @@ type Rule struct {
 
 // Limiter counts events across every server instance.
 type Limiter struct {
-	limiter   *redis_rate.Limiter
-	namespace string
-	logger    *slog.Logger
+	redis  redisclient.Client
+	logger *slog.Logger
 }
 
-// New returns a limiter whose keys start with namespace.
-func New(client *redis.Client, namespace string, logger *slog.Logger) *Limiter {
-	return &Limiter{limiter: redis_rate.NewLimiter(client), namespace: namespace, logger: logger}
+// New returns a Limiter.
+func New(redis redisclient.Client, logger *slog.Logger) *Limiter {
+	return &Limiter{redis: redis, logger: logger}
 }
 
 // CountEvent returns a 429 problem when key is over the rule's limit. It allows the event while Redis is down.
@@ -38,13 +35,12 @@ func (l *Limiter) CountEvent(ctx context.Context, rule Rule, key string) error {
 	ctx, cancel := context.WithTimeout(ctx, redisTimeout)
 	defer cancel()
 
-	limit := redis_rate.Limit{Rate: rule.Count, Burst: rule.Count, Period: rule.Period}
-	result, err := l.limiter.Allow(ctx, l.namespace+":"+rule.Name+":"+key, limit)
+	isAllowed, err := l.redis.AllowEvent(ctx, rule.Name+":"+key, rule.Count, rule.Period)
 	if err != nil {
 		l.logger.WarnContext(ctx, "rate limit not applied", "rule", rule.Name, "error", err)
 		return nil
 	}
-	if result.Allowed == 0 {
+	if !isAllowed {
 		return problem.TooManyRequests("rate_limited", "%s is limited to %d per %s", rule.Name, rule.Count, rule.Period)
 	}
 	return nil

@@ -12,13 +12,15 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/redis/go-redis/v9"
+
+	"redcrest/server/internal/redisclient"
 )
 
 // HeartbeatInterval is how often a subscriber must call PublishHeartbeat.
 const HeartbeatInterval = 2 * time.Second
 
 const (
+	channelName      = "chat"
 	publishTimeout   = 500 * time.Millisecond
 	receiveTimeout   = 5 * HeartbeatInterval
 	resubscribeDelay = 500 * time.Millisecond
@@ -53,15 +55,14 @@ type Heartbeat struct {
 
 // Relay is one instance's end of the channel.
 type Relay struct {
-	client       *redis.Client
-	channel      string
+	client       redisclient.Client
 	logger       *slog.Logger
 	hasLostEvent atomic.Bool
 }
 
-// New returns a relay whose channel name starts with namespace.
-func New(client *redis.Client, namespace string, logger *slog.Logger) *Relay {
-	return &Relay{client: client, channel: namespace + ":chat", logger: logger}
+// New returns a Relay.
+func New(client redisclient.Client, logger *slog.Logger) *Relay {
+	return &Relay{client: client, logger: logger}
 }
 
 // Publish sends an event about a committed change to every instance. A failure becomes a later resync event.
@@ -105,31 +106,22 @@ func (r *Relay) sendEvent(ctx context.Context, event Event) error {
 	}
 	ctx, cancel := context.WithTimeout(ctx, publishTimeout)
 	defer cancel()
-	return r.client.Publish(ctx, r.channel, data).Err()
+	return r.client.Publish(ctx, channelName, data)
 }
 
 func (r *Relay) receiveEvents(ctx context.Context, handleEvent func(Event)) error {
-	subscription := r.client.Subscribe(ctx, r.channel)
-	defer subscription.Close()
-	// A blocked read ignores cancellation, and returns only when its connection closes.
-	stopWatching := context.AfterFunc(ctx, func() { _ = subscription.Close() })
-	defer stopWatching()
-
-	for {
+	return r.client.ReceiveMessages(ctx, redisclient.Subscription{
+		Channel: channelName,
 		// The instance receives its own heartbeats, so a timeout means a dead connection.
-		received, err := subscription.ReceiveTimeout(ctx, receiveTimeout)
-		if err != nil {
-			return err
-		}
-		switch message := received.(type) {
-		case *redis.Subscription:
-			handleEvent(Event{Name: EventResync})
-		case *redis.Message:
+		IdleTimeout:  receiveTimeout,
+		OnSubscribed: func() { handleEvent(Event{Name: EventResync}) },
+		OnMessage: func(payload []byte) error {
 			var event Event
-			if err := json.Unmarshal([]byte(message.Payload), &event); err != nil {
+			if err := json.Unmarshal(payload, &event); err != nil {
 				return err
 			}
 			handleEvent(event)
-		}
-	}
+			return nil
+		},
+	})
 }
