@@ -4,8 +4,9 @@ import { delimiter, join } from 'node:path';
 
 function findChromium(): string {
   const directories = process.env.PATH?.split(delimiter) ?? [];
-  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap(name =>
-    directories.map(directory => join(directory, name)),
+  // The headless shell comes first because it needs far less CPU per page.
+  const candidates = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap(
+    name => directories.map(directory => join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH: install it or set CHROMIUM_PATH');
@@ -26,6 +27,8 @@ export default defineConfig({
     viewport: { width: 393, height: 852 },
     timezoneId: process.env.TZ ?? 'America/New_York',
     locale: 'en-US',
+    // Endless animations, such as the live pulse, keep a core busy without a GPU.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--font-render-hinting=none'] },
