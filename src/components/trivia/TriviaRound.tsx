@@ -13,9 +13,10 @@ import { buildTriviaShareMessage, listVerdicts, TriviaSummary } from './TriviaSu
 export function TriviaRound({ game, loadNewGame }: { game: TriviaGame; loadNewGame(): unknown }) {
   const scrollRef = useRef<ScrollView>(null);
   const { move, session } = useAnswerTrivia(game.id);
-  // An index of -1 shows the summary.
   const unansweredIndex = game.questions.findIndex(({ result }) => !result);
-  const [questionIndex, setQuestionIndex] = useState(unansweredIndex);
+  // An answered question stays on screen only while it is held. With none held or left, the summary shows.
+  const [heldIndex, setHeldIndex] = useState<number | null>(null);
+  const questionIndex = heldIndex ?? unansweredIndex;
   const question = game.questions[questionIndex];
   const layoutProps = {
     kind: 'trivia' as const,
@@ -24,8 +25,8 @@ export function TriviaRound({ game, loadNewGame }: { game: TriviaGame; loadNewGa
     day: { locksAt: game.locksAt, loadNewGame },
   };
 
-  function showQuestion(index: number) {
-    setQuestionIndex(index);
+  function showQuestion(index: number | null) {
+    setHeldIndex(index);
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
@@ -41,6 +42,11 @@ export function TriviaRound({ game, loadNewGame }: { game: TriviaGame; loadNewGa
   }
 
   const { result } = question;
+
+  function submitAnswer(optionIndex: number) {
+    setHeldIndex(questionIndex);
+    move.mutate({ questionIndex, optionIndex });
+  }
 
   function getOptionState(optionIndex: number): AnswerState {
     if (result)
@@ -59,7 +65,7 @@ export function TriviaRound({ game, loadNewGame }: { game: TriviaGame; loadNewGa
         result && (
           <Button
             label={unansweredIndex === -1 ? 'See results' : 'Next question'}
-            onPress={() => showQuestion(unansweredIndex)}
+            onPress={() => showQuestion(null)}
           />
         )
       }
@@ -76,7 +82,7 @@ export function TriviaRound({ game, loadNewGame }: { game: TriviaGame; loadNewGa
           label={label}
           color="violet"
           state={getOptionState(optionIndex)}
-          onPress={result || move.isPending ? undefined : () => move.mutate({ questionIndex, optionIndex })}
+          onPress={result || move.isPending ? undefined : () => submitAnswer(optionIndex)}
         />
       ))}
       {result && <AnswerFeedback result={result} onLayout={() => scrollRef.current?.scrollToEnd()} />}
