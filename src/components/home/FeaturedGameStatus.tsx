@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { ThermometerSimpleIcon } from 'phosphor-react-native/src/icons/ThermometerSimple';
 import type { Game, GameForecast } from '../../api/schema';
 import { useToday } from '../../hooks/gameDay/useToday';
 import { useSports } from '../../hooks/sports/useSports';
@@ -12,6 +11,7 @@ import {
   hasScore,
 } from '../../utils/gameFormat';
 import { LastUpdated } from '../gameDay/LastUpdated';
+import { weatherConditions } from '../gameDay/weatherConditions';
 import { Icon, LiveIndicator, Row, Text } from '../ui';
 
 const DAYS_PER_WEEK = 7;
@@ -57,7 +57,7 @@ export function FeaturedGameStatus({ game, forecast }: { game: Game; forecast?: 
             ) : null}
             {forecast && (
               <>
-                <Icon source={ThermometerSimpleIcon} size={16} weight="fill" />
+                <Icon source={weatherConditions[forecast.condition].icon} size={16} weight="fill" />
                 <Text variant="caption">{forecast.temperatureF}°</Text>
               </>
             )}

@@ -25,9 +25,7 @@ export function StaffLinks() {
         {role === 'moderator' && (
           <SettingsRow icon={GiftIcon} title="Manage rewards" onPress={() => navigate('ManageRewards')} />
         )}
-        {role === 'insider' && (
-          <SettingsRow icon={PenNibIcon} title="Insider desk" onPress={() => navigate('InsiderDesk')} />
-        )}
+        <SettingsRow icon={PenNibIcon} title="Insider desk" onPress={() => navigate('InsiderDesk')} />
         <SettingsRow
           icon={GameControllerIcon}
           title="Arcade content"

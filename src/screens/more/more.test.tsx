@@ -9,7 +9,7 @@ testOnPhone(MoreScreen, { profile: { role: 'moderator' } });
 test.each([
   ['fan', []],
   ['insider', ['Insider desk', 'Arcade content']],
-  ['moderator', ['Moderation queue', 'Manage rewards', 'Arcade content']],
+  ['moderator', staffLinks],
 ] as const)('the %s role sees its own staff links', async (role, expectedLinks) => {
   await renderScreen(MoreScreen, { profile: { role } });
 
