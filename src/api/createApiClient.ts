@@ -1,4 +1,4 @@
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { SecureStorage } from '../platform';
 import { synchronizeServerClock } from '../utils/serverClock';
 import { ApiError, convertToApiError } from './ApiError';
@@ -19,11 +19,20 @@ interface ApiClientOptions {
   secureStorage: SecureStorage;
 }
 
+function readServerTime(response: AxiosResponse): AxiosResponse {
+  synchronizeServerClock(String(response.headers.date));
+  return response;
+}
+
 export function createApiClient({ baseUrl, secureStorage }: ApiClientOptions): ApiClient {
   const http = axios.create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     paramsSerializer: { indexes: null },
+  });
+  http.interceptors.response.use(readServerTime, (error: AxiosError) => {
+    if (error.response) readServerTime(error.response);
+    throw error;
   });
   const etagCache = new ETagCache(http);
 
@@ -31,7 +40,6 @@ export function createApiClient({ baseUrl, secureStorage }: ApiClientOptions): A
     try {
       const headers = { ...config.headers, Authorization: accessToken && `Bearer ${accessToken}` };
       const response = await etagCache.sendRequest({ ...config, headers });
-      synchronizeServerClock(String(response.headers.date));
       return response.data;
     } catch (error) {
       throw convertToApiError(error);
