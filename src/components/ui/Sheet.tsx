@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   FadeIn,
+  FadeOut,
   SlideInDown,
   useAnimatedStyle,
   useSharedValue,
@@ -46,7 +47,13 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
   });
 
   return (
-    <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.overlay}>
+    <Animated.View
+      exiting={FadeOut.duration(durations.short)}
+      role="dialog"
+      aria-modal
+      onAccessibilityEscape={onClose}
+      style={styles.overlay}
+    >
       <Animated.View entering={FadeIn.duration(durations.medium)} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -83,7 +90,7 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
-    </View>
+    </Animated.View>
   );
 }
 
