@@ -18,6 +18,10 @@ const (
 )
 
 func (s *devServer) configureGameDay(deps *app.Dependencies) (err error) {
+	// The scripted feed plays the sample season's games.
+	if !s.settings.LoadSampleSeason {
+		return nil
+	}
 	feed := fake.NewGameFeed()
 	s.routes.GET("/dev/game-feed", respondWithJSON(func(c *gin.Context) (any, error) { return s.getGameFeed(c, feed) }))
 	s.routes.GET("/dev/games", respondWithJSON(s.listAdvanceableGames))
