@@ -1,0 +1,82 @@
+import type { ShowdownAnswer, ShowdownMatch, ShowdownQuestion } from '../../api/schema';
+import { AnswerMark } from '../arcade/AnswerMark';
+import { AnswerOption, getJudgedState, type AnswerState } from '../arcade/AnswerOption';
+import { QuestionHeading } from '../arcade/QuestionHeading';
+import { Card, Column, Text } from '../ui';
+import { QuestionTimer, TIMER_SIZE } from './QuestionTimer';
+import { Scoreboard } from './Scoreboard';
+import { formatSeconds } from './showdownText';
+
+function describeVerdict({ optionIndex, isCorrect, timeMs }: ShowdownAnswer): string {
+  if (optionIndex === undefined) return "Time's up";
+  return isCorrect ? `Right in ${formatSeconds(timeMs)}` : 'Not this time';
+}
+
+interface TimedQuestionProps {
+  match: ShowdownMatch;
+  /** The last of the match's started questions. */
+  question: ShowdownQuestion;
+  deadlineMs: number;
+  pendingOptionIndex: number | undefined;
+  /** Without it, the options are disabled. */
+  onAnswer?(optionIndex: number): void;
+  onFeedbackLayout(): void;
+}
+
+export function TimedQuestion({
+  match,
+  question,
+  deadlineMs,
+  pendingOptionIndex,
+  onAnswer,
+  onFeedbackLayout,
+}: TimedQuestionProps) {
+  const { summary, questions, timeLimitMs } = match;
+  const { result } = question;
+
+  function getOptionState(optionIndex: number): AnswerState {
+    if (result) return getJudgedState(optionIndex, result.ownAnswer.optionIndex, result.correctOptionIndex);
+    if (optionIndex === pendingOptionIndex) return 'pending';
+    return onAnswer ? 'open' : 'passed';
+  }
+
+  return (
+    <>
+      <Scoreboard summary={summary}>
+        {result ? (
+          <AnswerMark isCorrect={result.ownAnswer.isCorrect} size={TIMER_SIZE} />
+        ) : (
+          <QuestionTimer deadlineMs={deadlineMs} timeLimitMs={timeLimitMs} />
+        )}
+      </Scoreboard>
+      <QuestionHeading
+        verdicts={Array.from(
+          { length: summary.questionCount },
+          (_, index) => questions[index]?.result?.ownAnswer.isCorrect,
+        )}
+        questionIndex={questions.length - 1}
+        category={question.category}
+        text={question.text}
+      />
+      {question.options.map((label, optionIndex) => (
+        <AnswerOption
+          key={optionIndex}
+          label={label}
+          color="text"
+          state={getOptionState(optionIndex)}
+          onPress={onAnswer && (() => onAnswer(optionIndex))}
+        />
+      ))}
+      {result && (
+        <Column role="alert" accessible onLayout={onFeedbackLayout}>
+          <Card>
+            <Text variant="bodyStrong">{describeVerdict(result.ownAnswer)}</Text>
+            <Text variant="caption" color="muted">
+              {result.explanation}
+            </Text>
+          </Card>
+        </Column>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { useState } from 'react';
+import { inputRules } from '../../api/inputRules';
+import { OpponentList } from '../../components/showdown/OpponentList';
+import { OfflineNotice, QueryView, Screen, SkeletonRows, TextField } from '../../components/ui';
+import { useOpponentSearch } from '../../hooks/showdown/useShowdownLobby';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+
+/** Drops what a handle cannot contain, such as a leading "@". */
+function extractHandlePrefix(text: string): string {
+  return text.replace(/\W/g, '').slice(0, inputRules.ShowdownChallengeInput.handle.maxLength);
+}
+
+export function ShowdownChallengeScreen() {
+  const [searchText, setSearchText] = useState('');
+  const prefix = useDebouncedValue(extractHandlePrefix(searchText));
+  const query = useOpponentSearch(prefix);
+  return (
+    <Screen title="Challenge a fan" tint="red">
+      <TextField
+        label="Search by handle"
+        hidesLabel
+        placeholder="Search by handle"
+        icon={MagnifyingGlassIcon}
+        value={searchText}
+        onChangeText={setSearchText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        keyboardType="ascii-capable"
+        returnKeyType="search"
+        clearButtonMode="while-editing"
+      />
+      <OfflineNotice action="send a challenge" />
+      <QueryView query={query} skeleton={<SkeletonRows count={4} />}>
+        {opponents => <OpponentList opponents={opponents} prefix={prefix} />}
+      </QueryView>
+    </Screen>
+  );
+}

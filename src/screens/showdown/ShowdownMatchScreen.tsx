@@ -1,0 +1,23 @@
+import { ArcadeGameLoader } from '../../components/arcade/ArcadeGameLoader';
+import { ShowdownRound } from '../../components/showdown/ShowdownRound';
+import { SkeletonBlocks } from '../../components/ui';
+import { useShowdownMatch } from '../../hooks/showdown/useShowdownMatch';
+import type { ScreenProps } from '../../navigation/types';
+
+export function ShowdownMatchScreen({ route, navigation }: ScreenProps<'ShowdownMatch'>) {
+  const query = useShowdownMatch(route.params.gameId);
+  const { dataUpdatedAt, refetch } = query;
+  return (
+    <ArcadeGameLoader kind="showdown" query={query} skeleton={<SkeletonBlocks heights={[244, 140, 140]} />}>
+      {match => (
+        <ShowdownRound
+          key={match.summary.gameId}
+          match={match}
+          receivedAtMs={dataUpdatedAt}
+          reloadMatch={refetch}
+          loadNewGame={() => navigation.popTo('Showdown')}
+        />
+      )}
+    </ArcadeGameLoader>
+  );
+}
