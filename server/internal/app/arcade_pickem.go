@@ -1,7 +1,31 @@
 package app
 
-import "redcrest/server/internal/arcade/entry"
+import (
+	"time"
 
-type pickemServices struct{}
+	"redcrest/server/internal/api"
+	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/arcade/entry"
+	"redcrest/server/internal/arcade/pickem"
+	"redcrest/server/internal/arcade/prediction"
+	"redcrest/server/internal/jobs"
+)
 
-func (a *App) wirePickem(_ entry.Dependencies) {}
+const pickSettlementInterval = 10 * time.Second
+
+type pickemServices struct {
+	Pickem      *pickem.Service
+	Predictions *prediction.Service
+}
+
+func (a *App) wirePickem(gameDeps entry.Dependencies) {
+	a.Pickem = pickem.NewService(gameDeps)
+	a.handlers.PickemHandler = api.PickemHandler{Pickem: a.Pickem}
+	a.Arcade.AddGame(apitypes.ArcadeGameKindPickem, a.Pickem.BuildTile)
+	a.Jobs.Register(jobs.Job{Name: "settle-picks", Interval: pickSettlementInterval, Run: a.Pickem.SettlePicks})
+
+	a.Predictions = prediction.NewService(gameDeps)
+	a.handlers.PredictionsHandler = api.PredictionsHandler{Predictions: a.Predictions}
+	a.Arcade.AddGame(apitypes.ArcadeGameKindPrediction, a.Predictions.BuildTile)
+	a.Jobs.Register(jobs.Job{Name: "settle-predictions", Interval: pickSettlementInterval, Run: a.Predictions.SettlePredictions})
+}

@@ -1,0 +1,145 @@
+// Package prediction is season predictions: multiple-choice questions that staff write and later resolve.
+package prediction
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/arcade/entry"
+	"redcrest/server/internal/cache"
+	"redcrest/server/internal/calendar"
+	"redcrest/server/internal/ledger"
+	"redcrest/server/internal/sliceutil"
+)
+
+// Path is the deep link of the predictions screen.
+const Path = "arcade/predictions"
+
+const resolvedListedDayCount = 365
+
+// Service runs season predictions.
+type Service struct {
+	store       *entry.Store[question, resolution, choice]
+	crowd       *entry.Tally[choice, choice]
+	listedGames *cache.Cache[calendar.Date, []arcadeGame]
+}
+
+// NewService returns a Service.
+func NewService(deps entry.Dependencies) *Service {
+	return &Service{
+		store:       entry.NewStore[question, resolution, choice](deps, apitypes.ArcadeGameKindPrediction),
+		crowd:       entry.NewLockedTally[choice](deps),
+		listedGames: cache.New[calendar.Date, []arcadeGame](deps.CacheLifetime),
+	}
+}
+
+// ListPredictions returns the predictions as the user may see them.
+func (s *Service) ListPredictions(ctx context.Context, userID uuid.UUID) (list apitypes.PredictionList, err error) {
+	games, answers, err := s.readGamesWithAnswers(ctx, userID)
+	if err != nil {
+		return list, err
+	}
+	list.Items = make([]apitypes.Prediction, len(games))
+	for index, game := range games {
+		if list.Items[index], err = s.buildFanView(ctx, game, answers[game.ID]); err != nil {
+			return list, err
+		}
+	}
+	list.Record, err = s.sumAnswers(ctx, userID)
+	return list, err
+}
+
+// SaveAnswer records or changes the user's answer.
+func (s *Service) SaveAnswer(ctx context.Context, userID uuid.UUID, gameID string, input apitypes.PredictionOptionInput) (apitypes.PredictionMove, error) {
+	state, receipt, err := s.store.RecordMove(ctx, userID, gameID, func(tx *gorm.DB, state *gameState) (_ entry.Outcome, err error) {
+		if state.Game, err = s.store.GetGame(tx.Clauses(entry.ForPick), gameID); err != nil {
+			return entry.Outcome{}, err
+		}
+		return entry.ApplyPick(&state.Entry, choice{OptionIndex: input.OptionIndex}), state.Game.Payload.validateOption(input)
+	})
+	if err != nil {
+		return apitypes.PredictionMove{}, err
+	}
+	record, err := s.sumAnswers(ctx, userID)
+	return apitypes.PredictionMove{Answer: buildAnswer(state.Entry), Record: record, Receipt: receipt}, err
+}
+
+// BuildTile implements entry.TileFunc.
+func (s *Service) BuildTile(ctx context.Context, userID uuid.UUID, _ entry.Progress) (apitypes.ArcadeTile, error) {
+	games, answers, err := s.readGamesWithAnswers(ctx, userID)
+	gameCounts, answerCounts := map[apitypes.PredictionState]int{}, map[apitypes.PredictionState]int{}
+	now := s.store.Clock.Now()
+	for _, game := range games {
+		state := getState(game, now)
+		gameCounts[state]++
+		if answers[game.ID].IsStored() {
+			answerCounts[state]++
+		}
+	}
+	openCount, answeredCount := gameCounts[apitypes.PredictionStateOpen], answerCounts[apitypes.PredictionStateOpen]
+	tile := apitypes.ArcadeTile{
+		ID: string(apitypes.ArcadeGameKindPrediction), Kind: apitypes.ArcadeGameKindPrediction,
+		State: apitypes.ArcadeTileStateDone, Detail: fmt.Sprintf("%d of %d called", answeredCount, openCount),
+	}
+	switch {
+	case answeredCount < openCount:
+		tile.State = apitypes.ArcadeTileStatePlayable
+	case openCount == 0 && answerCounts[apitypes.PredictionStateLocked] > 0:
+		tile.Detail = "Your calls are locked in"
+	case openCount == 0:
+		tile.State, tile.Detail = apitypes.ArcadeTileStateUnavailable, "No open questions"
+	}
+	return tile, err
+}
+
+// SettlePredictions pays or corrects the answers to resolved predictions. It is idempotent.
+func (s *Service) SettlePredictions(ctx context.Context) error {
+	return s.store.SettleRevisedGames(ctx, entry.Settlement[question, resolution, choice]{
+		Judge: judgeAnswer,
+		AfterPayment: func(tx *gorm.DB, _ arcadeGame, payments []ledger.Txn) error {
+			return entry.NotifyPickPayments(tx, Path, payments)
+		},
+	})
+}
+
+func (s *Service) buildFanView(ctx context.Context, game arcadeGame, answered entry.Entry[choice]) (apitypes.Prediction, error) {
+	view := buildView(game, s.store.Clock.Now())
+	if answered.IsStored() {
+		view.Answer = new(buildAnswer(answered))
+	}
+	if view.State == apitypes.PredictionStateOpen {
+		return view, nil
+	}
+	counts, err := s.crowd.GetRecentCounts(ctx, game.ID)
+	if err != nil || counts.EntryCount == 0 {
+		return view, err
+	}
+	view.Crowd = &apitypes.PredictionCrowd{AnswerCount: counts.EntryCount, Percents: make([]int, len(view.Options))}
+	for index := range view.Options {
+		view.Crowd.Percents[index] = entry.ComputePercent(counts.ByChoice[choice{OptionIndex: index}], counts.EntryCount)
+	}
+	return view, nil
+}
+
+// readGamesWithAnswers returns the read-only listed predictions and the user's answers by game ID.
+func (s *Service) readGamesWithAnswers(ctx context.Context, userID uuid.UUID) ([]arcadeGame, map[string]entry.Entry[choice], error) {
+	games, err := s.listedGames.Get(ctx, s.store.Clock.Today(), s.loadListedGames)
+	if err != nil {
+		return nil, nil, err
+	}
+	answers, err := s.store.FindPicks(s.store.DB.WithContext(ctx), userID, sliceutil.Map(games, getGameID))
+	return games, answers, err
+}
+
+func (s *Service) loadListedGames(ctx context.Context, today calendar.Date) ([]arcadeGame, error) {
+	query := s.store.DB.WithContext(ctx).Where("(result_revision = 0 OR counts_on >= ?)", today.AddDays(-resolvedListedDayCount))
+	return s.store.SelectGames(query.Order("locks_at, opens_at, id"))
+}
+
+func (s *Service) sumAnswers(ctx context.Context, userID uuid.UUID) (apitypes.PickRecord, error) {
+	return entry.SumPicks(s.store.DB.WithContext(ctx).Table("arcade_entries").Where("user_id = ? AND game_id LIKE '"+idPrefix+"%'", userID))
+}
