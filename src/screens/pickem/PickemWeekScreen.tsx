@@ -1,0 +1,43 @@
+import { FootballHelmetIcon } from 'phosphor-react-native/src/icons/FootballHelmet';
+import { ResultActions } from '../../components/arcade/ResultActions';
+import { MatchupCard } from '../../components/pickem/MatchupCard';
+import { buildShareMessage, formatWeekRange } from '../../components/pickem/pickemFormat';
+import { RecordStats } from '../../components/pickem/RecordStats';
+import { EmptyState, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { usePickemWeek } from '../../hooks/pickem/usePickem';
+import type { ScreenProps } from '../../navigation/types';
+
+/** The results of a past week. */
+export function PickemWeekScreen({ route }: ScreenProps<'PickemWeek'>) {
+  const query = usePickemWeek(route.params.weekStart);
+  const week = query.data;
+
+  return (
+    <Screen
+      title={week ? formatWeekRange(week.weekStart) : "Pick'em"}
+      tint="blue"
+      onRefresh={query.refetch}
+      footer={week && <ResultActions kind="pickem" shareMessage={buildShareMessage(week)} />}
+    >
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[80, 180, 180, 180]} />}>
+        {({ matchups, record }) =>
+          matchups.length === 0 ? (
+            <EmptyState
+              icon={FootballHelmetIcon}
+              color="blue"
+              title="No games that week"
+              message="There was nothing to pick."
+            />
+          ) : (
+            <>
+              <RecordStats record={record} />
+              {matchups.map(matchup => (
+                <MatchupCard key={matchup.id} matchup={matchup} />
+              ))}
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
