@@ -1159,6 +1159,83 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - news
+  /arcade/pickem:
+    get:
+      operationId: getPickem
+      responses:
+        "200":
+          description: This week's matchups and the signed-in user's picks. Without a schedule there are no matchups.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PickemWeek"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - pickem
+  /arcade/pickem/weeks:
+    get:
+      operationId: getPickemHistory
+      responses:
+        "200":
+          description: The signed-in user's record this season, by week.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PickemHistory"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - pickem
+  /arcade/pickem/weeks/{weekStart}:
+    get:
+      operationId: getPickemWeek
+      parameters:
+        - name: weekStart
+          in: path
+          required: true
+          description: A Monday, as 2026-10-12.
+          schema:
+            type: string
+            maxLength: 10
+      responses:
+        "200":
+          description: The matchups of a week that has begun.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PickemWeek"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - pickem
+  /arcade/pickem/{arcadeGameId}/pick:
+    put:
+      operationId: savePick
+      x-skip-profile-read: true
+      parameters:
+        - name: arcadeGameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ArcadeGameId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PickemPickInput"
+      responses:
+        "200":
+          description: The stored pick.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PickemMove"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - pickem
   /arcade/poll:
     get:
       operationId: getPoll
@@ -1200,6 +1277,161 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - poll
+  /arcade/predictions:
+    get:
+      operationId: listPredictions
+      responses:
+        "200":
+          description: The unresolved predictions and those of the past year, with the signed-in user's answers.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PredictionList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - predictions
+  /arcade/predictions/{arcadeGameId}/answer:
+    put:
+      operationId: answerPrediction
+      x-skip-profile-read: true
+      parameters:
+        - name: arcadeGameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ArcadeGameId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PredictionOptionInput"
+      responses:
+        "200":
+          description: The stored answer.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PredictionMove"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - predictions
+  /managed-predictions:
+    get:
+      operationId: listManagedPredictions
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      responses:
+        "200":
+          description: The predictions that fans see, with their numbers of answers.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ManagedPredictionList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - predictions
+    post:
+      operationId: createPrediction
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PredictionInput"
+      responses:
+        "201":
+          description: The prediction, which is open at once.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Prediction"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - predictions
+  /managed-predictions/{arcadeGameId}:
+    put:
+      operationId: updatePrediction
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - name: arcadeGameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ArcadeGameId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PredictionInput"
+      responses:
+        "204":
+          description: The unanswered and unresolved prediction was replaced.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - predictions
+    delete:
+      operationId: deletePrediction
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - name: arcadeGameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ArcadeGameId"
+      responses:
+        "204":
+          description: The unanswered and unresolved prediction was deleted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - predictions
+  /managed-predictions/{arcadeGameId}/resolution:
+    put:
+      operationId: resolvePrediction
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - name: arcadeGameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ArcadeGameId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PredictionOptionInput"
+      responses:
+        "204":
+          description: The prediction is locked with this result. A job pays or corrects the awards.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - predictions
   /handles/{handle}:
     get:
       operationId: getHandleAvailability
@@ -2587,6 +2819,8 @@ components:
         - own_redemption
         - payload_too_large
         - photo_too_large
+        - prediction_changed
+        - prediction_not_editable
         - premium_required
         - question_out_of_order
         - rate_limited
@@ -3883,6 +4117,153 @@ components:
           type: array
           items:
             type: string
+    PickemPickInput:
+      type: object
+      additionalProperties: false
+      required:
+        - teamId
+      properties:
+        teamId:
+          type: string
+          minLength: 1
+          maxLength: 200
+    PickemPick:
+      type: object
+      required:
+        - teamId
+        - outcome
+        - coinsAwarded
+      properties:
+        teamId:
+          type: string
+        outcome:
+          $ref: "#/components/schemas/PickOutcome"
+        coinsAwarded:
+          type: integer
+    PickOutcome:
+      type: string
+      enum:
+        - pending
+        - correct
+        - wrong
+        - void
+    PickRecord:
+      type: object
+      description: Totals of picks or predictions. Pending and void ones are neither correct nor wrong.
+      required:
+        - pickCount
+        - correctCount
+        - wrongCount
+        - coins
+      properties:
+        pickCount:
+          type: integer
+        correctCount:
+          type: integer
+        wrongCount:
+          type: integer
+        coins:
+          type: integer
+    PickemCrowd:
+      type: object
+      description: How all fans picked. It is absent before the lock, and when nobody picked.
+      required:
+        - pickCount
+        - homePercent
+        - awayPercent
+      properties:
+        pickCount:
+          type: integer
+        homePercent:
+          type: integer
+        awayPercent:
+          type: integer
+    PickemMatchupState:
+      type: string
+      enum:
+        - open
+        - locked
+        - decided
+        - void
+    PickemMatchup:
+      type: object
+      required:
+        - id
+        - game
+        - state
+        - locksAt
+      properties:
+        id:
+          type: string
+        game:
+          $ref: "#/components/schemas/Game"
+        state:
+          $ref: "#/components/schemas/PickemMatchupState"
+        locksAt:
+          type: string
+          format: date-time
+        pick:
+          $ref: "#/components/schemas/PickemPick"
+        crowd:
+          $ref: "#/components/schemas/PickemCrowd"
+    PickemWeek:
+      type: object
+      required:
+        - weekStart
+        - endsAt
+        - matchups
+        - record
+        - seasonRecord
+      properties:
+        weekStart:
+          type: string
+          format: date
+        endsAt:
+          type: string
+          format: date-time
+        matchups:
+          type: array
+          items:
+            $ref: "#/components/schemas/PickemMatchup"
+          description: In order of start time.
+        record:
+          $ref: "#/components/schemas/PickRecord"
+        seasonRecord:
+          $ref: "#/components/schemas/PickRecord"
+    PickemWeekSummary:
+      type: object
+      required:
+        - weekStart
+        - record
+      properties:
+        weekStart:
+          type: string
+          format: date
+        record:
+          $ref: "#/components/schemas/PickRecord"
+    PickemHistory:
+      type: object
+      required:
+        - seasonRecord
+        - weeks
+      properties:
+        seasonRecord:
+          $ref: "#/components/schemas/PickRecord"
+        weeks:
+          type: array
+          description: The weeks in which the user picked, newest first.
+          items:
+            $ref: "#/components/schemas/PickemWeekSummary"
+    PickemMove:
+      type: object
+      required:
+        - pick
+        - receipt
+      properties:
+        pick:
+          $ref: "#/components/schemas/PickemPick"
+        receipt:
+          $ref: "#/components/schemas/PlayReceipt"
     PollVoteInput:
       type: object
       additionalProperties: false
@@ -3948,6 +4329,169 @@ components:
           $ref: "#/components/schemas/PollGame"
         receipt:
           $ref: "#/components/schemas/PlayReceipt"
+    PredictionInput:
+      type: object
+      additionalProperties: false
+      required:
+        - sportId
+        - question
+        - options
+        - locksAt
+      properties:
+        sportId:
+          $ref: "#/components/schemas/SportId"
+        question:
+          type: string
+          minLength: 5
+          maxLength: 120
+        options:
+          type: array
+          minItems: 2
+          maxItems: 6
+          items:
+            $ref: "#/components/schemas/PredictionLabelInput"
+        locksAt:
+          type: string
+          format: date-time
+          maxLength: 40
+    PredictionLabelInput:
+      type: object
+      additionalProperties: false
+      required:
+        - label
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 60
+    PredictionOptionInput:
+      type: object
+      additionalProperties: false
+      required:
+        - optionIndex
+        - revision
+      properties:
+        optionIndex:
+          type: integer
+          minimum: 0
+          maximum: 5
+        revision:
+          type: integer
+          minimum: 1
+          maximum: 1000000
+          description: The revision of the prediction that the user saw.
+    PredictionState:
+      type: string
+      enum:
+        - open
+        - locked
+        - resolved
+    PredictionAnswer:
+      type: object
+      required:
+        - optionIndex
+        - coinsAwarded
+      properties:
+        optionIndex:
+          type: integer
+        coinsAwarded:
+          type: integer
+    PredictionCrowd:
+      type: object
+      description: How all fans answered. It is absent before the lock, and when nobody answered.
+      required:
+        - answerCount
+        - percents
+      properties:
+        answerCount:
+          type: integer
+        percents:
+          type: array
+          items:
+            type: integer
+    Prediction:
+      type: object
+      required:
+        - id
+        - revision
+        - sportId
+        - question
+        - options
+        - state
+        - locksAt
+      properties:
+        id:
+          type: string
+        revision:
+          type: integer
+          description: Rises with each edit.
+        sportId:
+          type: string
+        question:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        state:
+          $ref: "#/components/schemas/PredictionState"
+        locksAt:
+          type: string
+          format: date-time
+        correctOptionIndex:
+          type: integer
+        answer:
+          $ref: "#/components/schemas/PredictionAnswer"
+        crowd:
+          $ref: "#/components/schemas/PredictionCrowd"
+    PredictionList:
+      type: object
+      required:
+        - items
+        - record
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Prediction"
+          description: In order of lock time.
+        record:
+          $ref: "#/components/schemas/PickRecord"
+    PredictionMove:
+      type: object
+      required:
+        - answer
+        - record
+        - receipt
+      properties:
+        answer:
+          $ref: "#/components/schemas/PredictionAnswer"
+        record:
+          $ref: "#/components/schemas/PickRecord"
+        receipt:
+          $ref: "#/components/schemas/PlayReceipt"
+    ManagedPrediction:
+      type: object
+      required:
+        - prediction
+        - answerCount
+        - isEditable
+      properties:
+        prediction:
+          $ref: "#/components/schemas/Prediction"
+        answerCount:
+          type: integer
+        isEditable:
+          type: boolean
+    ManagedPredictionList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ManagedPrediction"
     Handle:
       type: string
       minLength: 3
