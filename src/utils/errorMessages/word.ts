@@ -1,1 +1,3 @@
-export const wordMessages = {};
+export const wordMessages = {
+  unknown_word: 'Not in our dictionary',
+};
