@@ -1,3 +1,5 @@
+import { NamePlayerScreen } from '../../screens/namePlayer/NamePlayerScreen';
+import { WordScreen } from '../../screens/word/WordScreen';
 import type { Routes } from './RouteDefinition';
 
 export type WordParamList = {
@@ -5,4 +7,7 @@ export type WordParamList = {
   NamePlayer: undefined;
 };
 
-export const wordRoutes: Routes<WordParamList> = {};
+export const wordRoutes: Routes<WordParamList> = {
+  Word: { component: WordScreen, path: 'arcade/word' },
+  NamePlayer: { component: NamePlayerScreen, path: 'arcade/name-the-player' },
+};
