@@ -971,6 +971,47 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - media
+  /arcade/nameplayer:
+    get:
+      operationId: getNamePlayerGame
+      responses:
+        "200":
+          description: Today's mystery player and the signed-in user's progress.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NamePlayerGame"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - nameplayer
+  /arcade/nameplayer/{arcadeGameId}/guesses:
+    post:
+      operationId: guessPlayer
+      x-skip-profile-read: true
+      parameters:
+        - name: arcadeGameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ArcadeGameId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NamePlayerGuessInput"
+      responses:
+        "200":
+          description: The game after the guess.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NamePlayerMove"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - nameplayer
   /insider-items:
     get:
       operationId: listInsiderItems
@@ -2729,6 +2770,48 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - trivia
+  /arcade/word:
+    get:
+      operationId: getWordGame
+      responses:
+        "200":
+          description: Today's word game and the signed-in user's progress.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WordGame"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - word
+  /arcade/word/{arcadeGameId}/guesses:
+    post:
+      operationId: guessWord
+      description: Neither a repeated guess nor one refused with `unknown_word` uses up a try.
+      x-skip-profile-read: true
+      parameters:
+        - name: arcadeGameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ArcadeGameId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WordGuessInput"
+      responses:
+        "200":
+          description: The game after the guess.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WordMove"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - word
 components:
   securitySchemes:
     bearerAuth:
@@ -2838,6 +2921,7 @@ components:
         - subscription_in_use
         - transaction_invalid
         - unauthenticated
+        - unknown_word
     ContactDetails:
       type: object
       properties:
@@ -3979,6 +4063,105 @@ components:
             $ref: "#/components/schemas/FanPhoto"
         nextCursor:
           type: string
+    NamePlayerGuessInput:
+      type: object
+      additionalProperties: false
+      required:
+        - playerId
+      properties:
+        playerId:
+          type: string
+          minLength: 1
+          maxLength: 64
+    NamePlayerClue:
+      type: object
+      required:
+        - label
+      properties:
+        label:
+          type: string
+        value:
+          type: string
+          description: Absent while the clue is locked.
+    NamePlayerCandidate:
+      type: object
+      required:
+        - id
+        - name
+        - sportName
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        sportName:
+          type: string
+    NamePlayerResult:
+      type: object
+      required:
+        - solved
+        - player
+        - coinsAwarded
+        - statistics
+      properties:
+        solved:
+          type: boolean
+        player:
+          $ref: "#/components/schemas/NamePlayerCandidate"
+        coinsAwarded:
+          type: integer
+        statistics:
+          $ref: "#/components/schemas/GuessStatistics"
+    NamePlayerGame:
+      type: object
+      description: The game has `result` once the user has finished it.
+      required:
+        - id
+        - date
+        - locksAt
+        - clues
+        - candidates
+        - wrongGuesses
+        - maxGuessCount
+      properties:
+        id:
+          type: string
+        date:
+          type: string
+          format: date
+        locksAt:
+          type: string
+          format: date-time
+        clues:
+          type: array
+          items:
+            $ref: "#/components/schemas/NamePlayerClue"
+        jerseyNumber:
+          type: string
+          description: Absent while a clue is locked. Empty for a player without one.
+        candidates:
+          type: array
+          description: The players that the user can still guess, by name, from the rosters as the game was drawn.
+          items:
+            $ref: "#/components/schemas/NamePlayerCandidate"
+        wrongGuesses:
+          type: array
+          items:
+            $ref: "#/components/schemas/NamePlayerCandidate"
+        maxGuessCount:
+          type: integer
+        result:
+          $ref: "#/components/schemas/NamePlayerResult"
+    NamePlayerMove:
+      type: object
+      required:
+        - game
+        - receipt
+      properties:
+        game:
+          $ref: "#/components/schemas/NamePlayerGame"
+        receipt:
+          $ref: "#/components/schemas/PlayReceipt"
     InsiderItemKind:
       type: string
       enum:
@@ -5911,5 +6094,107 @@ components:
       properties:
         game:
           $ref: "#/components/schemas/TriviaGame"
+        receipt:
+          $ref: "#/components/schemas/PlayReceipt"
+    WordGuessInput:
+      type: object
+      additionalProperties: false
+      required:
+        - guess
+      properties:
+        guess:
+          type: string
+          minLength: 5
+          maxLength: 5
+          pattern: ^[A-Za-z]+$
+    WordLetterState:
+      type: string
+      enum:
+        - absent
+        - present
+        - correct
+    WordGuess:
+      type: object
+      required:
+        - word
+        - states
+      properties:
+        word:
+          type: string
+          description: In upper case.
+        states:
+          type: array
+          items:
+            $ref: "#/components/schemas/WordLetterState"
+    GuessStatistics:
+      type: object
+      description: A user's finished games of Word or of Name the Player.
+      required:
+        - playedCount
+        - solvedCount
+        - solvedPercent
+        - distribution
+      properties:
+        playedCount:
+          type: integer
+        solvedCount:
+          type: integer
+        solvedPercent:
+          type: integer
+        distribution:
+          type: array
+          description: The number of games solved in one guess, in two, and so on.
+          items:
+            type: integer
+    WordResult:
+      type: object
+      required:
+        - solved
+        - word
+        - definition
+        - coinsAwarded
+        - statistics
+      properties:
+        solved:
+          type: boolean
+        word:
+          type: string
+        definition:
+          type: string
+        coinsAwarded:
+          type: integer
+        statistics:
+          $ref: "#/components/schemas/GuessStatistics"
+    WordGame:
+      type: object
+      description: The game has `result` once the user has finished it.
+      required:
+        - id
+        - date
+        - locksAt
+        - guesses
+      properties:
+        id:
+          type: string
+        date:
+          type: string
+          format: date
+        locksAt:
+          type: string
+          format: date-time
+        guesses:
+          type: array
+          items:
+            $ref: "#/components/schemas/WordGuess"
+        result:
+          $ref: "#/components/schemas/WordResult"
+    WordMove:
+      type: object
+      required:
+        - game
+        - receipt
+      properties:
+        game:
+          $ref: "#/components/schemas/WordGame"
         receipt:
           $ref: "#/components/schemas/PlayReceipt"

@@ -51,5 +51,5 @@ export function WordSummary({ game: { guesses, locksAt }, result, session }: Wor
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  heading: { paddingVertical: spacing.xs },
+  heading: { paddingVertical: spacing.xs, paddingHorizontal: spacing.xl },
 });
