@@ -19,6 +19,9 @@ var rootCommand = &cobra.Command{
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// Restoring the default handling lets a second signal end a slow shutdown.
+	context.AfterFunc(ctx, stop)
+	rootCommand.SetOut(os.Stdout)
 	err := rootCommand.ExecuteContext(ctx)
 	stop()
 	if err != nil {

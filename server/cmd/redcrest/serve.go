@@ -4,20 +4,23 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/spf13/cobra"
+	"golang.org/x/sync/errgroup"
 
 	"redcrest/server/internal/app"
 )
 
 type serveSettings struct {
-	Base          baseSettings
-	Host          string `env:"HOST"`
-	Port          string `env:"PORT" envDefault:"8080"`
-	AppleBundleID string `env:"APPLE_BUNDLE_ID" envDefault:"app.redcrest"`
-	AppleTeamID   string `env:"APPLE_TEAM_ID"`
+	Base           baseSettings
+	Host           string `env:"HOST"`
+	Port           string `env:"PORT" envDefault:"8080"`
+	MetricsAddress string `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9464"`
+	AppleBundleID  string `env:"APPLE_BUNDLE_ID" envDefault:"app.redcrest"`
+	AppleTeamID    string `env:"APPLE_TEAM_ID"`
 
 	Assistant assistantSettings
 	Auth      authSettings
@@ -53,12 +56,25 @@ func serveAPI(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	return runWithApp(ctx, deps, func(instance *app.App) error {
-		listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(settings.Host, settings.Port))
-		if err != nil {
-			return fmt.Errorf("listen on PORT %s: %w", settings.Port, err)
-		}
-		deps.Logger.InfoContext(ctx, "listening", "address", listener.Addr().String())
-		return instance.Serve(ctx, listener, instance.Handler())
-	})
+	return runWithApp(ctx, deps, func(instance *app.App) error { return settings.listenAndServe(ctx, instance, deps.Logger) })
+}
+
+func (s *serveSettings) listenAndServe(ctx context.Context, instance *app.App, logger *slog.Logger) error {
+	var config net.ListenConfig
+	listener, err := config.Listen(ctx, "tcp", net.JoinHostPort(s.Host, s.Port))
+	if err != nil {
+		return fmt.Errorf("listen on PORT %s: %w", s.Port, err)
+	}
+	metricsListener, err := config.Listen(ctx, "tcp", s.MetricsAddress)
+	if err != nil {
+		return errors.Join(fmt.Errorf("listen on METRICS_ADDRESS %s: %w", s.MetricsAddress, err), listener.Close())
+	}
+	logger.InfoContext(ctx, "listening", "address", listener.Addr().String(), "metricsAddress", metricsListener.Addr().String())
+
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return instance.Serve(ctx, listener, instance.Handler()) })
+	group.Go(func() error { return instance.ServeMetrics(ctx, metricsListener) })
+	<-ctx.Done()
+	logger.InfoContext(ctx, "shutting down")
+	return group.Wait()
 }

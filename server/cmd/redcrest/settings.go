@@ -64,5 +64,7 @@ func runAdminTask(ctx context.Context, work func(*app.App) error) error {
 	if err != nil {
 		return err
 	}
+	// Warnings about Redis do not concern a command that works without it.
+	settings.LogLevel = slog.LevelError
 	return runWithApp(ctx, settings.buildDependencies(), work)
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/database"
 	"redcrest/server/internal/problem"
 )
 
@@ -44,6 +45,9 @@ func convertToProblem(err error) *problem.Error {
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		detail := fmt.Sprintf("request body exceeds %d bytes", tooLarge.Limit)
 		return &problem.Error{Status: http.StatusRequestEntityTooLarge, Code: "payload_too_large", Detail: detail}
+	}
+	if database.IsUnavailable(err) {
+		return &problem.Error{Status: http.StatusServiceUnavailable, Code: "service_unavailable", Detail: "the database is unavailable"}
 	}
 	return &problem.Error{Status: http.StatusInternalServerError, Code: "internal_error", Detail: "the request failed on the server"}
 }

@@ -13,20 +13,26 @@ import (
 	"redcrest/server/internal/calendar"
 )
 
-// logRequests logs the route pattern instead of the URL, which can hold a signature or a search term.
-func logRequests(logger *slog.Logger) gin.HandlerFunc {
+// RequestObserver receives every completed request. route is empty when no route matched.
+type RequestObserver func(method, route string, status int, duration time.Duration)
+
+// recordRequests reports the route pattern instead of the URL, which can hold a signature or a search term.
+func recordRequests(logger *slog.Logger, observeRequest RequestObserver) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		startedAt, requestID := time.Now(), rand.Text()
 		c.Header("X-Request-Id", requestID)
 		c.Next()
 
+		duration := time.Since(startedAt)
+		observeRequest(c.Request.Method, c.FullPath(), c.Writer.Status(), duration)
 		level := slog.LevelInfo
 		attributes := []slog.Attr{
 			slog.String("requestId", requestID),
 			slog.String("method", c.Request.Method),
 			slog.String("route", c.FullPath()),
 			slog.Int("status", c.Writer.Status()),
-			slog.Duration("duration", time.Since(startedAt)),
+			slog.Duration("duration", duration),
+			slog.String("clientIp", c.ClientIP()),
 		}
 		if failure := c.Errors.Last(); failure != nil {
 			level, attributes = slog.LevelError, append(attributes, slog.String("error", failure.Error()))

@@ -18,15 +18,17 @@ func init() {
 	binding.Validator = nil
 }
 
-// NewRouter returns a router with logging and panic recovery, and no routes.
-func NewRouter(logger *slog.Logger, clock *calendar.Calendar, trustedProxies []string) (*gin.Engine, error) {
+// NewRouter returns a router with logging, metrics and panic recovery, and no routes.
+func NewRouter(logger *slog.Logger, clock *calendar.Calendar, trustedProxies []string, observeRequest RequestObserver) (*gin.Engine, error) {
 	router := gin.New()
 	router.ContextWithFallback = true
 	router.RedirectTrailingSlash = false
+	// Gin would fall back to X-Real-IP, which most proxies pass on from the client.
+	router.RemoteIPHeaders = []string{"X-Forwarded-For"}
 	if err := router.SetTrustedProxies(trustedProxies); err != nil {
-		return nil, fmt.Errorf("set trusted proxies %q: %w", trustedProxies, err)
+		return nil, fmt.Errorf("parse TRUSTED_PROXIES %q: %w", trustedProxies, err)
 	}
-	router.Use(logRequests(logger), recoverPanics(), setDateHeader(clock))
+	router.Use(recordRequests(logger, observeRequest), recoverPanics(), setDateHeader(clock))
 	router.NoRoute(func(c *gin.Context) {
 		RenderError(c, problem.NotFound("%s %q is not a route", c.Request.Method, c.Request.URL.Path))
 	})

@@ -17,6 +17,7 @@ import (
 	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/jobs"
+	"redcrest/server/internal/metrics"
 	"redcrest/server/internal/ratelimit"
 	"redcrest/server/internal/redisclient"
 	"redcrest/server/migrations"
@@ -63,12 +64,13 @@ type App struct {
 	showServices
 	teamServices
 
-	deps     Dependencies
-	redis    redisclient.Client
-	limiter  *ratelimit.Limiter
-	router   *gin.Engine
-	handlers api.Handlers
-	closers  []func() error
+	deps           Dependencies
+	redis          redisclient.Client
+	limiter        *ratelimit.Limiter
+	router         *gin.Engine
+	handlers       api.Handlers
+	metricsHandler http.Handler
+	closers        []func() error
 }
 
 // New connects to PostgreSQL and wires every feature. It neither migrates nor listens.
@@ -138,13 +140,16 @@ func (a *App) openInfrastructure() (err error) {
 	}
 	a.closers = append(a.closers, a.redis.Close)
 
+	registry := metrics.NewRegistry(pool)
+	a.metricsHandler = registry
 	a.limiter = ratelimit.New(a.redis, a.deps.Logger)
 	a.Jobs = jobs.NewRunner(a.DB, jobs.Options{
 		RedisURL:    a.deps.RedisURL,
 		QueueName:   a.deps.RedisNamespace,
 		WorkerCount: max(1, a.deps.DatabasePoolSize/poolConnectionsPerJobWorker),
 		Logger:      a.deps.Logger,
+		ObserveRun:  registry.ObserveJobRun,
 	})
-	a.router, err = api.NewRouter(a.deps.Logger, a.Clock, a.deps.TrustedProxies)
+	a.router, err = api.NewRouter(a.deps.Logger, a.Clock, a.deps.TrustedProxies, registry.ObserveRequest)
 	return err
 }

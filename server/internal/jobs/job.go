@@ -37,6 +37,8 @@ func (r *Runner) runExclusively(ctx context.Context, job Job) error {
 		if err != nil || !acquired {
 			return err
 		}
-		return job.Run(ctx)
+		err = job.Run(ctx)
+		r.options.ObserveRun(job.Name, err)
+		return err
 	})
 }

@@ -24,6 +24,8 @@ type Options struct {
 	QueueName   string
 	WorkerCount int
 	Logger      *slog.Logger
+	// ObserveRun receives the result of every scheduled run.
+	ObserveRun func(jobName string, err error)
 }
 
 // Runner enqueues and processes the registered jobs. Any number of instances can share one queue.

@@ -19,6 +19,7 @@ func TestFailedJobRunsOnTheNextTick(t *testing.T) {
 	t.Parallel()
 	runner := jobs.NewRunner(servertest.New(t).DB, jobs.Options{
 		RedisURL: servertest.GetRedisURL(), QueueName: "test-" + rand.Text(), WorkerCount: 1, Logger: slog.New(slog.DiscardHandler),
+		ObserveRun: func(string, error) {},
 	})
 	ctx, stopRunner := context.WithTimeout(t.Context(), time.Minute)
 	defer stopRunner()

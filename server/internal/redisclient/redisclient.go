@@ -3,7 +3,9 @@ package redisclient
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"net/url"
 	"time"
 
 	"github.com/go-redis/redis_rate/v10"
@@ -43,12 +45,17 @@ func init() {
 }
 
 // Open returns a client whose keys and channels start with namespace. It connects on first use.
-func Open(url, namespace string) (Client, error) {
-	options, err := redis.ParseURL(url)
+func Open(redisURL, namespace string) (Client, error) {
+	options, err := redis.ParseURL(redisURL)
+	if _, quotesURL := errors.AsType[*url.Error](err); quotesURL {
+		return nil, errors.New("REDIS_URL is not a valid URL") // The cause would show the password.
+	}
 	if err != nil {
-		return nil, fmt.Errorf("parse Redis URL: %w", err)
+		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}
 	options.ContextTimeoutEnabled = true
+	// Every caller can continue without Redis, so a refused connection fails at once instead of being retried.
+	options.MaxRetries, options.DialerRetries = -1, 1
 	connection := redis.NewClient(options)
 	return client{redis: connection, limiter: redis_rate.NewLimiter(connection), prefix: namespace + ":"}, nil
 }
