@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"redcrest/server/internal/apitypes"
@@ -71,6 +72,8 @@ func (f FeedGame) validateFields(now time.Time) error {
 	switch {
 	case f.ID == "" || f.UpdatedAt.IsZero():
 		return errors.New("id and updatedAt are required")
+	case strings.ContainsRune(f.ID+f.Clock+f.Period+f.Broadcast+f.SportID+f.HomeTeamID+f.AwayTeamID, 0):
+		return errors.New("a text field contains a NUL character")
 	case f.UpdatedAt.After(now.Add(maxFeedClockSkew)):
 		return fmt.Errorf("updatedAt %s is in the future", f.UpdatedAt.Format(time.RFC3339))
 	case hasScore && (f.HomeScore == nil || f.AwayScore == nil):
