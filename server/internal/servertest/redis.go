@@ -1,19 +1,14 @@
 package servertest
 
 import (
+	"bufio"
 	"net"
 	"os/exec"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"redcrest/server/internal/app"
-)
-
-const (
-	redisStartTimeout = 30 * time.Second
-	redisPollInterval = 10 * time.Millisecond
 )
 
 // RedisServer is a redis-server process that belongs to one test, which may therefore stop it. It persists nothing.
@@ -27,10 +22,7 @@ type RedisServer struct {
 // StartRedis starts a server on a free loopback port. It stops when the test ends.
 func StartRedis(t testing.TB) *RedisServer {
 	t.Helper()
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	server := &RedisServer{t: t, Address: listener.Addr().String()}
-	require.NoError(t, listener.Close())
+	server := &RedisServer{t: t, Address: findFreeAddress(t)}
 	t.Cleanup(server.Stop)
 	server.Start()
 	return server
@@ -49,11 +41,23 @@ func (r *RedisServer) Start() {
 	process := exec.Command("redis-server", "--bind", host, "--port", port, "--save", "", "--dir", r.t.TempDir())
 	require.NoError(r.t, process.Start())
 	r.process = process
-	acceptsConnections := func() bool {
+	WaitUntil(r.t, "redis-server accepts connections", func() bool {
 		connection, err := net.Dial("tcp", r.Address)
 		return err == nil && connection.Close() == nil
-	}
-	require.Eventually(r.t, acceptsConnections, redisStartTimeout, redisPollInterval, "redis-server is not listening on %s", r.Address)
+	})
+}
+
+// Flush deletes every key of the running server.
+func (r *RedisServer) Flush() {
+	r.t.Helper()
+	connection, err := net.Dial("tcp", r.Address)
+	require.NoError(r.t, err)
+	defer connection.Close()
+	_, err = connection.Write([]byte("FLUSHALL\r\n"))
+	require.NoError(r.t, err)
+	reply, err := bufio.NewReader(connection).ReadString('\n')
+	require.NoError(r.t, err)
+	require.Equal(r.t, "+OK\r\n", reply)
 }
 
 // Stop kills the server, if it is running.
