@@ -1,9 +1,16 @@
 package main
 
-import "redcrest/server/internal/app"
+import (
+	"redcrest/server/internal/adapter/llm"
+	"redcrest/server/internal/app"
+)
 
-type assistantSettings struct{}
+type assistantSettings = llm.Settings
 
-func (s *serveSettings) configureAssistant(_ *app.Dependencies) error {
-	return nil
+func (s *serveSettings) configureAssistant(deps *app.Dependencies) (err error) {
+	if s.Assistant.BaseURL == "" && s.Assistant.Model == "" {
+		return nil
+	}
+	deps.LanguageModel, err = llm.NewClient(s.Assistant)
+	return err
 }

@@ -1,0 +1,157 @@
+package retrieval
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"slices"
+
+	"gorm.io/gorm"
+
+	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/assistant/history"
+	"redcrest/server/internal/assistant/prompt"
+	"redcrest/server/internal/database"
+	"redcrest/server/internal/sliceutil"
+	"redcrest/server/internal/sports"
+)
+
+const (
+	// MaxContextBytes bounds the text of the records that are sent with one question.
+	MaxContextBytes    = maxMatchBytes + maxBackgroundBytes
+	maxMatchBytes      = 4000
+	maxBackgroundBytes = 2000
+	maxRecordBytes     = 1500
+
+	maxCandidateCount   = 25
+	noteCandidateCount  = 40
+	followUpRecordCount = 2
+)
+
+// Result is the context of one question.
+type Result struct {
+	// Matches share words with the question, best first.
+	Matches []Record
+	// Background holds this week's games and standings, and what the previous exchange was about.
+	Background []Record
+}
+
+// Each word is matched to the most similar word of the corpus, which corrects typos. It scores by that
+// similarity, the word's inverse document frequency and the weight of the field that holds it.
+// The previous exchange raises a score by up to half, so it resolves "he" but cannot outvote a new topic.
+const scoreQuery = `
+WITH documents AS (
+	SELECT * FROM unnest(?::text[], ?::text[], ?::text[]) WITH ORDINALITY AS fields (subject, keywords, details, ordinal)
+), postings AS (
+	SELECT ordinal, lexeme, max(weight) AS weight
+	FROM documents, LATERAL (VALUES (subject, 3), (keywords, 2), (details, 1)) AS fields (content, weight),
+		unnest(tsvector_to_array(to_tsvector('english', content))) AS lexeme
+	GROUP BY ordinal, lexeme
+), vocabulary AS MATERIALIZED (
+	SELECT lexeme, ln(1 + (SELECT count(*) FROM documents)::float8 / count(*)) AS inverse_frequency FROM postings GROUP BY lexeme
+), terms AS MATERIALIZED (
+	SELECT is_question, closest.*
+	FROM (VALUES (?::text, true), (?::text, false)) AS texts (content, is_question),
+		unnest(tsvector_to_array(to_tsvector('english', content))) AS term,
+		LATERAL (
+			SELECT lexeme, similarity(lexeme, term) * inverse_frequency AS score FROM vocabulary
+			WHERE lexeme = term OR (is_question AND term ~ '^\D{4}' AND left(lexeme, 1) = left(term, 1) AND similarity(lexeme, term) >= 0.35)
+			ORDER BY similarity(lexeme, term) DESC, lexeme LIMIT 1
+		) AS closest
+), scores AS (
+	SELECT ordinal - 1 AS record_index,
+		coalesce(sum(score * weight) FILTER (WHERE is_question), 0) AS question_score,
+		coalesce(sum(score * weight) FILTER (WHERE NOT is_question), 0) AS previous_score
+	FROM terms JOIN postings USING (lexeme) GROUP BY ordinal
+)
+SELECT * FROM scores
+ORDER BY round((question_score * (1 + 0.5 * previous_score / (1 + max(previous_score) OVER ())))::numeric, 6) DESC, record_index`
+
+type recordScore struct {
+	RecordIndex   int
+	QuestionScore float64
+	PreviousScore float64
+}
+
+// Search selects the context of a question. previousExchange is the text of the exchange before it, or empty.
+func (r *Retriever) Search(ctx context.Context, corpus Corpus, question, previousExchange string) (Result, error) {
+	db := r.db.WithContext(ctx)
+	notes, err := history.FindClosestNotes(db, question, noteCandidateCount)
+	if err != nil {
+		return Result{}, err
+	}
+	if previousExchange != "" {
+		previousNotes, err := history.FindClosestNotes(db, previousExchange, followUpRecordCount)
+		if err != nil {
+			return Result{}, err
+		}
+		notes = append(notes, previousNotes...)
+	}
+	records := slices.Concat([]Record(corpus), sliceutil.Map(notes, buildNoteRecord))
+	scores, err := scoreRecords(db, records, question, previousExchange)
+	if err != nil {
+		return Result{}, err
+	}
+
+	var matches, background []Record
+	for _, score := range scores[:min(len(scores), maxCandidateCount)] {
+		if score.QuestionScore > 0 {
+			matches = append(matches, records[score.RecordIndex])
+		}
+	}
+	slices.SortStableFunc(scores, func(left, right recordScore) int { return cmp.Compare(right.PreviousScore, left.PreviousScore) })
+	for _, score := range scores[:min(len(scores), followUpRecordCount)] {
+		if score.PreviousScore > 0 {
+			background = append(background, records[score.RecordIndex])
+		}
+	}
+	for _, record := range records {
+		if record.isPinned {
+			background = append(background, record)
+		}
+	}
+	matches = selectWithinBudget(matches, nil, maxMatchBytes)
+	return Result{Matches: matches, Background: selectWithinBudget(background, matches, maxBackgroundBytes)}, nil
+}
+
+func scoreRecords(db *gorm.DB, records []Record, question, previousExchange string) ([]recordScore, error) {
+	var subjects, keywords, details []string
+	for _, record := range records {
+		subjects = append(subjects, sports.NormalizeName(joinWords(record.subject, record.sportID)))
+		keywords = append(keywords, sports.NormalizeName(record.keywords))
+		details = append(details, sports.NormalizeName(record.details))
+	}
+	var scores []recordScore
+	err := db.Raw(scoreQuery, database.Array(subjects), database.Array(keywords), database.Array(details),
+		normalizeQuestion(question), normalizeQuestion(previousExchange)).Scan(&scores).Error
+	if err != nil {
+		return nil, fmt.Errorf("score %d records: %w", len(records), err)
+	}
+	return scores, nil
+}
+
+// selectWithinBudget takes candidates in order, skipping repeats, excluded records and those that no longer fit.
+func selectWithinBudget(candidates, excluded []Record, remainingBytes int) []Record {
+	var selected []Record
+	for _, record := range candidates {
+		record.Text = prompt.TruncateText(record.Text, maxRecordBytes)
+		if len(record.Text) <= remainingBytes && !slices.Contains(selected, record) && !slices.Contains(excluded, record) {
+			selected = append(selected, record)
+			remainingBytes -= len(record.Text)
+		}
+	}
+	return selected
+}
+
+func buildNoteRecord(note history.Note) Record {
+	record := Record{
+		Text:     note.Title + ": " + note.Text,
+		Source:   apitypes.AssistantSource{Kind: apitypes.AssistantSourceKindHistory, Label: note.Title, Path: "history/" + note.ID.String(), AsOf: note.AsOf},
+		subject:  note.Title,
+		keywords: "history ever " + note.Text,
+	}
+	if note.SportID != nil {
+		record.sportID = *note.SportID
+	}
+	return record
+}
