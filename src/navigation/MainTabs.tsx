@@ -10,6 +10,7 @@ import { GameControllerIcon } from 'phosphor-react-native/src/icons/GameControll
 import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { MiniPlayer } from '../components/podcast/MiniPlayer';
 import { Icon } from '../components/ui';
+import { useActivityReports } from '../hooks/assistant/useActivityReports';
 import { ArcadeScreen } from '../screens/arcade/ArcadeScreen';
 import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { GameDayScreen } from '../screens/gameDay/GameDayScreen';
@@ -46,6 +47,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export function MainTabs() {
   const { colors } = useTheme();
+  useActivityReports();
   return (
     <Tab.Navigator
       tabBar={renderTabBar}

@@ -1,0 +1,31 @@
+import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
+import { getSportAppearance } from '../../components/sports/sportAppearance';
+import { Divider, IconTile, QueryView, Screen, SkeletonBlocks, Text } from '../../components/ui';
+import { useHistoryNote } from '../../hooks/assistant/useAssistant';
+import type { ScreenProps } from '../../navigation/types';
+import { formatDate } from '../../utils/time';
+
+export function HistoryNoteScreen({ route }: ScreenProps<'HistoryNote'>) {
+  const query = useHistoryNote(route.params.noteId);
+  return (
+    <Screen title="Cardinals history" tint="accent">
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[64, 40, 160]} />}>
+        {({ sportId, title, text, asOf }) => (
+          <>
+            <IconTile icon={sportId ? getSportAppearance(sportId).icon : TrophyIcon} color="coin" size={64} />
+            <Text variant="display" role="heading">
+              {title}
+            </Text>
+            <Text variant="reading" selectable>
+              {text}
+            </Text>
+            <Divider />
+            <Text variant="caption" color="muted">
+              From the program's history notes, as of {formatDate(asOf, 'fullDate')}
+            </Text>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
