@@ -1,3 +1,5 @@
+import { FollowedGamesScreen } from '../../screens/push/FollowedGamesScreen';
+import { NotificationSettingsScreen } from '../../screens/push/NotificationSettingsScreen';
 import type { Routes } from './RouteDefinition';
 
 export type PushParamList = {
@@ -5,4 +7,7 @@ export type PushParamList = {
   FollowedGames: undefined;
 };
 
-export const pushRoutes: Routes<PushParamList> = {};
+export const pushRoutes: Routes<PushParamList> = {
+  NotificationSettings: { component: NotificationSettingsScreen, path: 'notifications' },
+  FollowedGames: { component: FollowedGamesScreen, path: 'following' },
+};

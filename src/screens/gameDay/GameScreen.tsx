@@ -10,6 +10,7 @@ import { Scoreboard } from '../../components/gameDay/Scoreboard';
 import { ScorekeepingRow } from '../../components/gameDay/ScorekeepingRow';
 import { StandingsPanel } from '../../components/gameDay/StandingsPanel';
 import { WeatherPanel } from '../../components/gameDay/WeatherPanel';
+import { FollowRow } from '../../components/push/FollowRow';
 import {
   IconButton,
   QueryView,
@@ -79,6 +80,7 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
             <Scoreboard game={game} />
             <RowGroup>
               <GameSituationRow game={game} />
+              {(game.status === 'scheduled' || game.status === 'live') && <FollowRow game={game} />}
               {isStaff && <ScorekeepingRow game={game} />}
             </RowGroup>
             <SegmentedControl options={segmentOptions} value={label} onChange={setSelectedLabel} />

@@ -71,6 +71,7 @@ function buildPageOptions(game: Game): RenderOptions {
       'GET /games/{gameId}': game,
       'GET /games/{gameId}/preview': preview,
       'GET /games/{gameId}/thread': { replyCount: 0, latestReplies: [] },
+      'GET /me/follows': { items: [], limit: 5 },
     },
   };
 }
