@@ -715,6 +715,86 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - community
+  /me/follows:
+    get:
+      operationId: listFollows
+      responses:
+        "200":
+          description: The followed games by start time, including those that ended in the last day.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GameFollowList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - follows
+  /games/{gameId}/follow:
+    put:
+      operationId: followGame
+      parameters:
+        - name: gameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/GameId"
+        - name: startsOnDevice
+          in: query
+          description: If the game is live, this device starts its own Live Activity and gets no start push.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: The follow.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GameFollow"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - follows
+    delete:
+      operationId: unfollowGame
+      parameters:
+        - name: gameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/GameId"
+      responses:
+        "200":
+          description: The follow, which has ended on every device.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GameFollow"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - follows
+  /games/{gameId}/follow/activity-token:
+    put:
+      operationId: setActivityToken
+      parameters:
+        - name: gameId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/GameId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ActivityTokenInput"
+      responses:
+        "204":
+          description: Updates go to the token. A 404 tells the device to end the activity.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - follows
   /game-day:
     get:
       operationId: getGameDay
@@ -1300,6 +1380,58 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - news
+  /me/device:
+    put:
+      operationId: registerDevice
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DeviceInput"
+      responses:
+        "204":
+          description: The device receives the pushes of this session and of no other.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - notifications
+  /me/notification-settings:
+    get:
+      operationId: getNotificationSettings
+      responses:
+        "200":
+          description: The settings of all of the user's devices.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationSettings"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - notifications
+  /me/notification-settings/{topic}:
+    put:
+      operationId: setNotificationTopic
+      parameters:
+        - name: topic
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/NotificationTopic"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NotificationTopicInput"
+      responses:
+        "204":
+          description: The setting was saved.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - notifications
   /arcade/pickem:
     get:
       operationId: getPickem
@@ -2983,8 +3115,10 @@ components:
         - code_expired
         - code_incorrect
         - email_invalid
+        - follow_limit_reached
         - forbidden
         - game_locked
+        - game_not_followable
         - game_unavailable
         - handle_taken
         - insufficient_coins
@@ -3848,6 +3982,53 @@ components:
           description: Newest first.
           items:
             $ref: "#/components/schemas/Reply"
+    FollowState:
+      type: string
+      enum:
+        - pending
+        - active
+        - ended
+    GameFollow:
+      type: object
+      required:
+        - userId
+        - gameId
+        - state
+        - game
+      properties:
+        userId:
+          type: string
+          format: uuid
+        gameId:
+          type: string
+        state:
+          $ref: "#/components/schemas/FollowState"
+        activityToken:
+          type: string
+          description: The token of the Live Activity on the requesting device.
+        game:
+          $ref: "#/components/schemas/Game"
+    GameFollowList:
+      type: object
+      required:
+        - items
+        - limit
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/GameFollow"
+        limit:
+          type: integer
+          description: The most follows that can be pending or active.
+    ActivityTokenInput:
+      type: object
+      additionalProperties: false
+      required:
+        - token
+      properties:
+        token:
+          $ref: "#/components/schemas/PushToken"
     GameId:
       type: string
       minLength: 1
@@ -4587,6 +4768,47 @@ components:
           type: array
           items:
             type: string
+    PushToken:
+      type: string
+      minLength: 2
+      maxLength: 512
+      pattern: ^[0-9a-f]+$
+    DeviceInput:
+      type: object
+      additionalProperties: false
+      required:
+        - deviceToken
+      properties:
+        deviceToken:
+          $ref: "#/components/schemas/PushToken"
+        pushToStartToken:
+          $ref: "#/components/schemas/PushToken"
+    NotificationTopic:
+      type: string
+      enum:
+        - scores
+        - insider
+        - shows
+        - replies
+        - arcade
+        - rewards
+    NotificationSettings:
+      type: object
+      required:
+        - disabledTopics
+      properties:
+        disabledTopics:
+          type: array
+          items:
+            $ref: "#/components/schemas/NotificationTopic"
+    NotificationTopicInput:
+      type: object
+      additionalProperties: false
+      required:
+        - isEnabled
+      properties:
+        isEnabled:
+          type: boolean
     PickemPickInput:
       type: object
       additionalProperties: false
