@@ -23,7 +23,7 @@ export function WrongGuessChips({ players }: { players: NamePlayerCandidate[] })
   ));
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -32,7 +32,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     maxWidth: '100%',
     paddingHorizontal: spacing.md,
     borderRadius: radii.round,
-    backgroundColor: colors.raised,
+    backgroundColor: isDark ? colors.raised : colors.surface,
   },
   name: { flexShrink: 1 },
 }));
