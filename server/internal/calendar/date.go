@@ -3,6 +3,8 @@ package calendar
 import (
 	"fmt"
 	"time"
+
+	"github.com/jackc/pgx/v5/pgtype"
 )
 
 const daysPerWeek = 7
@@ -47,6 +49,12 @@ func (d *Date) Scan(value any) error {
 	}
 	*d = formatDate(moment)
 	return nil
+}
+
+// DateValue implements pgtype.DateValuer. Without it, pgx encodes a date parameter only after a failed attempt.
+func (d Date) DateValue() (pgtype.Date, error) {
+	moment, err := time.Parse(time.DateOnly, string(d))
+	return pgtype.Date{Time: moment, Valid: true}, err
 }
 
 func (d Date) toUTC() time.Time {

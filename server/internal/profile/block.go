@@ -64,7 +64,11 @@ func (s *Service) ListBlockedUsers(ctx context.Context, blockerID uuid.UUID, pag
 }
 
 // NotBlockedBy is a WHERE condition that drops the rows whose userColumn names a user that the viewer has blocked.
+// uuid.Nil stands for a viewer without blocks.
 func NotBlockedBy(viewerID uuid.UUID, userColumn string) clause.Expr {
+	if viewerID == uuid.Nil {
+		return gorm.Expr("true")
+	}
 	return gorm.Expr("NOT EXISTS (SELECT FROM user_blocks WHERE blocker_id = ? AND blocked_id = ?)",
 		viewerID, clause.Column{Name: userColumn})
 }
@@ -73,6 +77,11 @@ func NotBlockedBy(viewerID uuid.UUID, userColumn string) clause.Expr {
 func NotBlocking(viewerID uuid.UUID, userColumn string) clause.Expr {
 	return gorm.Expr("NOT EXISTS (SELECT FROM user_blocks WHERE blocked_id = ? AND blocker_id = ?)",
 		viewerID, clause.Column{Name: userColumn})
+}
+
+// HasBlocks is a condition that holds when the viewer has blocked anyone.
+func HasBlocks(viewerID uuid.UUID) clause.Expr {
+	return gorm.Expr("EXISTS (SELECT FROM user_blocks WHERE blocker_id = ?)", viewerID)
 }
 
 // HasBlocked reports whether blockerID has blocked blockedID.

@@ -1,6 +1,8 @@
 package profile
 
 import (
+	"database/sql"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"time"
@@ -12,6 +14,11 @@ import (
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/problem"
 )
+
+const signedInQuery = `
+	SELECT auth_subject, handle, role, flair_id, frame_id, theme_id, icon_id, favorite_sport_ids,
+		premium_until, coins, streak_days, longest_streak_days, last_play_date, muted_until, created_at
+	FROM profiles WHERE id = ?`
 
 // FindOrCreate returns the profile of a sign-in identity, creating one without a handle on first use.
 func FindOrCreate(tx *gorm.DB, authSubject string) (Profile, error) {
@@ -25,20 +32,31 @@ func FindOrCreate(tx *gorm.DB, authSubject string) (Profile, error) {
 
 // GetSignedIn returns the profile of an authenticated user. A missing profile is a 401: the account was deleted.
 func GetSignedIn(db *gorm.DB, userID uuid.UUID) (Profile, error) {
-	var user Profile
-	err := db.Where("id = ?", userID).Take(&user).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return user, problem.Unauthenticated("user %s does not exist", userID)
-	}
-	if err != nil {
-		return user, fmt.Errorf("read profile %s: %w", userID, err)
-	}
-	return user, nil
+	return readSignedIn(db, signedInQuery, userID)
 }
 
 // LockSignedIn is GetSignedIn with a row lock. A transaction that changes coins takes this lock before any other.
 func LockSignedIn(tx *gorm.DB, userID uuid.UUID) (Profile, error) {
-	return GetSignedIn(tx.Clauses(database.ForUpdate), userID)
+	return readSignedIn(tx, signedInQuery+" FOR NO KEY UPDATE", userID)
+}
+
+// readSignedIn scans the row without GORM's reflection, because nearly every request runs it.
+func readSignedIn(db *gorm.DB, query string, userID uuid.UUID) (Profile, error) {
+	user := Profile{ID: userID}
+	var favoriteSportIDs []byte
+	err := db.Raw(query, userID).Row().Scan(
+		&user.AuthSubject, &user.Handle, &user.Role, &user.FlairID, &user.FrameID, &user.ThemeID, &user.IconID, &favoriteSportIDs,
+		&user.PremiumUntil, &user.Coins, &user.StreakDays, &user.LongestStreakDays, &user.LastPlayDate, &user.MutedUntil, &user.CreatedAt)
+	if errors.Is(err, sql.ErrNoRows) {
+		return Profile{}, problem.Unauthenticated("user %s does not exist", userID)
+	}
+	if err == nil {
+		err = json.Unmarshal(favoriteSportIDs, &user.FavoriteSportIDs)
+	}
+	if err != nil {
+		return Profile{}, fmt.Errorf("read profile %s: %w", userID, err)
+	}
+	return user, nil
 }
 
 // LockAll locks the profiles in ID order, so that transactions over several users cannot deadlock.
@@ -77,6 +95,9 @@ func (s Summaries) Find(userID *uuid.UUID) *apitypes.UserSummary {
 
 // LoadSummaries reads the summaries of the users in one query.
 func LoadSummaries(db *gorm.DB, userIDs []uuid.UUID, now time.Time) (Summaries, error) {
+	if len(userIDs) == 0 {
+		return Summaries{}, nil
+	}
 	var users []Profile
 	err := db.Select("id", "handle", "role", "flair_id", "frame_id", "premium_until").
 		Where("id = ANY(?)", database.Array(userIDs)).Find(&users).Error
