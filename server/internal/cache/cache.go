@@ -29,6 +29,12 @@ func (c *Cache[Key, Value]) Get(ctx context.Context, key Key, load func(context.
 	return value, err
 }
 
+// Find returns the value for key if the cache holds one. Unlike Get, it never waits for another request.
+func (c *Cache[Key, Value]) Find(key Key) (value Value, found bool) {
+	value, found = c.store.findValue(key).(Value)
+	return value, found
+}
+
 // Set replaces the value for key.
 func (c *Cache[Key, Value]) Set(key Key, value Value) {
 	c.store.setValue(key, value)

@@ -17,6 +17,7 @@ type loadFunc func(context.Context) (any, error)
 // store is untyped on purpose: Go would otherwise compile otter again for each value type in each importing package.
 type store interface {
 	getValue(ctx context.Context, key any, load loadFunc) (any, error)
+	findValue(key any) any
 	setValue(key, value any)
 }
 
@@ -37,6 +38,8 @@ func (readThroughStore) getValue(ctx context.Context, _ any, load loadFunc) (any
 	return load(ctx)
 }
 
+func (readThroughStore) findValue(any) any { return nil }
+
 func (readThroughStore) setValue(_, _ any) {}
 
 type otterStore struct {
@@ -50,6 +53,11 @@ func (s otterStore) getValue(ctx context.Context, key any, load loadFunc) (any, 
 		defer cancel()
 		return load(ctx)
 	}))
+}
+
+func (s otterStore) findValue(key any) any {
+	value, _ := s.entries.GetIfPresent(key)
+	return value
 }
 
 func (s otterStore) setValue(key, value any) {

@@ -44,6 +44,7 @@ type State[Payload, Answer, Response any] struct {
 }
 
 // MoveFunc applies a game's rules: it updates the entry's Response, Score and Finished, or returns a problem.
+// The game is shared between requests and read-only.
 type MoveFunc[Payload, Answer, Response any] func(tx *gorm.DB, state *State[Payload, Answer, Response]) (Outcome, error)
 
 // RecordMove stores a move, its award, the streak and the leaderboards in one transaction.
@@ -85,11 +86,30 @@ func (s *Store[Payload, Answer, Response]) RecordMove(
 	return state, receipt, err
 }
 
+// readState reads the entry and the version of the game's row in one query, and the game itself only when that version is new.
 func (s *Store[Payload, Answer, Response]) readState(tx *gorm.DB, userID uuid.UUID, gameID string) (state State[Payload, Answer, Response], err error) {
-	if state.Game, err = s.GetGame(tx, gameID); err != nil {
-		return state, err
+	var row struct {
+		RowVersion int64
+		Entry      Entry[Response] `gorm:"embedded"`
 	}
-	state.Entry, err = s.FindEntry(tx, userID, gameID)
+	err = tx.Raw(`
+		SELECT arcade_games.xmin AS row_version, arcade_entries.*
+		FROM arcade_games LEFT JOIN arcade_entries ON user_id = ? AND game_id = arcade_games.id
+		WHERE arcade_games.id = ?`, userID, gameID).Scan(&row).Error
+	if err != nil {
+		return state, fmt.Errorf("read entry of user %s in game %s: %w", userID, gameID, err)
+	}
+	state.Entry = row.Entry
+	state.Entry.UserID, state.Entry.GameID, state.Entry.Kind = userID, gameID, s.kind
+
+	version := gameVersion{gameID: gameID, rowVersion: row.RowVersion}
+	var isCached bool
+	if state.Game, isCached = s.gamesByVersion.Find(version); isCached {
+		return state, nil
+	}
+	if state.Game, err = s.GetGame(tx, gameID); err == nil && row.RowVersion != 0 {
+		s.gamesByVersion.Set(version, state.Game)
+	}
 	return state, err
 }
 

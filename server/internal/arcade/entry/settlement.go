@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/database"
@@ -17,7 +18,8 @@ import (
 )
 
 const (
-	settlementBatchSize = 1000
+	settlementBatchSize  = 1000
+	concurrentBatchCount = 4
 	// A game stays unsettled this long, to catch the moves that read the old answer and committed later.
 	settlementGracePeriod = time.Minute
 )
@@ -75,13 +77,16 @@ func (s *Store[Payload, Answer, Response]) settleGame(db *gorm.DB, game Game[Pay
 	if err := s.selectUnsettledEntries(db, game).Order("user_id").Pluck("user_id", &userIDs).Error; err != nil {
 		return err
 	}
+	// No two batches share a user, so they do not wait for each other's row locks.
+	var batches errgroup.Group
+	batches.SetLimit(concurrentBatchCount)
 	for batch := range slices.Chunk(userIDs, settlementBatchSize) {
-		if err := db.Transaction(func(tx *gorm.DB) error { return s.SettleEntries(tx, game, batch, settlement) }); err != nil {
-			return err
-		}
+		batches.Go(func() error {
+			return db.Transaction(func(tx *gorm.DB) error { return s.SettleEntries(tx, game, batch, settlement) })
+		})
 	}
-	if !isLastPass {
-		return nil
+	if err := batches.Wait(); err != nil || !isLastPass {
+		return err
 	}
 	return db.Model(&game).Where("result_revision = ?", game.ResultRevision).Update("unsettled_since", nil).Error
 }

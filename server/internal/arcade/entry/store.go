@@ -77,14 +77,25 @@ func (e Entry[Response]) IsStored() bool { return e.ID != uuid.Nil }
 // Store holds the games and entries of one kind.
 type Store[Payload, Answer, Response any] struct {
 	Dependencies
-	kind       apitypes.ArcadeGameKind
-	dailyGames *cache.Cache[calendar.Date, Game[Payload, Answer]]
+	kind           apitypes.ArcadeGameKind
+	dailyGames     *cache.Cache[calendar.Date, Game[Payload, Answer]]
+	gamesByVersion *cache.Cache[gameVersion, Game[Payload, Answer]]
+}
+
+type gameVersion struct {
+	gameID string
+	// rowVersion is xmin, which PostgreSQL changes with every update of the row. It is zero for a missing row.
+	rowVersion int64
 }
 
 // NewStore returns the store of a kind.
 func NewStore[Payload, Answer, Response any](deps Dependencies, kind apitypes.ArcadeGameKind) *Store[Payload, Answer, Response] {
-	dailyGames := cache.New[calendar.Date, Game[Payload, Answer]](deps.CacheLifetime)
-	return &Store[Payload, Answer, Response]{Dependencies: deps, kind: kind, dailyGames: dailyGames}
+	return &Store[Payload, Answer, Response]{
+		Dependencies:   deps,
+		kind:           kind,
+		dailyGames:     cache.New[calendar.Date, Game[Payload, Answer]](deps.CacheLifetime),
+		gamesByVersion: cache.New[gameVersion, Game[Payload, Answer]](deps.CacheLifetime),
+	}
 }
 
 // GetGame reads a game of this kind, or returns a 404 problem.
