@@ -26,8 +26,7 @@ func (h GamesHandler) GetGame(ctx context.Context, request GetGameRequestObject)
 }
 
 func (h GamesHandler) GetGamePreview(ctx context.Context, request GetGamePreviewRequestObject) (GetGamePreviewResponseObject, error) {
-	preview, err := h.Games.GetPreview(ctx, request.GameID)
-	return GetGamePreview200JSONResponse(preview), err
+	return h.Responses.getResponse(ctx, func(ctx context.Context) (any, error) { return h.Games.GetPreview(ctx, request.GameID) })
 }
 
 func (h GamesHandler) OverrideGame(ctx context.Context, request OverrideGameRequestObject) (OverrideGameResponseObject, error) {
@@ -49,5 +48,9 @@ func (r sharedResponse) VisitListGamesResponse(writer http.ResponseWriter) error
 }
 
 func (r sharedResponse) VisitGetGameResponse(writer http.ResponseWriter) error {
+	return r.writeResponse(writer)
+}
+
+func (r sharedResponse) VisitGetGamePreviewResponse(writer http.ResponseWriter) error {
 	return r.writeResponse(writer)
 }

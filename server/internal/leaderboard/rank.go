@@ -4,6 +4,8 @@ import (
 	"bytes"
 	"cmp"
 	"context"
+	"database/sql"
+	"errors"
 	"fmt"
 	"slices"
 
@@ -29,11 +31,13 @@ type snapshot struct {
 // GetOwnEntry ranks the user's current total among a snapshot of everyone else's.
 func (s *Service) GetOwnEntry(ctx context.Context, userID uuid.UUID, period apitypes.LeaderboardPeriod) (apitypes.OwnLeaderboardEntry, error) {
 	windowID := getPeriodWindow(period, s.clock.Today()).id
-	var own total
-	if err := selectRankedTotals(s.db.WithContext(ctx), windowID).Where("user_id = ?", userID).Find(&own).Error; err != nil {
+	own := total{UserID: userID}
+	err := s.db.WithContext(ctx).Raw("SELECT coins, reached_at FROM leaderboard_totals WHERE user_id = ? AND window_id = ?", userID, windowID).
+		Row().Scan(&own.Coins, &own.ReachedAt)
+	if err != nil && !errors.Is(err, sql.ErrNoRows) {
 		return apitypes.OwnLeaderboardEntry{}, fmt.Errorf("read total of user %s in %s: %w", userID, windowID, err)
 	}
-	if own.Coins == 0 {
+	if own.Coins <= 0 {
 		return apitypes.OwnLeaderboardEntry{}, nil
 	}
 	standings, err := s.snapshots.Get(ctx, windowID, s.loadSnapshot)

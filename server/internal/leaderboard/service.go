@@ -1,8 +1,11 @@
 package leaderboard
 
 import (
+	"bytes"
 	"context"
+	"encoding/json"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -20,7 +23,7 @@ import (
 type Service struct {
 	db         *gorm.DB
 	clock      *calendar.Calendar
-	firstPages *cache.Cache[firstPageKey, apitypes.LeaderboardPage]
+	firstPages *cache.Cache[firstPageKey, []byte]
 	snapshots  *cache.Cache[string, snapshot]
 }
 
@@ -42,27 +45,43 @@ func NewService(db *gorm.DB, clock *calendar.Calendar, cacheLifetime time.Durati
 	return &Service{
 		db:         db,
 		clock:      clock,
-		firstPages: cache.New[firstPageKey, apitypes.LeaderboardPage](cacheLifetime),
+		firstPages: cache.New[firstPageKey, []byte](cacheLifetime),
 		snapshots:  cache.NewRefreshing[string, snapshot](cacheLifetime),
 	}
 }
 
-// GetPage returns one page of a leaderboard and the user's own entry.
-func (s *Service) GetPage(ctx context.Context, userID uuid.UUID, period apitypes.LeaderboardPeriod, request pagination.Request) (page apitypes.LeaderboardPage, err error) {
+// EncodePage returns the JSON of an apitypes.LeaderboardPage. Only the user's own entry is encoded for each first page.
+func (s *Service) EncodePage(ctx context.Context, userID uuid.UUID, period apitypes.LeaderboardPeriod, request pagination.Request) (_ []byte, err error) {
 	current := getPeriodWindow(period, s.clock.Today())
+	var shared []byte
 	if request.Cursor == nil {
-		page, err = s.firstPages.Get(ctx, firstPageKey{current.id, request.Size()},
-			func(ctx context.Context, _ firstPageKey) (apitypes.LeaderboardPage, error) {
-				return s.loadPage(ctx, current, request)
-			})
+		shared, err = s.firstPages.Get(ctx, firstPageKey{current.id, request.Size()}, func(ctx context.Context, _ firstPageKey) ([]byte, error) {
+			return s.encodeSharedFields(ctx, current, request)
+		})
 	} else {
-		page, err = s.loadPage(ctx, current, request)
+		shared, err = s.encodeSharedFields(ctx, current, request)
 	}
 	if err != nil {
-		return page, err
+		return nil, err
 	}
-	page.CurrentUserEntry, err = s.GetOwnEntry(ctx, userID, period)
-	return page, err
+	ownEntry, err := s.GetOwnEntry(ctx, userID, period)
+	if err != nil {
+		return nil, err
+	}
+	own, err := json.Marshal(ownEntry)
+	return slices.Concat(bytes.TrimSuffix(shared, []byte("}")), []byte(`,"currentUserEntry":`), own, []byte("}")), err
+}
+
+// encodeSharedFields returns a page as a JSON object without currentUserEntry.
+func (s *Service) encodeSharedFields(ctx context.Context, current window, request pagination.Request) ([]byte, error) {
+	page, err := s.loadPage(ctx, current, request)
+	if err != nil {
+		return nil, err
+	}
+	return json.Marshal(struct {
+		apitypes.LeaderboardPage
+		CurrentUserEntry struct{} `json:"currentUserEntry,omitzero"`
+	}{LeaderboardPage: page})
 }
 
 func (s *Service) loadPage(ctx context.Context, current window, request pagination.Request) (apitypes.LeaderboardPage, error) {
