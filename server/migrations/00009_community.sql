@@ -73,7 +73,7 @@ CREATE TABLE reactions (
 );
 CREATE INDEX ON reactions (thread_id) WHERE thread_id IS NOT NULL;
 CREATE INDEX ON reactions (reply_id) WHERE reply_id IS NOT NULL;
-CREATE INDEX ON reactions (user_id);
+CREATE INDEX ON reactions (user_id) INCLUDE (target_id);
 
 -- The state "expired" is never stored. It is derived from the game, so it follows a changed start time.
 CREATE TABLE ticket_listings (

@@ -13,7 +13,7 @@ type communityServices struct {
 }
 
 func (a *App) wireCommunity() {
-	a.Community = community.NewService(a.DB, a.Clock, a.Media, a.limiter)
+	a.Community = community.NewService(a.DB, a.Clock, a.Media, a.limiter, a.deps.CacheLifetime)
 	a.handlers.CommunityHandler = api.CommunityHandler{Community: a.Community}
 	a.handlers.TicketsHandler = api.TicketsHandler{Community: a.Community}
 	a.Jobs.Register(jobs.Job{Name: "create-game-threads", Interval: time.Minute, Run: a.Community.CreateGameThreads})

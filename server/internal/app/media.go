@@ -26,7 +26,7 @@ func (a *App) wireMedia() {
 	a.Media = media.NewService(a.DB, a.Clock, media.Options{
 		Store: a.deps.MediaStore, BaseURL: a.deps.MediaBaseURL, Secret: a.deps.Secret, Limiter: a.limiter,
 	})
-	a.FanPhotos = fanphoto.NewService(a.DB, a.Clock, a.Media, a.limiter)
+	a.FanPhotos = fanphoto.NewService(a.DB, a.Clock, a.Media, a.limiter, a.deps.CacheLifetime)
 	a.handlers.MediaHandler = api.MediaHandler{Media: a.Media, FanPhotos: a.FanPhotos}
 	a.Jobs.Register(jobs.Job{Name: "delete-unused-uploads", Interval: time.Minute, Run: a.Media.DeleteUnusedUploads})
 }

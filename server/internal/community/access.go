@@ -25,15 +25,15 @@ func selectThreads(db *gorm.DB) *gorm.DB {
 }
 
 // filterListed keeps the discussions and game threads that lists show the viewer. The caller checks premium access.
-func filterListed(query *gorm.DB, viewer profile.Profile) *gorm.DB {
+func filterListed(query *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return query.Where(publicThreadCondition).Where("threads.board_id <> ?", ticketBoardID).
-		Where(profile.NotBlockedBy(viewer.ID, "threads.author_id"))
+		Where(profile.NotBlockedBy(viewerID, "threads.author_id"))
 }
 
 // selectAvailableListings selects the threads that the ticket exchange shows the viewer.
-func selectAvailableListings(db *gorm.DB, viewer profile.Profile, now time.Time) *gorm.DB {
+func selectAvailableListings(db *gorm.DB, viewerID uuid.UUID, now time.Time) *gorm.DB {
 	return selectThreads(db).Where(publicThreadCondition).Where("threads.board_id = ?", ticketBoardID).
-		Where(profile.NotBlockedBy(viewer.ID, "threads.author_id")).
+		Where(profile.NotBlockedBy(viewerID, "threads.author_id")).
 		Where(hasUnexpiredListing(now, apitypes.TicketListingStateApproved))
 }
 
@@ -86,6 +86,6 @@ func lockOwnThread(tx *gorm.DB, author profile.Profile, threadID uuid.UUID, kind
 }
 
 // selectVisibleReplies drops removed replies and those of blocked users. The caller checks access to the thread.
-func selectVisibleReplies(db *gorm.DB, viewer profile.Profile) *gorm.DB {
-	return db.Model(&reply{}).Where("NOT replies.removed").Where(profile.NotBlockedBy(viewer.ID, "replies.author_id"))
+func selectVisibleReplies(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return db.Model(&reply{}).Where("NOT replies.removed").Where(profile.NotBlockedBy(viewerID, "replies.author_id"))
 }

@@ -25,8 +25,8 @@ type ActiveThread struct {
 // ListActiveThreads returns the discussions and game threads that the viewer can read, by their replies since a time.
 func (s *Service) ListActiveThreads(ctx context.Context, viewer profile.Profile, since time.Time, limit int) ([]ActiveThread, error) {
 	db := s.db.WithContext(ctx)
-	newReplyCount := selectVisibleReplies(db, viewer).Select("count(*)").Where("thread_id = threads.id AND replies.created_at >= ?", since)
-	query := filterListed(selectThreads(db), viewer).
+	newReplyCount := selectVisibleReplies(db, viewer.ID).Select("count(*)").Where("thread_id = threads.id AND replies.created_at >= ?", since)
+	query := filterListed(selectThreads(db), viewer.ID).
 		Select("threads.id, boards.name AS board_name, title, body AS excerpt, last_activity_at, (?) AS new_reply_count", newReplyCount).
 		Where("last_activity_at >= ? AND (board_id <> ? OR reply_count > 0)", since, gameBoardID)
 	if !visibility.CanReadPremium(viewer, s.clock.Now()) {

@@ -36,7 +36,7 @@ func (s *Service) ListBoards(ctx context.Context, viewer profile.Profile) (apity
 		LastActivityAt *time.Time
 	}
 	db, now := s.db.WithContext(ctx), s.clock.Now()
-	latestThread := filterListed(db.Table("threads"), viewer).Select("title, last_activity_at").
+	latestThread := filterListed(db.Table("threads"), viewer.ID).Select("title, last_activity_at").
 		Where("board_id = boards.id AND boards.id <> ?", ticketBoardID).Order("last_activity_at DESC, threads.id DESC").Limit(1)
 	var rows []previewedBoard
 	err := db.Table("boards").Select("boards.*, latest.*").Joins("LEFT JOIN LATERAL (?) AS latest ON true", latestThread).
@@ -45,7 +45,7 @@ func (s *Service) ListBoards(ctx context.Context, viewer profile.Profile) (apity
 		return apitypes.BoardList{}, fmt.Errorf("read boards: %w", err)
 	}
 	var listingCount int64
-	if err := selectAvailableListings(db, viewer, now).Count(&listingCount).Error; err != nil {
+	if err := selectAvailableListings(db, viewer.ID, now).Count(&listingCount).Error; err != nil {
 		return apitypes.BoardList{}, fmt.Errorf("count available listings: %w", err)
 	}
 	return apitypes.BoardList{Items: sliceutil.Map(rows, func(row previewedBoard) apitypes.Board {

@@ -33,9 +33,10 @@ func (s *Service) GetGameThread(ctx context.Context, viewer profile.Profile, gam
 		_, err := sports.GetGame(db, gameID)
 		return apitypes.GameThread{LatestReplies: []apitypes.Reply{}}, err
 	}
-	page, err := s.findReplyPage(db, viewer, found.ID, pagination.Request{Limit: new(gamePageReplyCount)}, true)
-	slices.Reverse(page.Items)
-	return apitypes.GameThread{ThreadID: &found.ID, ReplyCount: found.ReplyCount, LatestReplies: page.Items}, err
+	page, err := s.getSharedReplyPage(ctx, viewer.ID, found.ID, pagination.Request{Limit: new(gamePageReplyCount)}, true)
+	latestReplies := slices.Clone(page.Items)
+	slices.Reverse(latestReplies)
+	return apitypes.GameThread{ThreadID: &found.ID, ReplyCount: found.ReplyCount, LatestReplies: latestReplies}, err
 }
 
 // CreateGameReply adds a reply to the game's thread, which it creates if necessary.

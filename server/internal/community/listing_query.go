@@ -21,19 +21,20 @@ const maxTicketGameCount = 500
 
 // ListAvailableListings returns a page of the approved, unexpired listings, of one game when gameID is set.
 func (s *Service) ListAvailableListings(ctx context.Context, viewer profile.Profile, gameID *string, page pagination.Request) (apitypes.ThreadPage, error) {
-	db := s.db.WithContext(ctx)
-	query := selectAvailableListings(db, viewer, s.clock.Now())
-	if gameID != nil {
-		query = query.Where("threads.game_id = ?", *gameID)
-	}
-	return s.findThreadPage(db, viewer, query, page)
+	return s.getSharedThreadPage(ctx, viewer.ID, []any{ticketBoardID, gameID}, page, func(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+		query := selectAvailableListings(db, viewerID, s.clock.Now())
+		if gameID != nil {
+			query = query.Where("threads.game_id = ?", *gameID)
+		}
+		return query
+	})
 }
 
 // ListOwnListings returns a page of the seller's listings in every state.
 func (s *Service) ListOwnListings(ctx context.Context, seller profile.Profile, page pagination.Request) (apitypes.ThreadPage, error) {
 	db := s.db.WithContext(ctx)
 	query := selectThreads(db).Where(publicThreadCondition).Where("threads.board_id = ? AND threads.author_id = ?", ticketBoardID, seller.ID)
-	return s.findThreadPage(db, seller, query, page)
+	return s.findThreadPage(db, seller.ID, query, page)
 }
 
 // ListTicketGames returns the games that take listings, each with the number of listings available to the viewer.
@@ -43,19 +44,24 @@ func (s *Service) ListTicketGames(ctx context.Context, viewer profile.Profile) (
 		ListingCount int
 	}
 	db, now := s.db.WithContext(ctx), s.clock.Now()
-	games, err := sports.FindGames(selectTicketGames(db, now).Order("start_at, id").Limit(maxTicketGameCount))
+	games, err := s.ticketGames.Get(ctx, struct{}{}, s.loadTicketGames)
 	if err != nil {
 		return apitypes.TicketGameList{}, err
 	}
 	var counts []gameCount
-	err = selectAvailableListings(db, viewer, now).Select("game_id, count(*) AS listing_count").Group("game_id").Find(&counts).Error
+	err = selectAvailableListings(db, viewer.ID, now).Select("game_id, count(*) AS listing_count").Group("game_id").Find(&counts).Error
 	if err != nil {
 		return apitypes.TicketGameList{}, fmt.Errorf("count listings by game: %w", err)
 	}
 	countsByGameID := sliceutil.IndexBy(counts, func(count gameCount) string { return count.GameID })
-	return apitypes.TicketGameList{Items: sliceutil.Map(games, func(game sports.Game) apitypes.TicketGame {
-		return apitypes.TicketGame{Game: game.ToAPI(), ListingCount: countsByGameID[game.ID].ListingCount}
+	return apitypes.TicketGameList{Items: sliceutil.Map(games, func(game apitypes.Game) apitypes.TicketGame {
+		return apitypes.TicketGame{Game: game, ListingCount: countsByGameID[game.ID].ListingCount}
 	})}, nil
+}
+
+func (s *Service) loadTicketGames(ctx context.Context, _ struct{}) ([]apitypes.Game, error) {
+	games, err := sports.FindGames(selectTicketGames(s.db.WithContext(ctx), s.clock.Now()).Order("start_at, id").Limit(maxTicketGameCount))
+	return sliceutil.Map(games, sports.Game.ToAPI), err
 }
 
 func selectTicketGames(db *gorm.DB, now time.Time) *gorm.DB {

@@ -36,7 +36,7 @@ func (s *Service) ListPendingListings(ctx context.Context, moderator profile.Pro
 		return result, err
 	}
 	result.NextCursor = nextCursor
-	if result.Items, err = s.buildThreadViews(db, moderator, threads); err != nil {
+	if result.Items, err = s.buildThreadViews(db, moderator.ID, threads); err != nil {
 		return result, err
 	}
 	result.TotalCount, err = CountPendingListings(db, now)

@@ -80,7 +80,7 @@ func GetPost(db *gorm.DB, postID uuid.UUID) (Post, error) {
 // CanReadPost reports whether a direct link would show the post to the viewer.
 func CanReadPost(db *gorm.DB, viewer profile.Profile, post Post, now time.Time) (bool, error) {
 	if post.Kind == PostKindReply {
-		if visible, err := findRow[reply](selectVisibleReplies(db, viewer).Where("id = ?", post.ID)); visible == nil {
+		if visible, err := findRow[reply](selectVisibleReplies(db, viewer.ID).Where("id = ?", post.ID)); visible == nil {
 			return false, err
 		}
 	}

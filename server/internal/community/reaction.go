@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/database"
@@ -59,11 +60,21 @@ func (s *Service) AddReaction(ctx context.Context, viewer profile.Profile, postI
 
 // DeleteReaction removes the viewer's reaction, if there is one.
 func (s *Service) DeleteReaction(ctx context.Context, viewerID, postID uuid.UUID, emoji apitypes.ReactionEmoji) error {
-	err := s.db.WithContext(ctx).Delete(&reaction{}, "target_id = ? AND emoji = ? AND user_id = ?", postID, emoji, viewerID).Error
-	if err != nil {
-		return fmt.Errorf("delete reaction %s from post %s: %w", emoji, postID, err)
+	db := s.db.WithContext(ctx)
+	deletion := db.Delete(&reaction{}, "target_id = ? AND emoji = ? AND user_id = ?", postID, emoji, viewerID)
+	if deletion.Error != nil {
+		return fmt.Errorf("delete reaction %s from post %s: %w", emoji, postID, deletion.Error)
 	}
-	return nil
+	if deletion.RowsAffected == 0 {
+		return nil
+	}
+	// The viewer may now get the shared page, which must not count the reaction any more.
+	return touchThread(db, postID)
+}
+
+// hasReactedToRows is the IsPersonal condition of a page that marks the viewer's own reactions.
+func hasReactedToRows(viewerID uuid.UUID) clause.Expr {
+	return gorm.Expr("EXISTS (SELECT FROM reactions WHERE user_id = ? AND target_id = ANY(row_ids))", viewerID)
 }
 
 // reactionCounts holds the reactions by post ID.

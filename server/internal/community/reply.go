@@ -131,6 +131,9 @@ func (s *Service) UpdateReply(ctx context.Context, author profile.Profile, reply
 	if err := db.Select("body", "edited_at").Updates(&edited).Error; err != nil {
 		return apitypes.Reply{}, fmt.Errorf("update reply %s: %w", replyID, err)
 	}
+	if err := touchThread(db, replyID); err != nil {
+		return apitypes.Reply{}, err
+	}
 	return s.buildReplyView(ctx, author, edited)
 }
 

@@ -14,6 +14,7 @@ import (
 	"redcrest/server/internal/pagination"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 )
 
@@ -24,28 +25,52 @@ func (r reply) formatCursor() string {
 
 // ListReplies returns the replies after the cursor or, with isBackward, before it. Every page is one index range scan.
 func (s *Service) ListReplies(ctx context.Context, viewer profile.Profile, threadID uuid.UUID, page pagination.Request, isBackward bool) (apitypes.ReplyPage, error) {
-	db := s.db.WithContext(ctx)
-	if _, err := getReadableThread(db, viewer, threadID, s.clock.Now()); err != nil {
+	if _, err := getReadableThread(s.db.WithContext(ctx), viewer, threadID, s.clock.Now()); err != nil {
 		return apitypes.ReplyPage{}, err
 	}
-	return s.findReplyPage(db, viewer, threadID, page, isBackward)
+	return s.getSharedReplyPage(ctx, viewer.ID, threadID, page, isBackward)
 }
 
-func (s *Service) findReplyPage(db *gorm.DB, viewer profile.Profile, threadID uuid.UUID, page pagination.Request, isBackward bool) (result apitypes.ReplyPage, err error) {
+// getSharedReplyPage uses the thread's row version, which changes with any of its replies, and so also with a quoted one.
+func (s *Service) getSharedReplyPage(ctx context.Context, viewerID, threadID uuid.UUID, page pagination.Request, isBackward bool) (apitypes.ReplyPage, error) {
+	rows, err := selectReplyPage(s.db, uuid.Nil, threadID, page, isBackward)
+	if err != nil {
+		return apitypes.ReplyPage{}, err
+	}
+	return s.replyPages.GetPage(ctx, viewerID, sharedpage.Query[apitypes.ReplyPage]{
+		Key:        []any{threadID, page, isBackward},
+		Rows:       rows.Select("id, (SELECT xmin FROM threads WHERE id = ?) AS version", threadID),
+		IsPersonal: hasReactedToRows(viewerID),
+		Load: func(db *gorm.DB, viewerID uuid.UUID) (apitypes.ReplyPage, error) {
+			return s.findReplyPage(db, viewerID, threadID, page, isBackward)
+		},
+	})
+}
+
+// selectReplyPage selects the replies of a page and the first one beyond it.
+func selectReplyPage(db *gorm.DB, viewerID, threadID uuid.UUID, page pagination.Request, isBackward bool) (*gorm.DB, error) {
 	condition, order := "sequence >= ?", "sequence"
 	if isBackward {
 		condition, order = "sequence < ?", "sequence DESC"
 	}
-	query := selectVisibleReplies(db, viewer).Where("thread_id = ?", threadID)
-	if page.Cursor != nil {
-		sequence, err := strconv.ParseInt(*page.Cursor, 10, 64)
-		if err != nil {
-			return result, problem.Invalid("invalid_request", "cursor %q is not a cursor of replies", *page.Cursor)
-		}
-		query = query.Where(condition, sequence)
+	query := selectVisibleReplies(db, viewerID).Where("thread_id = ?", threadID).Order(order).Limit(page.Size() + 1)
+	if page.Cursor == nil {
+		return query, nil
+	}
+	sequence, err := strconv.ParseInt(*page.Cursor, 10, 64)
+	if err != nil {
+		return nil, problem.Invalid("invalid_request", "cursor %q is not a cursor of replies", *page.Cursor)
+	}
+	return query.Where(condition, sequence), nil
+}
+
+func (s *Service) findReplyPage(db *gorm.DB, viewerID, threadID uuid.UUID, page pagination.Request, isBackward bool) (result apitypes.ReplyPage, err error) {
+	query, err := selectReplyPage(db, viewerID, threadID, page, isBackward)
+	if err != nil {
+		return result, err
 	}
 	var rows []reply
-	if err := query.Order(order).Limit(page.Size() + 1).Find(&rows).Error; err != nil {
+	if err := query.Find(&rows).Error; err != nil {
 		return result, fmt.Errorf("read replies of thread %s: %w", threadID, err)
 	}
 
@@ -63,12 +88,12 @@ func (s *Service) findReplyPage(db *gorm.DB, viewer profile.Profile, threadID uu
 			result.NextCursor = new(rows[page.Size()].formatCursor())
 		}
 	}
-	result.Items, err = s.buildReplyViews(db, viewer, threadID, replies)
+	result.Items, err = s.buildReplyViews(db, viewerID, threadID, replies)
 	return result, err
 }
 
 func (s *Service) buildReplyView(ctx context.Context, viewer profile.Profile, row reply) (apitypes.Reply, error) {
-	views, err := s.buildReplyViews(s.db.WithContext(ctx), viewer, row.ThreadID, []reply{row})
+	views, err := s.buildReplyViews(s.db.WithContext(ctx), viewer.ID, row.ThreadID, []reply{row})
 	if err != nil {
 		return apitypes.Reply{}, err
 	}
@@ -76,10 +101,10 @@ func (s *Service) buildReplyView(ctx context.Context, viewer profile.Profile, ro
 }
 
 // buildReplyViews reads each quote from the quoted reply, so a quote follows edits, removals and blocks.
-func (s *Service) buildReplyViews(db *gorm.DB, viewer profile.Profile, threadID uuid.UUID, replies []reply) ([]apitypes.Reply, error) {
+func (s *Service) buildReplyViews(db *gorm.DB, viewerID, threadID uuid.UUID, replies []reply) ([]apitypes.Reply, error) {
 	var quotedReplies []reply
 	if quotedIDs := collectValues(replies, func(row reply) *uuid.UUID { return row.QuotedReplyID }); len(quotedIDs) > 0 {
-		err := selectVisibleReplies(db, viewer).Where("id = ANY(?)", database.Array(quotedIDs)).Find(&quotedReplies).Error
+		err := selectVisibleReplies(db, viewerID).Where("id = ANY(?)", database.Array(quotedIDs)).Find(&quotedReplies).Error
 		if err != nil {
 			return nil, fmt.Errorf("read quoted replies of thread %s: %w", threadID, err)
 		}
@@ -90,7 +115,7 @@ func (s *Service) buildReplyViews(db *gorm.DB, viewer profile.Profile, threadID 
 		return nil, err
 	}
 	getID := func(row reply) uuid.UUID { return row.ID }
-	reactions, err := loadReactionCounts(db, viewer.ID, sliceutil.Map(replies, getID))
+	reactions, err := loadReactionCounts(db, viewerID, sliceutil.Map(replies, getID))
 	if err != nil {
 		return nil, err
 	}

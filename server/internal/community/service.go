@@ -9,11 +9,14 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/cache"
 	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/media"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/textfilter"
 )
 
@@ -30,11 +33,20 @@ type Service struct {
 	clock   *calendar.Calendar
 	media   *media.Service
 	limiter *ratelimit.Limiter
+
+	threadPages *sharedpage.Cache[apitypes.ThreadPage]
+	replyPages  *sharedpage.Cache[apitypes.ReplyPage]
+	ticketGames *cache.Cache[struct{}, []apitypes.Game]
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock *calendar.Calendar, mediaService *media.Service, limiter *ratelimit.Limiter) *Service {
-	return &Service{db: db, clock: clock, media: mediaService, limiter: limiter}
+func NewService(db *gorm.DB, clock *calendar.Calendar, mediaService *media.Service, limiter *ratelimit.Limiter, cacheLifetime time.Duration) *Service {
+	return &Service{
+		db: db, clock: clock, media: mediaService, limiter: limiter,
+		threadPages: sharedpage.NewCache[apitypes.ThreadPage](db, cacheLifetime),
+		replyPages:  sharedpage.NewCache[apitypes.ReplyPage](db, cacheLifetime),
+		ticketGames: cache.New[struct{}, []apitypes.Game](cacheLifetime),
+	}
 }
 
 // checkPost refuses a muted author, blocked terms and a post over the rate limit.

@@ -56,11 +56,12 @@ func (s *Service) ListThreads(ctx context.Context, viewer profile.Profile, board
 	if boardID == ticketBoardID {
 		return s.ListAvailableListings(ctx, viewer, nil, page)
 	}
-	db := s.db.WithContext(ctx)
-	if _, err := getReadableBoard(db, viewer, boardID, s.clock.Now()); err != nil {
+	if _, err := getReadableBoard(s.db.WithContext(ctx), viewer, boardID, s.clock.Now()); err != nil {
 		return apitypes.ThreadPage{}, err
 	}
-	return s.findThreadPage(db, viewer, filterListed(selectThreads(db), viewer).Where("threads.board_id = ?", boardID), page)
+	return s.getSharedThreadPage(ctx, viewer.ID, boardID, page, func(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+		return filterListed(selectThreads(db), viewerID).Where("threads.board_id = ?", boardID)
+	})
 }
 
 // GetThread returns the thread's opening post.
@@ -149,6 +150,15 @@ func (s *Service) DeleteThread(ctx context.Context, author profile.Profile, thre
 		}
 		return media.Release(tx, deleted.MediaIDs)
 	})
+}
+
+// touchThread changes the row version of a post's thread, so that the shared pages that show the post are read again.
+func touchThread(db *gorm.DB, postID uuid.UUID) error {
+	err := db.Exec("UPDATE threads SET reply_count = reply_count WHERE id = coalesce((SELECT thread_id FROM replies WHERE id = ?), ?)", postID, postID).Error
+	if err != nil {
+		return fmt.Errorf("update row version of the thread of post %s: %w", postID, err)
+	}
+	return nil
 }
 
 // lockThread takes the lock that precedes every change to the thread's replies.

@@ -1,6 +1,7 @@
 package community
 
 import (
+	"context"
 	"strings"
 
 	"github.com/google/uuid"
@@ -10,6 +11,7 @@ import (
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/pagination"
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/sports"
 )
@@ -30,15 +32,29 @@ func (s *Service) getThreadView(db *gorm.DB, viewer profile.Profile, threadID uu
 	if err != nil {
 		return apitypes.Thread{}, err
 	}
-	views, err := s.buildThreadViews(db, viewer, []thread{found})
+	views, err := s.buildThreadViews(db, viewer.ID, []thread{found})
 	if err != nil {
 		return apitypes.Thread{}, err
 	}
 	return views[0], nil
 }
 
+// getSharedThreadPage is findThreadPage for a list that differs between viewers only by their blocks and reactions.
+func (s *Service) getSharedThreadPage(ctx context.Context, viewerID uuid.UUID, listKey any, page pagination.Request,
+	selectListed func(db *gorm.DB, viewerID uuid.UUID) *gorm.DB,
+) (apitypes.ThreadPage, error) {
+	return s.threadPages.GetKeysetPage(ctx, viewerID, page, latestActivityFirst, sharedpage.Query[apitypes.ThreadPage]{
+		Key:        listKey,
+		Rows:       selectListed(s.db, uuid.Nil).Select("threads.id, threads.xmin AS version"),
+		IsPersonal: hasReactedToRows(viewerID),
+		Load: func(db *gorm.DB, viewerID uuid.UUID) (apitypes.ThreadPage, error) {
+			return s.findThreadPage(db, viewerID, selectListed(db, viewerID), page)
+		},
+	})
+}
+
 // findThreadPage returns a page of the query's threads by latest activity, with excerpts for bodies.
-func (s *Service) findThreadPage(db *gorm.DB, viewer profile.Profile, query *gorm.DB, page pagination.Request) (apitypes.ThreadPage, error) {
+func (s *Service) findThreadPage(db *gorm.DB, viewerID uuid.UUID, query *gorm.DB, page pagination.Request) (apitypes.ThreadPage, error) {
 	threads, nextCursor, err := pagination.FindPage(query, page, latestActivityFirst, func(row thread) pagination.TimeKey {
 		return pagination.TimeKey{Time: row.LastActivityAt, ID: row.ID}
 	})
@@ -48,12 +64,12 @@ func (s *Service) findThreadPage(db *gorm.DB, viewer profile.Profile, query *gor
 	for index := range threads {
 		threads[index].Body = buildExcerpt(threads[index].Body)
 	}
-	views, err := s.buildThreadViews(db, viewer, threads)
+	views, err := s.buildThreadViews(db, viewerID, threads)
 	return apitypes.ThreadPage{Items: views, NextCursor: nextCursor}, err
 }
 
 // buildThreadViews converts threads that the viewer may read, in a constant number of queries.
-func (s *Service) buildThreadViews(db *gorm.DB, viewer profile.Profile, threads []thread) ([]apitypes.Thread, error) {
+func (s *Service) buildThreadViews(db *gorm.DB, viewerID uuid.UUID, threads []thread) ([]apitypes.Thread, error) {
 	var threadIDs, listingThreadIDs, mediaIDs []uuid.UUID
 	for _, row := range threads {
 		threadIDs, mediaIDs = append(threadIDs, row.ID), append(mediaIDs, row.MediaIDs...)
@@ -66,7 +82,7 @@ func (s *Service) buildThreadViews(db *gorm.DB, viewer profile.Profile, threads 
 	if err != nil {
 		return nil, err
 	}
-	reactions, err := loadReactionCounts(db, viewer.ID, threadIDs)
+	reactions, err := loadReactionCounts(db, viewerID, threadIDs)
 	if err != nil {
 		return nil, err
 	}

@@ -17,6 +17,7 @@ import (
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/textfilter"
 )
@@ -38,16 +39,26 @@ type Service struct {
 	clock   *calendar.Calendar
 	media   *media.Service
 	limiter *ratelimit.Limiter
+	pages   *sharedpage.Cache[apitypes.FanPhotoPage]
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock *calendar.Calendar, mediaService *media.Service, limiter *ratelimit.Limiter) *Service {
-	return &Service{db: db, clock: clock, media: mediaService, limiter: limiter}
+func NewService(db *gorm.DB, clock *calendar.Calendar, mediaService *media.Service, limiter *ratelimit.Limiter, cacheLifetime time.Duration) *Service {
+	pages := sharedpage.NewCache[apitypes.FanPhotoPage](db, cacheLifetime)
+	return &Service{db: db, clock: clock, media: mediaService, limiter: limiter, pages: pages}
 }
 
 // ListPhotos returns a page of the gallery, without the photos of users that the viewer has blocked.
 func (s *Service) ListPhotos(ctx context.Context, viewerID uuid.UUID, page pagination.Request) (apitypes.FanPhotoPage, error) {
-	db := s.db.WithContext(ctx)
+	return s.pages.GetKeysetPage(ctx, viewerID, page, pagination.NewestFirst, sharedpage.Query[apitypes.FanPhotoPage]{
+		Rows: s.db.Model(&fanPhoto{}).Select(sharedpage.VersionColumns),
+		Load: func(db *gorm.DB, viewerID uuid.UUID) (apitypes.FanPhotoPage, error) {
+			return s.findPage(db, viewerID, page)
+		},
+	})
+}
+
+func (s *Service) findPage(db *gorm.DB, viewerID uuid.UUID, page pagination.Request) (apitypes.FanPhotoPage, error) {
 	query := db.Where(profile.NotBlockedBy(viewerID, "author_id"))
 	photos, nextCursor, err := pagination.FindPage(query, page, pagination.NewestFirst, func(photo fanPhoto) pagination.TimeKey {
 		return pagination.TimeKey{Time: photo.CreatedAt, ID: photo.ID}

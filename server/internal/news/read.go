@@ -14,6 +14,7 @@ import (
 	"redcrest/server/internal/pagination"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sharedpage"
 )
 
 const (
@@ -44,7 +45,20 @@ func (s *Service) GetItem(ctx context.Context, viewer profile.Profile, itemID uu
 
 // ListItems returns a page of published items.
 func (s *Service) ListItems(ctx context.Context, viewer profile.Profile, params apitypes.ListInsiderItemsParams) (apitypes.InsiderItemPage, error) {
-	query := s.selectVisible(ctx, viewer)
+	request := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
+	page, err := s.unlockedPages.GetKeysetPage(ctx, viewer.ID, request, newestFirst, sharedpage.Query[apitypes.InsiderItemPage]{
+		Key:  params,
+		Rows: selectMatching(s.db, uuid.Nil, params).Model(&insiderItem{}).Select(sharedpage.VersionColumns),
+		Load: func(db *gorm.DB, viewerID uuid.UUID) (apitypes.InsiderItemPage, error) {
+			return s.findUnlockedPage(db, selectMatching(db, viewerID, params), request)
+		},
+	})
+	page.Items = s.applyVisibility(viewer, page.Items)
+	return page, err
+}
+
+func selectMatching(db *gorm.DB, viewerID uuid.UUID, params apitypes.ListInsiderItemsParams) *gorm.DB {
+	query := selectVisible(db, viewerID)
 	if params.Kind != nil {
 		query = query.Where("kind = ?", *params.Kind)
 	}
@@ -54,12 +68,12 @@ func (s *Service) ListItems(ctx context.Context, viewer profile.Profile, params 
 	if params.Tag != nil {
 		query = query.Where("lower(tag) = lower(?)", *params.Tag)
 	}
-	return s.findPage(ctx, viewer, query, pagination.Request{Cursor: params.Cursor, Limit: params.Limit})
+	return query
 }
 
 // ListPublishedSince returns up to limit items published after since, newest first, as the viewer may see them.
 func (s *Service) ListPublishedSince(ctx context.Context, viewer profile.Profile, since time.Time, limit int) ([]apitypes.InsiderItem, error) {
-	query := s.selectVisible(ctx, viewer).Where("published_at > ?", since)
+	query := selectVisible(s.db.WithContext(ctx), viewer.ID).Where("published_at > ?", since)
 	page, err := s.findPage(ctx, viewer, query, pagination.Request{Limit: &limit})
 	return page.Items, err
 }
@@ -79,19 +93,12 @@ func (s *Service) ListLatest(ctx context.Context, viewer profile.Profile, kind a
 	if err != nil {
 		return nil, err
 	}
-	var authorIDs, unblockedIDs []uuid.UUID
-	for _, item := range items {
-		if item.Author != nil {
-			authorIDs = append(authorIDs, item.Author.ID)
-		}
-	}
-	err = s.db.WithContext(ctx).Table("profiles").Where("id = ANY(?)", database.Array(authorIDs)).
-		Where(profile.NotBlockedBy(viewer.ID, "profiles.id")).Pluck("id", &unblockedIDs).Error
+	blockedIDs, err := profile.ListBlockedIDs(s.db.WithContext(ctx), viewer.ID)
 	if err != nil {
-		return nil, fmt.Errorf("read authors not blocked by %s: %w", viewer.ID, err)
+		return nil, err
 	}
 	return slices.DeleteFunc(s.applyVisibility(viewer, items), func(item apitypes.InsiderItem) bool {
-		return item.Author != nil && !slices.Contains(unblockedIDs, item.Author.ID)
+		return item.Author != nil && slices.Contains(blockedIDs, item.Author.ID)
 	}), nil
 }
 
@@ -110,29 +117,29 @@ func (s *Service) ListPostTags(ctx context.Context) ([]string, error) {
 	})
 }
 
-func (s *Service) selectVisible(ctx context.Context, viewer profile.Profile) *gorm.DB {
-	return s.db.WithContext(ctx).Where("published = true").Where(profile.NotBlockedBy(viewer.ID, "author_id"))
+func selectVisible(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+	return db.Where("published = true").Where(profile.NotBlockedBy(viewerID, "author_id"))
 }
 
 func (s *Service) loadLatest(ctx context.Context, key latestKey) ([]apitypes.InsiderItem, error) {
-	query := s.db.WithContext(ctx).Where("published AND kind = ?", key.kind)
-	page, err := s.findUnlockedPage(ctx, query, pagination.Request{Limit: &key.limit})
+	db := s.db.WithContext(ctx)
+	page, err := s.findUnlockedPage(db, db.Where("published AND kind = ?", key.kind), pagination.Request{Limit: &key.limit})
 	return page.Items, err
 }
 
 func (s *Service) findPage(ctx context.Context, viewer profile.Profile, query *gorm.DB, request pagination.Request) (apitypes.InsiderItemPage, error) {
-	page, err := s.findUnlockedPage(ctx, query, request)
+	page, err := s.findUnlockedPage(s.db.WithContext(ctx), query, request)
 	page.Items = s.applyVisibility(viewer, page.Items)
 	return page, err
 }
 
-func (s *Service) findUnlockedPage(ctx context.Context, query *gorm.DB, request pagination.Request) (apitypes.InsiderItemPage, error) {
+func (s *Service) findUnlockedPage(db, query *gorm.DB, request pagination.Request) (apitypes.InsiderItemPage, error) {
 	rows, nextCursor, err := pagination.FindPage(query.Omit("body"), request, newestFirst, func(row insiderItem) pagination.TimeKey {
 		return pagination.TimeKey{Time: row.PublishedAt, ID: row.ID}
 	})
 	if err != nil {
 		return apitypes.InsiderItemPage{}, err
 	}
-	items, err := s.loadUnlockedViews(s.db.WithContext(ctx), rows)
+	items, err := s.loadUnlockedViews(db, rows)
 	return apitypes.InsiderItemPage{Items: items, NextCursor: nextCursor}, err
 }

@@ -12,6 +12,7 @@ import (
 	"redcrest/server/internal/media"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/visibility"
 )
@@ -23,18 +24,21 @@ type Service struct {
 	media       *media.Service
 	limiter     *ratelimit.Limiter
 	latestItems *cache.Cache[latestKey, []apitypes.InsiderItem]
-	recentTags  *cache.Cache[apitypes.InsiderItemKind, []string]
+	// unlockedPages holds premium items in full.
+	unlockedPages *sharedpage.Cache[apitypes.InsiderItemPage]
+	recentTags    *cache.Cache[apitypes.InsiderItemKind, []string]
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock *calendar.Calendar, uploads *media.Service, limiter *ratelimit.Limiter, cacheLifetime time.Duration) *Service {
 	return &Service{
-		db:          db,
-		clock:       clock,
-		media:       uploads,
-		limiter:     limiter,
-		latestItems: cache.New[latestKey, []apitypes.InsiderItem](cacheLifetime),
-		recentTags:  cache.New[apitypes.InsiderItemKind, []string](cacheLifetime),
+		db:            db,
+		clock:         clock,
+		media:         uploads,
+		limiter:       limiter,
+		latestItems:   cache.New[latestKey, []apitypes.InsiderItem](cacheLifetime),
+		unlockedPages: sharedpage.NewCache[apitypes.InsiderItemPage](db, cacheLifetime),
+		recentTags:    cache.New[apitypes.InsiderItemKind, []string](cacheLifetime),
 	}
 }
 

@@ -16,6 +16,7 @@ import (
 	"redcrest/server/internal/pagination"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 )
 
@@ -51,7 +52,20 @@ func FindMessages(db *gorm.DB, messageIDs []uuid.UUID) ([]Message, error) {
 
 // ListMessages returns a page of the messages that the viewer may see, newest first.
 func (s *Service) ListMessages(ctx context.Context, viewerID, showID uuid.UUID, page pagination.Request) (apitypes.ChatMessagePage, error) {
-	db := s.db.WithContext(ctx)
+	rows, err := selectMessagePage(s.db, uuid.Nil, showID, page)
+	if err != nil {
+		return apitypes.ChatMessagePage{}, err
+	}
+	return s.messagePages.GetPage(ctx, viewerID, sharedpage.Query[apitypes.ChatMessagePage]{
+		Key:  []any{showID, page},
+		Rows: s.db.Raw("(?) UNION ALL (?)", rows.Select(sharedpage.VersionColumns), selectRemovedMessages(s.db, showID).Select(sharedpage.VersionColumns)),
+		Load: func(db *gorm.DB, viewerID uuid.UUID) (apitypes.ChatMessagePage, error) {
+			return s.findMessagePage(db, viewerID, showID, page)
+		},
+	})
+}
+
+func (s *Service) findMessagePage(db *gorm.DB, viewerID, showID uuid.UUID, page pagination.Request) (apitypes.ChatMessagePage, error) {
 	if _, err := readShow(db, showID); err != nil {
 		return apitypes.ChatMessagePage{}, err
 	}
@@ -60,8 +74,7 @@ func (s *Service) ListMessages(ctx context.Context, viewerID, showID uuid.UUID, 
 		return apitypes.ChatMessagePage{}, err
 	}
 	removedIDs := []uuid.UUID{}
-	err = db.Model(&Message{}).Where("show_id = ? AND removed", showID).Order("sequence DESC").Limit(maxRemovedIDCount).Pluck("id", &removedIDs).Error
-	if err != nil {
+	if err := selectRemovedMessages(db, showID).Pluck("id", &removedIDs).Error; err != nil {
 		return apitypes.ChatMessagePage{}, fmt.Errorf("list removed messages of show %s: %w", showID, err)
 	}
 	authors, err := s.loadUsers(db, sliceutil.Map(messages, func(message Message) *uuid.UUID { return message.AuthorID }))
@@ -69,18 +82,31 @@ func (s *Service) ListMessages(ctx context.Context, viewerID, showID uuid.UUID, 
 	return apitypes.ChatMessagePage{Items: items, NextCursor: nextCursor, RemovedMessageIDs: removedIDs}, err
 }
 
-// readMessagePage uses a sequence as its cursor, so that a client can page from any message that it holds.
+func selectRemovedMessages(db *gorm.DB, showID uuid.UUID) *gorm.DB {
+	return db.Model(&Message{}).Where("show_id = ? AND removed", showID).Order("sequence DESC").Limit(maxRemovedIDCount)
+}
+
+// selectMessagePage uses a sequence as its cursor, so that a client can page from any message that it holds.
+func selectMessagePage(db *gorm.DB, viewerID, showID uuid.UUID, page pagination.Request) (*gorm.DB, error) {
+	query := db.Model(&Message{}).Where("show_id = ? AND NOT removed", showID).Where(profile.NotBlockedBy(viewerID, "author_id")).
+		Order("sequence DESC").Limit(page.Size() + 1)
+	if page.Cursor == nil {
+		return query, nil
+	}
+	sequence, err := strconv.Atoi(*page.Cursor)
+	if err != nil {
+		return nil, problem.Invalid("invalid_request", "cursor %q is not a message sequence", *page.Cursor)
+	}
+	return query.Where("sequence < ?", sequence), nil
+}
+
 func readMessagePage(db *gorm.DB, viewerID, showID uuid.UUID, page pagination.Request) ([]Message, *string, error) {
-	query := db.Where("show_id = ? AND NOT removed", showID).Where(profile.NotBlockedBy(viewerID, "author_id"))
-	if page.Cursor != nil {
-		sequence, err := strconv.Atoi(*page.Cursor)
-		if err != nil {
-			return nil, nil, problem.Invalid("invalid_request", "cursor %q is not a message sequence", *page.Cursor)
-		}
-		query = query.Where("sequence < ?", sequence)
+	query, err := selectMessagePage(db, viewerID, showID, page)
+	if err != nil {
+		return nil, nil, err
 	}
 	var messages []Message
-	if err := query.Order("sequence DESC").Limit(page.Size() + 1).Find(&messages).Error; err != nil {
+	if err := query.Find(&messages).Error; err != nil {
 		return nil, nil, fmt.Errorf("list messages of show %s: %w", showID, err)
 	}
 	if len(messages) <= page.Size() {

@@ -16,6 +16,7 @@ import (
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 )
 
@@ -40,12 +41,16 @@ type Service struct {
 	limiter      *ratelimit.Limiter
 	relay        *relay.Relay
 	listingCache *cache.Cache[struct{}, apitypes.ShowListing]
+	messagePages *sharedpage.Cache[apitypes.ChatMessagePage]
 }
 
 // NewService returns a service that announces changes through chatRelay.
 func NewService(db *gorm.DB, clock *calendar.Calendar, limiter *ratelimit.Limiter, chatRelay *relay.Relay, cacheLifetime time.Duration) *Service {
-	listingCache := cache.New[struct{}, apitypes.ShowListing](cacheLifetime)
-	return &Service{db: db, clock: clock, limiter: limiter, relay: chatRelay, listingCache: listingCache}
+	return &Service{
+		db: db, clock: clock, limiter: limiter, relay: chatRelay,
+		listingCache: cache.New[struct{}, apitypes.ShowListing](cacheLifetime),
+		messagePages: sharedpage.NewCache[apitypes.ChatMessagePage](db, cacheLifetime),
+	}
 }
 
 // GetShowPath returns the deep link of a show's screen.
