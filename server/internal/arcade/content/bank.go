@@ -9,75 +9,100 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/calendar"
+	"redcrest/server/internal/csvimport"
+	"redcrest/server/internal/database"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/sliceutil"
 )
 
-// Question is a trivia or showdown question with four options.
-type Question struct {
-	Category           string   `json:"category"`
-	Text               string   `json:"text"`
-	Options            []string `json:"options"`
-	CorrectOptionIndex int      `json:"correctOptionIndex"`
-	Explanation        string   `json:"explanation"`
-}
-
-// Word is an answer of the word game, in upper case.
-type Word struct {
-	Word       string `json:"word"`
-	Definition string `json:"definition"`
-}
-
-// Poll is a question with two to four options.
-type Poll struct {
-	Question string   `json:"question"`
-	Options  []string `json:"options"`
+// Material is the type of content that a bank holds.
+type Material interface {
+	// describe fills the fields of a BankItem that come from the content.
+	describe() apitypes.BankItem
 }
 
 // Bank is a named collection of one type of content.
-type Bank[Content any] struct {
-	name string
-	// getText returns the text by which duplicates are recognized.
-	getText func(Content) string
+type Bank[Content Material] struct {
+	name apitypes.BankName
+	// gameKinds lists the games that draw from the bank each day. Only the first takes scheduled items.
+	gameKinds    []apitypes.ArcadeGameKind
+	itemsPerGame int
+	columns      csvimport.Columns
+	readRow      func(*csvimport.Row) Content
+	// readInput returns nil when the input lacks this bank's content.
+	readInput func(apitypes.BankItemInput) *Content
 }
 
-// The banks.
-var (
-	Questions = Bank[Question]{name: "questions", getText: func(question Question) string { return question.Text }}
-	Words     = Bank[Word]{name: "words", getText: func(word Word) string { return word.Word }}
-	Polls     = Bank[Poll]{name: "polls", getText: func(poll Poll) string { return poll.Question }}
-)
-
-// item is a row of bank_items.
-type item[Content any] struct {
-	ID          uuid.UUID
-	Bank        string
+// Item is a row of bank_items.
+type Item[Content Material] struct {
+	ID   uuid.UUID
+	Bank apitypes.BankName
+	// ContentKey is the normalized text, by which duplicates are recognized.
 	ContentKey  string
 	Content     Content `gorm:"serializer:json"`
+	Position    int64   `gorm:"->"`
 	ScheduledOn *calendar.Date
 	LastUsedOn  *calendar.Date
 	Retired     bool
 	CreatedAt   time.Time
 }
 
-func (item[Content]) TableName() string { return "bank_items" }
+// TableName implements GORM's Tabler.
+func (Item[Content]) TableName() string { return "bank_items" }
 
-// Draw takes count items for the day: first those scheduled for it, then the least recently used.
+func (i Item[Content]) toAPI(today calendar.Date) apitypes.BankItem {
+	view := i.Content.describe()
+	view.ID, view.Bank, view.LastUsedOn, view.IsRetired = i.ID, i.Bank, i.LastUsedOn, i.Retired
+	if i.ScheduledOn != nil && *i.ScheduledOn >= today && !isDate(i.LastUsedOn, *i.ScheduledOn) {
+		view.ScheduledOn = i.ScheduledOn
+	}
+	return view
+}
+
+// DrawItems takes count items for the day: first those scheduled for it, then the least recently used.
 // An item is drawn at most once a day.
-func (b Bank[Content]) Draw(tx *gorm.DB, date calendar.Date, count int) ([]Content, error) {
+func (b Bank[Content]) DrawItems(tx *gorm.DB, date calendar.Date, count int) ([]Item[Content], error) {
 	return b.drawWhere(tx, date, count, gorm.Expr("scheduled_on IS NULL OR scheduled_on <= ?", date))
+}
+
+// Draw is DrawItems for a game that needs only the content.
+func (b Bank[Content]) Draw(tx *gorm.DB, date calendar.Date, count int) ([]Content, error) {
+	items, err := b.DrawItems(tx, date, count)
+	return listContents(items), err
 }
 
 // DrawUnscheduled is Draw for a second game on the same bank. It leaves the day's scheduled items to the first.
 func (b Bank[Content]) DrawUnscheduled(tx *gorm.DB, date calendar.Date, count int) ([]Content, error) {
+	items, err := b.drawUnscheduledItems(tx, date, count)
+	return listContents(items), err
+}
+
+// SetRetired takes an item out of future draws or returns it to them. It changes nothing when the item is in that state.
+func (b Bank[Content]) SetRetired(tx *gorm.DB, itemID uuid.UUID, isRetired bool) error {
+	if err := b.lock(tx); err != nil {
+		return err
+	}
+	columns := map[string]any{"retired": isRetired, "scheduled_on": nil}
+	if err := b.selectItems(tx).Where("id = ? AND retired <> ?", itemID, isRetired).Updates(columns).Error; err != nil {
+		return fmt.Errorf("set retired of bank item %s to %t: %w", itemID, isRetired, err)
+	}
+	return nil
+}
+
+func (b Bank[Content]) drawUnscheduledItems(tx *gorm.DB, date calendar.Date, count int) ([]Item[Content], error) {
 	return b.drawWhere(tx, date, count, gorm.Expr("scheduled_on IS NULL OR scheduled_on < ?", date))
 }
 
-func (b Bank[Content]) drawWhere(tx *gorm.DB, date calendar.Date, count int, isEligible clause.Expr) ([]Content, error) {
-	var items []item[Content]
+// drawWhere returns the items as they were before the draw.
+func (b Bank[Content]) drawWhere(tx *gorm.DB, date calendar.Date, count int, isEligible clause.Expr) ([]Item[Content], error) {
+	if err := b.lock(tx); err != nil {
+		return nil, err
+	}
+	var items []Item[Content]
 	drawOrder := clause.OrderBy{Expression: gorm.Expr("scheduled_on IS DISTINCT FROM ?, last_used_on NULLS FIRST, position", date)}
-	err := tx.Where("bank = ? AND NOT retired AND last_used_on IS DISTINCT FROM ?", b.name, date).Where(isEligible).
+	err := b.selectItems(tx).Where("NOT retired AND last_used_on IS DISTINCT FROM ?", date).Where(isEligible).
 		Order(drawOrder).Limit(count).Find(&items).Error
 	if err != nil {
 		return nil, fmt.Errorf("draw from bank %s: %w", b.name, err)
@@ -85,8 +110,26 @@ func (b Bank[Content]) drawWhere(tx *gorm.DB, date calendar.Date, count int, isE
 	if len(items) < count {
 		return nil, problem.Conflict("game_unavailable", "bank %s has %d of the %d items needed for %s", b.name, len(items), count, date)
 	}
-	if err := tx.Model(&items).Update("last_used_on", date).Error; err != nil {
+	itemIDs := sliceutil.Map(items, func(drawn Item[Content]) uuid.UUID { return drawn.ID })
+	if err := b.selectItems(tx).Where("id = ANY(?)", database.Array(itemIDs)).Update("last_used_on", date).Error; err != nil {
 		return nil, fmt.Errorf("mark items of bank %s as used: %w", b.name, err)
 	}
-	return sliceutil.Map(items, func(drawn item[Content]) Content { return drawn.Content }), nil
+	return items, nil
+}
+
+// lock serializes draws and edits, so that nothing is scheduled for a day while that day is being drawn.
+func (b Bank[Content]) lock(tx *gorm.DB) error {
+	return database.LockKey(tx, "bank:"+string(b.name))
+}
+
+func (b Bank[Content]) selectItems(db *gorm.DB) *gorm.DB {
+	return db.Model(&Item[Content]{}).Where("bank = ?", b.name)
+}
+
+func listContents[Content Material](items []Item[Content]) []Content {
+	return sliceutil.Map(items, func(item Item[Content]) Content { return item.Content })
+}
+
+func isDate(nullableDate *calendar.Date, date calendar.Date) bool {
+	return nullableDate != nil && *nullableDate == date
 }

@@ -4,6 +4,7 @@ package trivia
 import (
 	"fmt"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/apitypes"
@@ -14,7 +15,7 @@ import (
 )
 
 const (
-	questionCount  = 5
+	questionCount  = content.QuestionsPerGame
 	coinsPerAnswer = 10
 )
 
@@ -28,6 +29,8 @@ type solution struct {
 	CorrectOptionIndex int    `json:"correctOptionIndex"`
 	Explanation        string `json:"explanation"`
 	Voided             bool   `json:"voided"`
+	// BankItemID finds the question in its bank, even after it was reworded there.
+	BankItemID uuid.UUID `json:"bankItemId"`
 }
 
 // chosenOptions maps the index of each answered question to the index of the chosen option.
@@ -46,10 +49,11 @@ func (s solution) computeCoins(optionIndex int) int {
 }
 
 func drawQuestions(tx *gorm.DB, date calendar.Date) (prompts []prompt, solutions []solution, err error) {
-	questions, err := content.Questions.Draw(tx, date, questionCount)
-	for _, question := range questions {
+	items, err := content.Questions.DrawItems(tx, date, questionCount)
+	for _, item := range items {
+		question := item.Content
 		prompts = append(prompts, prompt{Category: question.Category, Text: question.Text, Options: question.Options})
-		solutions = append(solutions, solution{CorrectOptionIndex: question.CorrectOptionIndex, Explanation: question.Explanation})
+		solutions = append(solutions, solution{CorrectOptionIndex: question.CorrectOptionIndex, Explanation: question.Explanation, BankItemID: item.ID})
 	}
 	return prompts, solutions, err
 }
