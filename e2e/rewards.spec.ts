@@ -42,7 +42,7 @@ test('redeeming the last unit debits the coins and leaves it out of stock', asyn
 test('a moderator approves a request and fulfills it by its claim code', async ({ phone, openPhone }) => {
   await redeemStickerPack(phone);
   const moderatorPhone = await openPhone();
-  await moderatorPhone.launch(moderator, '/moderation');
+  await moderatorPhone.launch(moderator, '/moderation?section=redemptions');
   await moderatorPhone.tap('Approve');
   await moderatorPhone.getByLabel('Note (optional)').fill('Ask for Marcus.');
   await moderatorPhone.tap('Approve request');

@@ -54,7 +54,7 @@ test('redemption states', async ({ phone, camera, server }) => {
 test('redemption queue', async ({ phone, camera, server }) => {
   await createRedemption(server, 'Felt pennant');
   await server.sendAs(moderator, 'POST', `${await createRedemption(server, 'Sticker pack')}/approve`, {});
-  await phone.launch(moderator, '/moderation');
+  await phone.launch(moderator, '/moderation?section=redemptions');
   await camera.capture('rewards-queue');
   await phone.getControl('Reject').first().click();
   await camera.capture('rewards-queue-reject');
@@ -89,7 +89,7 @@ test.describe('without rewards', () => {
     await camera.capture('rewards-catalog-empty');
     await phone.relaunch('/moderation/rewards');
     await camera.capture('rewards-manage-empty');
-    await phone.relaunch('/moderation');
+    await phone.relaunch('/moderation?section=redemptions');
     await camera.capture('rewards-queue-empty');
   });
 });

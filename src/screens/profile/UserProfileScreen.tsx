@@ -2,6 +2,7 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { StyleSheet } from 'react-native';
 import type { PublicProfile } from '../../api/schema';
+import { MuteControls } from '../../components/moderation/MuteControls';
 import { UserBadge } from '../../components/profile/UserLabel';
 import { getSportAppearance } from '../../components/sports/sportAppearance';
 import {
@@ -48,6 +49,7 @@ function ProfileSkeleton() {
 
 function ProfileDetails({ profile }: { profile: PublicProfile }) {
   const { user } = profile;
+  const canMute = useProfile().role === 'moderator' && user.role !== 'moderator';
   const favoriteSports = useSports().data?.filter(({ id }) => profile.favoriteSportIds.includes(id)) ?? [];
   return (
     <>
@@ -72,6 +74,7 @@ function ProfileDetails({ profile }: { profile: PublicProfile }) {
           { label: 'Longest streak', value: profile.longestStreakDays },
         ]}
       />
+      {canMute && <MuteControls user={user} />}
       {favoriteSports.length > 0 && (
         <>
           <SectionHeader title="Favorite sports" />

@@ -1,0 +1,34 @@
+import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
+import { UnmuteButton } from '../../components/moderation/UnmuteButton';
+import { UserAvatar } from '../../components/profile/UserAvatar';
+import { EmptyState, ListRow, OfflineNotice, PagedList, Screen } from '../../components/ui';
+import { useMutedUsers } from '../../hooks/moderation/useMutes';
+import { formatDate } from '../../utils/time';
+
+export function MutedUsersScreen() {
+  return (
+    <Screen title="Muted fans" scrolls={false}>
+      <OfflineNotice action="unmute" />
+      <PagedList
+        query={useMutedUsers()}
+        getKey={({ user }) => user.id}
+        renderItem={({ user, mutedUntil }) => (
+          <ListRow
+            title={user.handle}
+            subtitle={`Until ${formatDate(mutedUntil, 'monthDayTime')}`}
+            leading={<UserAvatar user={user} />}
+            trailing={<UnmuteButton key={user.id} user={user} />}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={SpeakerHighIcon}
+            color="success"
+            title="Nobody is muted"
+            message="Mute a fan from a report or from their profile."
+          />
+        }
+      />
+    </Screen>
+  );
+}
