@@ -1,0 +1,43 @@
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { BankTile } from '../../components/content/BankTile';
+import { UpcomingDays } from '../../components/content/UpcomingDays';
+import {
+  IconTile,
+  ListRow,
+  QueryView,
+  Row,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  SkeletonBlocks,
+} from '../../components/ui';
+import { useContentOverview } from '../../hooks/content/useBanks';
+import type { ScreenProps } from '../../navigation/types';
+
+export function ArcadeContentScreen({ navigation }: ScreenProps<'ArcadeContent'>) {
+  const query = useContentOverview();
+  return (
+    <Screen title="Arcade content" onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[[136, 136, 136], 104, 56, 280]} />}>
+        {({ banks }) => (
+          <>
+            <SectionHeader title="Banks" detail="Days until anything repeats" />
+            <Row gap="sm" align="stretch">
+              {banks.map(overview => (
+                <BankTile key={overview.bank} overview={overview} />
+              ))}
+            </Row>
+            <RowGroup>
+              <ListRow
+                title="Void a trivia question"
+                leading={<IconTile icon={ProhibitIcon} color="warning" size={32} />}
+                onPress={() => navigation.navigate('RecentTrivia')}
+              />
+            </RowGroup>
+            <UpcomingDays overviews={banks} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
