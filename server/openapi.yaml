@@ -715,6 +715,203 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - community
+  /arcade-content:
+    get:
+      operationId: getArcadeContent
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      responses:
+        "200":
+          description: The supply of each bank, and what today and the next six days draw.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ArcadeContentOverview"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - content
+  /arcade-content/banks/{bank}/items:
+    get:
+      operationId: listBankItems
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - name: bank
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/BankName"
+        - name: filter
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/BankFilter"
+        - name: search
+          in: query
+          schema:
+            type: string
+            maxLength: 100
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The matching items, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankItemPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - content
+    post:
+      operationId: createBankItem
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - name: bank
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/BankName"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BankItemInput"
+      responses:
+        "201":
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankItem"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - content
+  /arcade-content/banks/{bank}/items/{itemId}:
+    put:
+      operationId: updateBankItem
+      description: Games that have already drawn the item keep their copy of it.
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - name: bank
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/BankName"
+        - name: itemId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BankItemInput"
+      responses:
+        "200":
+          description: The item.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BankItem"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - content
+  /arcade-content/banks/{bank}/items/{itemId}/retirement:
+    put:
+      operationId: setBankItemRetirement
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - name: bank
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/BankName"
+        - name: itemId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BankItemRetirementInput"
+      responses:
+        "204":
+          description: A retired item loses its scheduled day and is never drawn.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - content
+  /arcade-content/trivia:
+    get:
+      operationId: listRecentTrivia
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      responses:
+        "200":
+          description: The trivia games of today and the six days before, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RecentTriviaList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - content
+  /arcade-content/trivia/{arcadeGameId}/voids:
+    post:
+      operationId: voidTriviaQuestion
+      security:
+        - bearerAuth:
+            - insider
+            - moderator
+      parameters:
+        - name: arcadeGameId
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 200
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TriviaVoidInput"
+      responses:
+        "204":
+          description: The question is voided and retired. A job pays the fans who got it wrong.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - content
   /me/follows:
     get:
       operationId: listFollows
@@ -1151,6 +1348,271 @@ paths:
           $ref: "#/components/responses/ProblemResponse"
       tags:
         - media
+  /reports:
+    post:
+      operationId: createReport
+      description: |
+        Reports a thread, reply, chat message or fan photo that the user can see. Open reports from three users
+        hide a thread. Repeating an open report returns it; repeating a reviewed one is a 409.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReportInput"
+      responses:
+        "201":
+          description: The report.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Report"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+  /moderation/counts:
+    get:
+      operationId: getModerationCounts
+      security:
+        - bearerAuth:
+            - moderator
+      responses:
+        "200":
+          description: What awaits review. The pending listings carry their own count.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ModerationCounts"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+  /moderation/reports:
+    get:
+      operationId: listReportedContent
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The content with open reports, longest waiting first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReportedContentPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+  /moderation/targets/{targetId}/approval:
+    post:
+      operationId: approveReportedContent
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - name: targetId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The open reports are dismissed and a hidden thread is restored.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+  /moderation/targets/{targetId}/removal:
+    post:
+      operationId: removeContent
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - name: targetId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The content is removed and any open reports are actioned.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+  /moderation/mutes:
+    get:
+      operationId: listMutedUsers
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The running mutes, soonest to end first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MutedUserPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+  /moderation/mutes/{userId}:
+    get:
+      operationId: getMuteStatus
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - name: userId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: Whether the user is muted.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MuteStatus"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+    put:
+      operationId: muteUser
+      description: Replaces any running mute. A moderator cannot be muted.
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - name: userId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MuteInput"
+      responses:
+        "204":
+          description: The user is muted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+    delete:
+      operationId: unmuteUser
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - name: userId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The user is not muted.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+  /moderation/blocked-terms:
+    get:
+      operationId: listBlockedTerms
+      security:
+        - bearerAuth:
+            - moderator
+      responses:
+        "200":
+          description: Every blocked term, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BlockedTermList"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+    post:
+      operationId: addBlockedTerm
+      description: The term is stored in lower case, with its punctuation replaced by spaces.
+      security:
+        - bearerAuth:
+            - moderator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BlockedTermInput"
+      responses:
+        "204":
+          description: The term is blocked.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+  /moderation/blocked-terms/{term}:
+    delete:
+      operationId: removeBlockedTerm
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - name: term
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 60
+      responses:
+        "204":
+          description: The term is not blocked.
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
+  /moderation/actions:
+    get:
+      operationId: listModeratorActions
+      security:
+        - bearerAuth:
+            - moderator
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The action log, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ModeratorActionPage"
+        default:
+          $ref: "#/components/responses/ProblemResponse"
+      tags:
+        - moderation
   /arcade/nameplayer:
     get:
       operationId: getNamePlayerGame
@@ -3105,6 +3567,7 @@ components:
         - already_answered
         - already_in_showdown
         - already_posted
+        - already_reported
         - apple_credential_invalid
         - assistant_unavailable
         - balance_negative
@@ -3114,6 +3577,10 @@ components:
         - clip_too_long
         - code_expired
         - code_incorrect
+        - content_duplicate
+        - day_already_drawn
+        - day_full
+        - day_in_past
         - email_invalid
         - follow_limit_reached
         - forbidden
@@ -3131,8 +3598,10 @@ components:
         - media_unsupported
         - muted
         - not_found
+        - not_reportable
         - onboarding_required
         - opponent_unavailable
+        - options_duplicate
         - out_of_stock
         - own_redemption
         - payload_too_large
@@ -3146,6 +3615,7 @@ components:
         - rate_limited
         - redemption_limit_reached
         - redemption_state_changed
+        - reports_closed
         - reward_price_changed
         - reward_retired
         - reward_stock_changed
@@ -3159,6 +3629,7 @@ components:
         - transaction_invalid
         - unauthenticated
         - unknown_word
+        - void_window_closed
     ContactDetails:
       type: object
       properties:
@@ -3982,6 +4453,276 @@ components:
           description: Newest first.
           items:
             $ref: "#/components/schemas/Reply"
+    BankName:
+      type: string
+      enum:
+        - questions
+        - words
+        - polls
+    BankFilter:
+      type: string
+      enum:
+        - active
+        - unused
+        - scheduled
+        - retired
+    BankOption:
+      type: string
+      minLength: 1
+      maxLength: 60
+    BankQuestionInput:
+      type: object
+      additionalProperties: false
+      required:
+        - category
+        - text
+        - optionA
+        - optionB
+        - optionC
+        - optionD
+        - correctOptionIndex
+        - explanation
+      properties:
+        category:
+          type: string
+          minLength: 1
+          maxLength: 24
+        text:
+          type: string
+          minLength: 1
+          maxLength: 160
+        optionA:
+          $ref: "#/components/schemas/BankOption"
+        optionB:
+          $ref: "#/components/schemas/BankOption"
+        optionC:
+          $ref: "#/components/schemas/BankOption"
+        optionD:
+          $ref: "#/components/schemas/BankOption"
+        correctOptionIndex:
+          type: integer
+          minimum: 0
+          maximum: 3
+        explanation:
+          type: string
+          minLength: 1
+          maxLength: 200
+    BankWordInput:
+      type: object
+      additionalProperties: false
+      required:
+        - text
+        - definition
+      properties:
+        text:
+          type: string
+          minLength: 5
+          maxLength: 5
+          pattern: ^[A-Za-z]{5}$
+        definition:
+          type: string
+          minLength: 1
+          maxLength: 200
+    BankPollInput:
+      type: object
+      additionalProperties: false
+      required:
+        - text
+        - optionA
+        - optionB
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 160
+        optionA:
+          $ref: "#/components/schemas/BankOption"
+        optionB:
+          $ref: "#/components/schemas/BankOption"
+        optionC:
+          type: string
+          maxLength: 60
+          x-go-type-skip-optional-pointer: true
+        optionD:
+          type: string
+          maxLength: 60
+          x-go-type-skip-optional-pointer: true
+    BankItemInput:
+      type: object
+      description: Needs the one of `question`, `word` and `poll` that matches the bank.
+      additionalProperties: false
+      properties:
+        question:
+          $ref: "#/components/schemas/BankQuestionInput"
+        word:
+          $ref: "#/components/schemas/BankWordInput"
+        poll:
+          $ref: "#/components/schemas/BankPollInput"
+        scheduledOn:
+          type: string
+          format: date
+    BankItemRetirementInput:
+      type: object
+      additionalProperties: false
+      required:
+        - isRetired
+      properties:
+        isRetired:
+          type: boolean
+    BankItem:
+      type: object
+      required:
+        - id
+        - bank
+        - text
+        - options
+        - isRetired
+      properties:
+        id:
+          type: string
+          format: uuid
+        bank:
+          $ref: "#/components/schemas/BankName"
+        text:
+          type: string
+        category:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        correctOptionIndex:
+          type: integer
+        note:
+          type: string
+          description: The explanation of a question or the definition of a word.
+        scheduledOn:
+          type: string
+          format: date
+          description: Absent once that day is drawn or over.
+        lastUsedOn:
+          type: string
+          format: date
+        isRetired:
+          type: boolean
+    BankItemPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/BankItem"
+        nextCursor:
+          type: string
+    BankDay:
+      type: object
+      required:
+        - date
+        - isDrawn
+        - canSchedule
+        - items
+      properties:
+        date:
+          type: string
+          format: date
+        isDrawn:
+          type: boolean
+        canSchedule:
+          type: boolean
+        items:
+          type: array
+          description: Leaves out a game for which the bank has too few items.
+          items:
+            $ref: "#/components/schemas/BankItem"
+    BankOverview:
+      type: object
+      required:
+        - bank
+        - activeCount
+        - unusedCount
+        - unusedDayCount
+        - days
+      properties:
+        bank:
+          $ref: "#/components/schemas/BankName"
+        activeCount:
+          type: integer
+        unusedCount:
+          type: integer
+        unusedDayCount:
+          type: integer
+          description: The whole days that the unused items can fill.
+        days:
+          type: array
+          items:
+            $ref: "#/components/schemas/BankDay"
+    ArcadeContentOverview:
+      type: object
+      required:
+        - banks
+      properties:
+        banks:
+          type: array
+          items:
+            $ref: "#/components/schemas/BankOverview"
+    TriviaVoidInput:
+      type: object
+      additionalProperties: false
+      required:
+        - questionIndex
+      properties:
+        questionIndex:
+          type: integer
+          minimum: 0
+          maximum: 4
+    RecentTriviaQuestion:
+      type: object
+      required:
+        - category
+        - text
+        - options
+        - correctOptionIndex
+        - voided
+      properties:
+        category:
+          type: string
+        text:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+        correctOptionIndex:
+          type: integer
+        voided:
+          type: boolean
+    RecentTrivia:
+      type: object
+      required:
+        - id
+        - date
+        - questions
+      properties:
+        id:
+          type: string
+        date:
+          type: string
+          format: date
+        questions:
+          type: array
+          items:
+            $ref: "#/components/schemas/RecentTriviaQuestion"
+    RecentTriviaList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RecentTrivia"
     FollowState:
       type: string
       enum:
@@ -4529,6 +5270,235 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/FanPhoto"
+        nextCursor:
+          type: string
+    ReportInput:
+      type: object
+      additionalProperties: false
+      required:
+        - targetId
+        - reason
+      properties:
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 300
+    ReportState:
+      type: string
+      enum:
+        - open
+        - actioned
+        - dismissed
+    Report:
+      type: object
+      required:
+        - id
+        - targetId
+        - reporterId
+        - reason
+        - state
+      properties:
+        id:
+          type: string
+          format: uuid
+        targetId:
+          type: string
+          format: uuid
+        reporterId:
+          type: string
+          format: uuid
+        reason:
+          type: string
+        state:
+          $ref: "#/components/schemas/ReportState"
+    ReportTargetKind:
+      type: string
+      enum:
+        - thread
+        - listing
+        - reply
+        - chatMessage
+        - fanPhoto
+    ReportSummary:
+      type: object
+      required:
+        - id
+        - reason
+      properties:
+        id:
+          type: string
+          format: uuid
+        reporter:
+          $ref: "#/components/schemas/UserSummary"
+        reason:
+          type: string
+    ReportedContent:
+      type: object
+      required:
+        - targetId
+        - kind
+        - location
+        - body
+        - media
+        - isHidden
+        - createdAt
+        - reportCount
+        - reports
+      properties:
+        targetId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/ReportTargetKind"
+        author:
+          $ref: "#/components/schemas/UserSummary"
+        authorMutedUntil:
+          type: string
+          format: date-time
+        location:
+          type: string
+          description: The name of the board, thread, show or gallery.
+        threadId:
+          type: string
+          format: uuid
+        showId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          x-go-type-skip-optional-pointer: true
+        body:
+          type: string
+        media:
+          type: array
+          items:
+            $ref: "#/components/schemas/Media"
+        isHidden:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        reportCount:
+          type: integer
+        reports:
+          type: array
+          description: The first five open reports.
+          items:
+            $ref: "#/components/schemas/ReportSummary"
+    ReportedContentPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReportedContent"
+        nextCursor:
+          type: string
+    ModerationCounts:
+      type: object
+      required:
+        - reportedContentCount
+        - redemptionCount
+      properties:
+        reportedContentCount:
+          type: integer
+        redemptionCount:
+          type: integer
+    MuteInput:
+      type: object
+      additionalProperties: false
+      required:
+        - durationHours
+      properties:
+        durationHours:
+          type: integer
+          minimum: 1
+          maximum: 8760
+    MuteStatus:
+      type: object
+      properties:
+        mutedUntil:
+          type: string
+          format: date-time
+          description: Present while a mute is running.
+    MutedUser:
+      type: object
+      required:
+        - user
+        - mutedUntil
+      properties:
+        user:
+          $ref: "#/components/schemas/UserSummary"
+        mutedUntil:
+          type: string
+          format: date-time
+    MutedUserPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MutedUser"
+        nextCursor:
+          type: string
+    BlockedTermInput:
+      type: object
+      additionalProperties: false
+      required:
+        - term
+      properties:
+        term:
+          type: string
+          minLength: 1
+          maxLength: 60
+    BlockedTermList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            type: string
+    ModeratorAction:
+      type: object
+      required:
+        - id
+        - kind
+        - detail
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          description: A verb and a noun, such as `approveListing`.
+        moderator:
+          $ref: "#/components/schemas/UserSummary"
+        targetUser:
+          $ref: "#/components/schemas/UserSummary"
+        detail:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+    ModeratorActionPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ModeratorAction"
         nextCursor:
           type: string
     NamePlayerGuessInput:

@@ -1,4 +1,5 @@
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { ShootingStarIcon } from 'phosphor-react-native/src/icons/ShootingStar';
 import { BankTile } from '../../components/content/BankTile';
 import { UpcomingDays } from '../../components/content/UpcomingDays';
 import {
@@ -32,6 +33,11 @@ export function ArcadeContentScreen({ navigation }: ScreenProps<'ArcadeContent'>
                 title="Void a trivia question"
                 leading={<IconTile icon={ProhibitIcon} color="warning" size={32} />}
                 onPress={() => navigation.navigate('RecentTrivia')}
+              />
+              <ListRow
+                title="Manage predictions"
+                leading={<IconTile icon={ShootingStarIcon} color="pink" size={32} />}
+                onPress={() => navigation.navigate('ManagePredictions')}
               />
             </RowGroup>
             <UpcomingDays overviews={banks} />

@@ -24,7 +24,7 @@ const emptyStates = {
     title: 'Everything has been used',
     message: 'The oldest ones come around again until you add more.',
   },
-  scheduled: { title: 'Nothing scheduled', message: 'Open any item, or add one, and pick its day.' },
+  scheduled: { title: 'Nothing scheduled', message: 'Open any item and pick its day.' },
   retired: { title: 'Nothing retired', message: 'Items that you retire or void end up here.' },
   search: { icon: MagnifyingGlassIcon, title: 'No matches', message: 'Try other words or another filter.' },
 };

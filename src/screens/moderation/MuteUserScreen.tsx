@@ -24,7 +24,6 @@ const durationOptions = [
   { value: HOURS_PER_DAY, label: '1 day' },
   { value: 7 * HOURS_PER_DAY, label: '7 days' },
   { value: 30 * HOURS_PER_DAY, label: '30 days' },
-  { value: 90 * HOURS_PER_DAY, label: '90 days' },
 ];
 
 export function MuteUserScreen({ navigation, route }: ScreenProps<'MuteUser'>) {
