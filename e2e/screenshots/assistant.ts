@@ -36,7 +36,12 @@ test('catch-up', async ({ phone, server, camera }) => {
   await phone.launch(sampleUsers.fan);
   await phone.tap('Catch me up');
   await camera.capture('assistant-catch-up');
-  await camera.captureQueryStates('assistant-catch-up', sampleUsers.fan, '/catch-up', '/catch-up');
+  await phone.tap('Done');
+
+  await phone.page.route(`${server.url}/catch-up`, route => route.abort(), { times: 1 });
+  await phone.tap('Catch me up');
+  await expect(phone.getControl('Retry')).toBeVisible();
+  await camera.capture('assistant-catch-up-error');
 
   await server.setTime('2026-10-16T17:00:00-04:00');
   await phone.launch(sampleUsers.fan);

@@ -26,7 +26,7 @@ func TestSourcesComeFromRecords(t *testing.T) {
 	server := servertest.New(t)
 	createLakeviewGame(t, server)
 	server.SetTime("2026-10-16 09:00")
-	expected := []apitypes.AssistantSource{{Kind: "schedule", Label: "Lakeview game", Path: "games/lakeview", AsOf: "2026-10-14"}}
+	expected := []apitypes.AssistantSource{{Kind: "schedule", Label: "Football vs Lakeview", Path: "games/lakeview", AsOf: "2026-10-14"}}
 
 	for _, reply := range []assistanttest.FixedReply{
 		`{"text": "Lakeview, as of May 1.", "sourceIds": ["r1", "r1", "games/forged"]}`,

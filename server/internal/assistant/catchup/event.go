@@ -34,7 +34,7 @@ func (s *Service) listTopEvents(ctx context.Context, viewer profile.Profile, sin
 	sources := []struct {
 		listEvents func(context.Context, profile.Profile, time.Time) ([]event, error)
 		maxCount   int
-	}{{s.listGames, 3}, {s.listNews, 3}, {s.listCommitments, 1}, {s.listThreads, 2}, {s.listShows, 1}}
+	}{{s.listGames, 3}, {s.listNews, 3}, {s.listCommitments, 1}, {s.listThreads, 1}, {s.listShows, 1}}
 
 	var topEvents []event
 	for _, source := range sources {

@@ -31,7 +31,18 @@ func describeOpponents(game sports.Game) string {
 	case game.Away.IsUniversity:
 		return game.Home.Name
 	default:
-		return game.Away.Name + "–" + game.Home.Name
+		return game.Away.Name + " and " + game.Home.Name
+	}
+}
+
+func (b *sportRecordBuilder) buildGameLabel(game sports.Game) string {
+	switch {
+	case game.Home.IsUniversity:
+		return b.sport.Name + " vs " + game.Away.Name
+	case game.Away.IsUniversity:
+		return b.sport.Name + " at " + game.Home.Name
+	default:
+		return game.Away.Name + " at " + game.Home.Name
 	}
 }
 

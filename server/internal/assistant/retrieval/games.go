@@ -118,7 +118,7 @@ func (b *sportRecordBuilder) addGame(game sports.Game, role gameRole) {
 	text := joinWords(fmt.Sprintf("%s game: %s.", title, joinNonEmpty(", ", facts...)), describeState(game))
 	record := Record{
 		Text:     text,
-		Source:   b.buildSource(apitypes.AssistantSourceKindSchedule, describeOpponents(game)+" game", "games/"+game.ID, game.UpdatedAt),
+		Source:   b.buildSource(apitypes.AssistantSourceKindSchedule, b.buildGameLabel(game), "games/"+game.ID, game.UpdatedAt),
 		keywords: describeOpponents(game),
 		details:  text,
 		isPinned: role.isPinned && b.isCurrent(game),

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"math"
 	"slices"
 
 	"gorm.io/gorm"
@@ -26,6 +27,7 @@ const (
 	maxCandidateCount   = 25
 	noteCandidateCount  = 40
 	followUpRecordCount = 2
+	repeatedKindFactor  = 0.95
 )
 
 // Result is the context of one question.
@@ -64,12 +66,13 @@ WITH documents AS (
 		coalesce(sum(score * weight) FILTER (WHERE NOT is_question), 0) AS previous_score
 	FROM terms JOIN postings USING (lexeme) GROUP BY ordinal
 )
-SELECT * FROM scores
-ORDER BY round((question_score * (1 + 0.5 * previous_score / (1 + max(previous_score) OVER ())))::numeric, 6) DESC, record_index`
+SELECT record_index, previous_score,
+	round(1000 * question_score * (1 + 0.5 * previous_score / (1 + max(previous_score) OVER ()))) AS match_score
+FROM scores ORDER BY match_score DESC, record_index`
 
 type recordScore struct {
 	RecordIndex   int
-	QuestionScore float64
+	MatchScore    float64
 	PreviousScore float64
 }
 
@@ -93,25 +96,40 @@ func (r *Retriever) Search(ctx context.Context, corpus Corpus, question, previou
 		return Result{}, err
 	}
 
-	var matches, background []Record
-	for _, score := range scores[:min(len(scores), maxCandidateCount)] {
-		if score.QuestionScore > 0 {
-			matches = append(matches, records[score.RecordIndex])
+	matches := selectWithinBudget(listMatches(records, scores), nil, maxMatchBytes)
+	return Result{Matches: matches, Background: selectWithinBudget(listBackground(records, scores), matches, maxBackgroundBytes)}, nil
+}
+
+// listMatches discounts each further record of a kind, so that an opponent's games leave room for its history.
+func listMatches(records []Record, scores []recordScore) []Record {
+	var discounted []recordScore
+	countsByKind := map[apitypes.AssistantSourceKind]float64{}
+	for _, score := range scores {
+		if kind := records[score.RecordIndex].Source.Kind; score.MatchScore > 0 {
+			score.MatchScore *= math.Pow(repeatedKindFactor, countsByKind[kind])
+			countsByKind[kind]++
+			discounted = append(discounted, score)
 		}
 	}
-	slices.SortStableFunc(scores, func(left, right recordScore) int { return cmp.Compare(right.PreviousScore, left.PreviousScore) })
+	slices.SortStableFunc(discounted, func(left, right recordScore) int { return cmp.Compare(right.MatchScore, left.MatchScore) })
+	return sliceutil.Map(discounted[:min(len(discounted), maxCandidateCount)], func(score recordScore) Record { return records[score.RecordIndex] })
+}
+
+func listBackground(records []Record, scores []recordScore) []Record {
+	var followUps, pinned []Record
+	scores = slices.SortedStableFunc(slices.Values(scores), func(left, right recordScore) int { return cmp.Compare(right.PreviousScore, left.PreviousScore) })
 	for _, score := range scores[:min(len(scores), followUpRecordCount)] {
 		if score.PreviousScore > 0 {
-			background = append(background, records[score.RecordIndex])
+			followUps = append(followUps, records[score.RecordIndex])
 		}
 	}
 	for _, record := range records {
 		if record.isPinned {
-			background = append(background, record)
+			pinned = append(pinned, record)
 		}
 	}
-	matches = selectWithinBudget(matches, nil, maxMatchBytes)
-	return Result{Matches: matches, Background: selectWithinBudget(background, matches, maxBackgroundBytes)}, nil
+	// The first pinned record is the current opponent's game, which long follow-up records must not displace.
+	return slices.Insert(pinned, min(len(pinned), 1), followUps...)
 }
 
 func scoreRecords(db *gorm.DB, records []Record, question, previousExchange string) ([]recordScore, error) {
