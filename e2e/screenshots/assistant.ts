@@ -43,8 +43,13 @@ test('catch-up', async ({ phone, server, camera }) => {
   await expect(phone.getControl('Retry')).toBeVisible();
   await camera.capture('assistant-catch-up-error');
 
+  // Two steps end the live game, which would otherwise be listed.
+  await server.send('POST', '/dev/games/football-live/advance');
+  await server.send('POST', '/dev/games/football-live/advance');
+  await server.sendAs(sampleUsers.fan, 'POST', '/me/activity');
   await server.setTime('2026-10-16T17:00:00-04:00');
   await phone.launch(sampleUsers.fan);
   await phone.tap('Catch me up');
+  await expect(phone.getText("You're all caught up")).toBeVisible();
   await camera.capture('assistant-catch-up-empty');
 });
