@@ -2,7 +2,6 @@ import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { inputRules } from '../../api/inputRules';
 import { useTicketGames, type ListingValues } from '../../hooks/tickets/useListings';
 import { GameSummary } from '../community/GameSummary';
@@ -48,11 +47,6 @@ export function ListingForm({ title, notice, isSubmitting, onSubmit }: ListingFo
   const quantityField = useController({ control, name: 'quantity' }).field;
   const selectedGame = findGame(gameField.field.value);
 
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
-
   return (
     <>
       <Screen
@@ -66,7 +60,7 @@ export function ListingForm({ title, notice, isSubmitting, onSubmit }: ListingFo
           {() => (
             <Column gap="lg">
               <Field label="Game" error={gameField.fieldState.error?.message}>
-                <Card onPress={openPicker}>
+                <Card onPress={() => setIsPickerOpen(true)}>
                   <Row gap="md">
                     {selectedGame ? (
                       <GameSummary game={selectedGame} />

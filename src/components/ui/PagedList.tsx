@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing, useTheme } from '../../styles';
 import { Button } from './Button';
@@ -33,6 +34,8 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
   const { query, getKey, renderItem, empty, appearance = 'grouped', header, headerItemCount = 0 } = props;
   const { colors } = useTheme();
   const refreshControl = usePullToRefresh(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useFocusedInputScroll(() => listRef.current?.getNativeScrollRef());
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
@@ -62,6 +65,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
           </ScrollView>
         ) : (
           <FlashList
+            ref={listRef}
             data={items}
             keyExtractor={getKey}
             renderItem={({ item, index }) =>

@@ -1,6 +1,7 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createThemedStyles, mixColors, spacing, useTheme, type ColorToken } from '../../styles';
 import { Gradient } from './Gradient';
@@ -18,7 +19,7 @@ export interface ScreenProps extends ScreenHeaderProps {
   backdrop?: ReactNode;
   /** Pass false when the content is a list that scrolls itself. */
   scrolls?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   onRefresh?(): Promise<unknown>;
 }
 
@@ -30,7 +31,7 @@ export function Screen({
   tint,
   backdrop,
   scrolls = true,
-  scrollRef,
+  scrollRef: providedScrollRef,
   onRefresh,
   ...headerProps
 }: ScreenProps) {
@@ -38,6 +39,9 @@ export function Screen({
   const { colors, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
+  const ownScrollRef = useRef<ScrollView>(null);
+  const scrollRef = providedScrollRef ?? ownScrollRef;
+  useFocusedInputScroll(() => scrollRef.current);
   // The tab bar covers the home indicator.
   const bottomInset = headerProps.kind === 'tab' ? 0 : insets.bottom;
 

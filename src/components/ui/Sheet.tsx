@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   FadeIn,
@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { createThemedStyles, durations, fixedColors, radii, spacing } from '../../styles';
 import { Text } from './Text';
 
@@ -32,6 +33,11 @@ interface SheetProps {
 export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<ScrollView>(null);
+  useFocusedInputScroll(() => scrollRef.current);
+  // KeyboardAvoidingView ignores a keyboard that was open before it mounted, which would cover the sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = usePanGesture({
@@ -80,6 +86,7 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
               </View>
             </GestureDetector>
             <ScrollView
+              ref={scrollRef}
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
