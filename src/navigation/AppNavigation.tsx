@@ -29,7 +29,8 @@ const presentationOptions: Record<string, NativeStackNavigationOptions> = {
     animation: 'fade',
     contentStyle: { backgroundColor: 'transparent' },
   },
-  cover: { animation: 'slide_from_bottom' },
+  // Since iOS 26 a swipe anywhere goes back by default, which competes with paging through photos.
+  cover: { animation: 'slide_from_bottom', fullScreenGestureEnabled: false },
 };
 
 /** A deep link opens on top of the table's first route, so that Back always has somewhere to go. */

@@ -31,15 +31,16 @@ function getStyle(element: Element): Record<string, unknown> {
   return StyleSheet.flatten(element.props.style) ?? {};
 }
 
+const hasHostType = (element: Element, hostType: string) => element.type === hostType;
 const isText = (element: Element) => /^(Text|RNSVGText)$/.test(String(element.type));
-const isInput = (element: Element) => element.type === 'TextInput';
+const isInput = (element: Element) => hasHostType(element, 'TextInput');
 const isPressable = (element: Element) =>
   element.props.accessible === true && element.props.onClick !== undefined;
 const isControl = (element: Element) =>
-  isPressable(element) || isInput(element) || element.type === 'RCTSwitch';
-const isModal = (element: Element) => element.type === 'Modal' || element.props['aria-modal'] === true;
+  isPressable(element) || isInput(element) || hasHostType(element, 'RCTSwitch');
+const isModal = (element: Element) => hasHostType(element, 'Modal') || element.props['aria-modal'] === true;
 const isVerticalScrollView = (element: Element) =>
-  element.type === 'RCTScrollView' && !element.props.horizontal;
+  hasHostType(element, 'RCTScrollView') && !element.props.horizontal;
 
 /** Each rule returns a description of every violation in the rendered screen. */
 const phoneRules: Record<string, () => string[]> = {
@@ -87,7 +88,7 @@ const phoneRules: Record<string, () => string[]> = {
     findHosts(
       element =>
         isControl(element) &&
-        hasAncestor(element, ({ type, props }) => type === 'View' && props.accessible === true),
+        hasAncestor(element, ancestor => hasHostType(ancestor, 'View') && ancestor.props.accessible === true),
     ).map(getName),
 };
 

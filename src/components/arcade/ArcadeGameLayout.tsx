@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { ArcadeGameKind } from '../../api/schema';
 import type { PlaySession } from '../../hooks/arcade/usePlayMove';
 import { useHasPassed } from '../../hooks/useClock';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../styles';
 import { StreakBonusSheet } from '../streak/StreakBonusSheet';
 import { Button, Icon, Notice, OfflineNotice, Screen, Touchable, type ScreenProps } from '../ui';
@@ -39,6 +40,16 @@ export function ArcadeGameLayout({
   const { title, color } = arcadeGames[kind];
   const [isHelpOpen, setIsHelpOpen] = useState(false);
   const isDayOver = useHasPassed(day?.locksAt) || session?.wasRefusedAsLocked;
+  const isOnline = useIsOnline();
+  const actions =
+    day && isDayOver ? (
+      <>
+        <Notice icon={MoonStarsIcon}>It's past midnight, so this game has closed. A new one is ready.</Notice>
+        <Button label="Play today's game" requiresNetwork onPress={day.loadNewGame} />
+      </>
+    ) : (
+      footer
+    );
 
   return (
     <>
@@ -57,19 +68,12 @@ export function ArcadeGameLayout({
         }
         headerRight={<CoinBalance />}
         footer={
-          <>
-            <OfflineNotice action="play" />
-            {day && isDayOver ? (
-              <>
-                <Notice icon={MoonStarsIcon}>
-                  It's past midnight, so this game has closed. A new one is ready.
-                </Notice>
-                <Button label="Play today's game" requiresNetwork onPress={day.loadNewGame} />
-              </>
-            ) : (
-              footer
-            )}
-          </>
+          (actions || !isOnline) && (
+            <>
+              <OfflineNotice action="play" />
+              {actions}
+            </>
+          )
         }
         {...screenProps}
       />

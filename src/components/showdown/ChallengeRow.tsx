@@ -28,6 +28,7 @@ export function ChallengeRow({ gameId, challenger }: { gameId: string; challenge
     <ListRow
       leading={<UserAvatar user={challenger} />}
       title={challenger.handle}
+      titleLineCount={1}
       subtitle="Challenged you"
       trailing={
         <Row gap="xs">

@@ -42,6 +42,7 @@ export function OpponentList({ opponents, prefix }: { opponents: ShowdownOpponen
             key={user.id}
             leading={<UserAvatar user={user} />}
             title={user.handle}
+            titleLineCount={1}
             subtitle={isAvailable ? 'Open to a challenge' : 'Not available today'}
             trailing={
               isAvailable && (

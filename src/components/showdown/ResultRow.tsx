@@ -11,6 +11,7 @@ export function ResultRow({ summary, showsDate }: { summary: ShowdownSummary; sh
     <ListRow
       leading={<Avatar name={opponent?.handle} frameId={opponent?.frameId} />}
       title={getOpponentName(summary)}
+      titleLineCount={1}
       subtitle={(showsDate ? `${formatDate(date, 'monthDay')} · ` : '') + describeScore(summary)}
       trailing={<Column>{outcome && <Badge {...outcomeBadges[outcome]} />}</Column>}
       onPress={() => navigation.navigate('ShowdownMatch', { gameId })}

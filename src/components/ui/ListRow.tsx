@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   titleColor?: ColorToken;
+  /** Pass 1 for a handle, which would otherwise break in the middle. */
+  titleLineCount?: number;
   subtitle?: ReactNode;
   subtitleLineCount?: number;
   leading?: ReactNode;
@@ -21,6 +23,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  titleLineCount,
   subtitle,
   subtitleLineCount,
   leading,
@@ -31,7 +34,7 @@ export function ListRow({
     <Row gap="md" style={styles.row}>
       {leading}
       <Column fill>
-        <Text variant={subtitle ? 'bodyStrong' : 'body'} color={titleColor}>
+        <Text variant={subtitle ? 'bodyStrong' : 'body'} color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </Text>
         {subtitle ? (

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../styles';
+import { sizes, spacing } from '../../styles';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { OfflineBadge } from './Offline';
@@ -16,6 +16,25 @@ export interface ScreenHeaderProps {
   /** Follows the title of a `detail` or `cover` screen. */
   titleAccessory?: ReactNode;
   headerRight?: ReactNode;
+}
+
+const BACK_BUTTON_WIDTH = sizes.touchTarget - spacing.md;
+
+/** Centers `children` on the screen as far as the sides allow, and never lets them overlap a side. */
+function CenteredBar({ left, right, children }: { left: ReactNode; right: ReactNode; children: ReactNode }) {
+  const [leftWidth, setLeftWidth] = useState(BACK_BUTTON_WIDTH);
+  const [rightWidth, setRightWidth] = useState(0);
+  return (
+    <Row gap="sm" style={styles.header}>
+      <Row onLayout={event => setLeftWidth(event.nativeEvent.layout.width)}>{left}</Row>
+      <Row fill justify="center">
+        <Row fill style={{ maxWidth: Math.max(0, rightWidth - leftWidth) }} />
+        {children}
+        <Row fill style={{ maxWidth: Math.max(0, leftWidth - rightWidth) }} />
+      </Row>
+      <Row onLayout={event => setRightWidth(event.nativeEvent.layout.width)}>{right}</Row>
+    </Row>
+  );
 }
 
 export function ScreenHeader({ kind = 'detail', title, titleAccessory, headerRight }: ScreenHeaderProps) {
@@ -33,22 +52,27 @@ export function ScreenHeader({ kind = 'detail', title, titleAccessory, headerRig
   }
   const isCover = kind === 'cover';
   return (
-    <Row style={styles.header}>
-      <Row fill>
-        <Row style={styles.backButton}>
-          <IconButton
-            icon={isCover ? XIcon : CaretLeftIcon}
-            label={isCover ? 'Close' : 'Back'}
-            onPress={navigation.goBack}
-          />
-        </Row>
-        {headerRight ? <OfflineBadge /> : null}
-      </Row>
+    <CenteredBar
+      left={
+        <>
+          <Row style={styles.backButton}>
+            <IconButton
+              icon={isCover ? XIcon : CaretLeftIcon}
+              label={isCover ? 'Close' : 'Back'}
+              onPress={navigation.goBack}
+            />
+          </Row>
+          {headerRight ? <OfflineBadge /> : null}
+        </>
+      }
+      right={headerRight || <OfflineBadge />}
+    >
       {title ? (
         <Text
           variant="headline"
           role="heading"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
           style={styles.title}
         >
@@ -56,16 +80,13 @@ export function ScreenHeader({ kind = 'detail', title, titleAccessory, headerRig
         </Text>
       ) : null}
       {titleAccessory}
-      <Row fill justify="flex-end">
-        {headerRight || <OfflineBadge />}
-      </Row>
-    </Row>
+    </CenteredBar>
   );
 }
 
 const styles = StyleSheet.create({
   header: { minHeight: 48, paddingHorizontal: spacing.gutter, marginBottom: spacing.xs },
   largeTitle: { flex: 1 },
-  title: { maxWidth: '50%' },
+  title: { flexShrink: 1 },
   backButton: { marginLeft: -spacing.md },
 });

@@ -10,6 +10,7 @@ function BlockedUserRow({ user }: { user: UserSummary }) {
     <ListRow
       leading={<UserAvatar user={user} />}
       title={user.handle}
+      titleLineCount={1}
       trailing={
         <Button
           label="Unblock"

@@ -1,0 +1,74 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard, ScrollView, TextInput, type HostInstance } from 'react-native';
+import { renderScreen } from '../../testing';
+import { ArcadeGameLayout } from '../arcade/ArcadeGameLayout';
+import { ListRow, Screen, Sheet, Text } from '.';
+
+const VIEWPORT = { y: 100, height: 300 };
+const INPUT_HEIGHT = 104;
+
+function buildMeasuredView(windowY: number, height: number): HostInstance {
+  const view: Pick<HostInstance, 'measureInWindow' | 'measureLayout'> = {
+    measureInWindow: onMeasured => onMeasured(0, windowY, 393, height),
+    measureLayout: (_ancestor, onMeasured) => onMeasured(0, windowY - VIEWPORT.y, 393, height),
+  };
+  return view as HostInstance;
+}
+
+/** Opens the keyboard for an input at `contentY` in a screen's content, and returns the spy on `scrollTo`. */
+async function focusInputAt(contentY: number) {
+  await renderScreen(() => <Screen>{null}</Screen>);
+  jest
+    .spyOn(ScrollView.prototype, 'getNativeScrollRef')
+    .mockReturnValue(buildMeasuredView(VIEWPORT.y, VIEWPORT.height));
+  jest
+    .spyOn(TextInput.State, 'currentlyFocusedInput')
+    .mockReturnValue(buildMeasuredView(VIEWPORT.y + contentY, INPUT_HEIGHT));
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+  act(() => void DeviceEventEmitter.emit('keyboardDidShow', {}));
+  return scrollTo;
+}
+
+test('a screen scrolls an input that the keyboard covers into view', async () => {
+  const scrollTo = await focusInputAt(500);
+
+  expect(scrollTo).toHaveBeenCalledWith({ y: 336 });
+});
+
+test('a screen does not scroll to an input that is already visible', async () => {
+  const scrollTo = await focusInputAt(40);
+
+  expect(scrollTo).not.toHaveBeenCalled();
+});
+
+test('a sheet dismisses the keyboard of the screen under it', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await renderScreen(() => <Sheet onClose={jest.fn()}>{null}</Sheet>);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+test('a row limits its title to titleLineCount', async () => {
+  await renderScreen(() => <ListRow title="twenty_letter_handle" titleLineCount={1} />);
+
+  expect(screen.getByText('twenty_letter_handle')).toHaveProp('numberOfLines', 1);
+});
+
+test('a header offsets its title by the difference between its sides', async () => {
+  await renderScreen(() => (
+    <Screen title="Season Predictions" headerRight={<Text>1,250</Text>}>
+      {null}
+    </Screen>
+  ));
+
+  fireEvent(screen.getByText('1,250'), 'layout', { nativeEvent: { layout: { width: 90 } } });
+
+  expect(screen.UNSAFE_root.findAll(({ props }) => props.style?.maxWidth === 58)).toHaveLength(1);
+});
+
+test('an arcade game without actions has no footer', async () => {
+  await renderScreen(() => <ArcadeGameLayout kind="poll">{null}</ArcadeGameLayout>);
+
+  expect(screen.UNSAFE_getByType(Screen).props.footer).toBeFalsy();
+});
