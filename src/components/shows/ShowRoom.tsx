@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { inputRules } from '../../api/inputRules';
 import type { Show } from '../../api/schema';
@@ -15,7 +15,10 @@ import { ShowVideo } from './ShowVideo';
 export function ShowRoom({ show }: { show: Show }) {
   const room = useChatRoom(show);
   const [draft, setDraft] = useState('');
-  useDiscardGuard(show.state === 'live' && draft.trim() !== '');
+  const hasFailedMessage = useSyncExternalStore(room.state.subscribe, () =>
+    room.state.getValue().outbox.some(({ error }) => error !== undefined),
+  );
+  useDiscardGuard(show.state === 'live' && (draft.trim() !== '' || hasFailedMessage));
 
   function sendDraft() {
     room.sendMessage(draft);

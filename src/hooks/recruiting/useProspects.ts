@@ -8,13 +8,8 @@ export function useProspects(filter: { sportId?: string; status?: ProspectStatus
   return usePagedQuery('/prospects', { query: filter });
 }
 
-/** Never reads from the cache, so that an edit starts from the latest values. */
-export function useEditableProspect(prospectId: string) {
-  return useApiQuery(
-    '/prospects/{prospectId}',
-    { path: { prospectId } },
-    { gcTime: 0, subscribed: true, meta: { isTransient: true } },
-  );
+export function useProspect(prospectId: string) {
+  return useApiQuery('/prospects/{prospectId}', { path: { prospectId } });
 }
 
 /** Updates the prospect, or adds one when `prospectId` is undefined. */
@@ -27,7 +22,7 @@ export function useSaveProspect(prospectId: string | undefined) {
       prospectId
         ? api.put('/prospects/{prospectId}', { path: { prospectId }, body })
         : api.post('/prospects', { header: { 'Idempotency-Key': idempotencyKey }, body }),
-    onSuccess: () => invalidateQueries('/prospects'),
+    onSuccess: () => invalidateQueries('/prospects', '/prospects/{prospectId}'),
   });
 }
 

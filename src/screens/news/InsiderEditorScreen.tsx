@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { InsiderItem } from '../../api/schema';
 import { ItemFields } from '../../components/news/ItemFields';
 import { Button, OfflineNotice, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
@@ -6,6 +5,7 @@ import { useInsiderItem } from '../../hooks/news/useInsiderItems';
 import { useItemForm } from '../../hooks/news/useItemForm';
 import { useUpdateItem } from '../../hooks/news/useItemMutations';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useRevalidatedQuery } from '../../hooks/useRevalidatedQuery';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../services/toast';
 
@@ -39,19 +39,20 @@ function ItemEditor({ item }: { item: InsiderItem }) {
   );
 }
 
-export function InsiderEditorScreen({ route }: ScreenProps<'InsiderEditor'>) {
-  const query = useInsiderItem(route.params.itemId);
-  // The form reads the item once, so it must not start from a cached copy that is about to be replaced.
-  const [item, setItem] = useState<InsiderItem>();
-  if (item) return <ItemEditor item={item} />;
-  if (query.data && !query.isFetching) setItem(query.data);
+function StoredItemEditor({ itemId }: { itemId: string }) {
+  const query = useRevalidatedQuery(useInsiderItem(itemId));
+  if (query.data) return <ItemEditor item={query.data} />;
 
-  const skeleton = <SkeletonBlocks heights={[44, 72, 160, 56, 72]} />;
   return (
     <Screen kind="cover" title="Edit">
-      <QueryView query={query} skeleton={skeleton}>
-        {() => skeleton}
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[44, 72, 160, 56, 72]} />}>
+        {() => null}
       </QueryView>
     </Screen>
   );
+}
+
+export function InsiderEditorScreen({ route }: ScreenProps<'InsiderEditor'>) {
+  const { itemId } = route.params;
+  return <StoredItemEditor key={itemId} itemId={itemId} />;
 }

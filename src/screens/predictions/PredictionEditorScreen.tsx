@@ -2,31 +2,25 @@ import { ShootingStarIcon } from 'phosphor-react-native/src/icons/ShootingStar';
 import { PredictionForm } from '../../components/predictions/PredictionForm';
 import { EmptyState, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
 import { useManagedPredictions } from '../../hooks/predictions/useManagedPredictions';
+import { useRevalidatedQuery } from '../../hooks/useRevalidatedQuery';
 import type { ScreenProps } from '../../navigation/types';
 
 function StoredPredictionForm({ predictionId }: { predictionId: string }) {
-  const query = useManagedPredictions();
-  // The form reads its values once, so it waits for the refetch of a stale copy.
-  const isRefreshing = query.isFetching && !query.isFetchedAfterMount;
+  const query = useRevalidatedQuery(useManagedPredictions());
   const stored = query.data?.items.find(({ prediction }) => prediction.id === predictionId);
-  if (stored && !isRefreshing) return <PredictionForm prediction={stored.prediction} />;
+  if (stored) return <PredictionForm prediction={stored.prediction} />;
 
-  const skeleton = <SkeletonBlocks heights={[60, 128, 72, 72, 72]} />;
   return (
     <Screen title="Edit question">
-      <QueryView query={query} skeleton={skeleton}>
-        {() =>
-          isRefreshing ? (
-            skeleton
-          ) : (
-            <EmptyState
-              icon={ShootingStarIcon}
-              color="pink"
-              title="Question not found"
-              message="It may have been deleted."
-            />
-          )
-        }
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[60, 128, 72, 72, 72]} />}>
+        {() => (
+          <EmptyState
+            icon={ShootingStarIcon}
+            color="pink"
+            title="Question not found"
+            message="It may have been deleted."
+          />
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,20 +1,22 @@
 import { ProspectForm } from '../../components/recruiting/ProspectForm';
 import { buildBlankValues, buildEditValues } from '../../components/recruiting/prospectFormValues';
 import { QueryView, Screen, SkeletonBlocks } from '../../components/ui';
-import { useEditableProspect } from '../../hooks/recruiting/useProspects';
+import { useProspect } from '../../hooks/recruiting/useProspects';
 import { useClock } from '../../hooks/useClock';
+import { useRevalidatedQuery } from '../../hooks/useRevalidatedQuery';
 import type { ScreenProps } from '../../navigation/types';
+import { FOOTBALL_ID } from '../../utils/gameFormat';
 import { HOUR_MS } from '../../utils/time';
 
 const EDIT_TITLE = 'Edit prospect';
 
-function NewProspectForm({ sportId = 'football' }: { sportId?: string }) {
+function NewProspectForm({ sportId = FOOTBALL_ID }: { sportId?: string }) {
   const nextYear = useClock(nowMs => new Date(nowMs).getFullYear() + 1, HOUR_MS);
   return <ProspectForm title="New prospect" defaultValues={buildBlankValues(sportId, nextYear)} />;
 }
 
 function StoredProspectForm({ prospectId }: { prospectId: string }) {
-  const prospectQuery = useEditableProspect(prospectId);
+  const prospectQuery = useRevalidatedQuery(useProspect(prospectId));
   if (prospectQuery.data) {
     return (
       <ProspectForm

@@ -4,6 +4,7 @@ import { RewardFields } from '../../components/rewards/RewardFields';
 import { Button, EmptyState, OfflineNotice, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
 import { useRewardForm } from '../../hooks/rewards/useRewardForm';
 import { useManagedRewards, useToggleRetirement } from '../../hooks/rewards/useRewards';
+import { useRevalidatedQuery } from '../../hooks/useRevalidatedQuery';
 import type { ScreenProps } from '../../navigation/types';
 
 function RewardEditor({ reward }: { reward: Reward | undefined }) {
@@ -35,9 +36,9 @@ function RewardEditor({ reward }: { reward: Reward | undefined }) {
 
 export function EditRewardScreen({ route }: ScreenProps<'EditReward'>) {
   const rewardId = route.params?.rewardId;
-  const query = useManagedRewards();
+  const query = useRevalidatedQuery(useManagedRewards());
   const reward = query.data?.find(({ id }) => id === rewardId);
-  if (reward || !rewardId) return <RewardEditor reward={reward} />;
+  if (reward || !rewardId) return <RewardEditor key={rewardId} reward={reward} />;
   return (
     <Screen title="Edit reward">
       <QueryView query={query} skeleton={<SkeletonBlocks heights={[72, 136, [72, 72, 72], 128, 128]} />}>

@@ -6,6 +6,7 @@ import { Button, Notice, OfflineNotice, QueryView, Screen, SkeletonBlocks, Text 
 import { useCancelRedemption, useRedemption } from '../../hooks/rewards/useRedemptions';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { isWithdrawn } from '../../utils/errors';
 
 function RedemptionAction({ redemption }: { redemption: Redemption }) {
   const navigation = useAppNavigation();
@@ -39,7 +40,7 @@ export function RedemptionScreen({ route }: ScreenProps<'Redemption'>) {
     <Screen
       title="Your reward"
       onRefresh={query.refetch}
-      footer={query.data && <RedemptionAction redemption={query.data} />}
+      footer={query.data && !isWithdrawn(query.error) && <RedemptionAction redemption={query.data} />}
     >
       <QueryView query={query} skeleton={<SkeletonBlocks heights={[366, 184]} />}>
         {redemption => (

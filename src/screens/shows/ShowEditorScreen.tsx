@@ -1,18 +1,17 @@
 import { ShowForm } from '../../components/shows/ShowForm';
 import { QueryView, Screen, SkeletonBlocks } from '../../components/ui';
 import { useShow } from '../../hooks/shows/useShows';
+import { useRevalidatedQuery } from '../../hooks/useRevalidatedQuery';
 import type { ScreenProps } from '../../navigation/types';
 
 function StoredShowForm({ showId }: { showId: string }) {
-  const query = useShow(showId);
-  // The form reads its values once, so it waits for the refetch of a stale copy.
-  const show = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
-  if (show) return <ShowForm show={show} />;
-  const skeleton = <SkeletonBlocks heights={[72, 128, 52, 72]} />;
+  const query = useRevalidatedQuery(useShow(showId));
+  if (query.data) return <ShowForm show={query.data} />;
+
   return (
     <Screen title="Edit show">
-      <QueryView query={query} skeleton={skeleton}>
-        {() => skeleton}
+      <QueryView query={query} skeleton={<SkeletonBlocks heights={[72, 128, 52, 72]} />}>
+        {() => null}
       </QueryView>
     </Screen>
   );

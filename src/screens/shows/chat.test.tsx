@@ -233,3 +233,13 @@ test('an ended show has its messages, but no input and no socket', async () => {
   expect(screen.queryByLabelText('Say something')).toBeNull();
   expect(createSocket).not.toHaveBeenCalled();
 });
+
+test('closing the show asks before discarding a message that was not sent', async () => {
+  const { socket, platform } = await joinChat();
+  socket.emitWithAck.mockResolvedValue({ errorCode: 'rate_limited' });
+  await sendMessage('Go Cards');
+
+  await pressControl('Close');
+
+  expect(platform.dialogs.confirm).toHaveBeenCalledWith(expect.objectContaining({ confirmLabel: 'Discard' }));
+});
