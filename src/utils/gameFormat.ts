@@ -1,4 +1,5 @@
-import type { Game, GameStatus } from '../api/schema';
+import type { Game, GameStatus, Team } from '../api/schema';
+import { joinDetails } from './text';
 import { formatDate } from './time';
 
 export const FOOTBALL_ID = 'football';
@@ -40,6 +41,11 @@ export function formatDownAndDistance({ down, distance }: Game): string | undefi
 /** Returns "5–1", or "5–1–2" when there are ties. */
 export function formatRecord(wins: number, losses: number, ties: number): string {
   return ties > 0 ? `${wins}–${losses}–${ties}` : `${wins}–${losses}`;
+}
+
+/** Returns "#12 · 5–1", without whichever part is unknown. */
+export function formatTeamStanding({ rank, record }: Team): string {
+  return joinDetails(rank !== undefined && `#${rank}`, record);
 }
 
 /** Returns the university's result in a final game that it played. */

@@ -28,3 +28,8 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .trim();
 }
+
+/** Joins the details that are known: "Wide Receiver · Junior". */
+export function joinDetails(...details: (string | false | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

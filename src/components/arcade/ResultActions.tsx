@@ -1,8 +1,8 @@
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import type { ArcadeGameKind } from '../../api/schema';
 import { useArcadeOverview } from '../../hooks/arcade/useArcade';
+import { useShareText } from '../../hooks/useShareText';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { usePlatform } from '../../platform';
 import { Button, Column, Row } from '../ui';
 import { arcadeGames, sortByGameOrder } from './arcadeGames';
 
@@ -15,7 +15,7 @@ interface ResultActionsProps {
 /** The footer of a result: Share, and the way on to the next unplayed game. */
 export function ResultActions({ kind, shareMessage }: ResultActionsProps) {
   const navigation = useAppNavigation();
-  const { shareText } = usePlatform();
+  const shareText = useShareText();
   const tiles = sortByGameOrder(useArcadeOverview().data?.games ?? []);
   const nextTile = tiles.find(tile => tile.kind !== kind && tile.state === 'playable');
   const nextGame = nextTile && arcadeGames[nextTile.kind];

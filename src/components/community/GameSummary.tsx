@@ -1,5 +1,5 @@
 import type { Game } from '../../api/schema';
-import { useSports } from '../../hooks/sports/useSports';
+import { useSportName } from '../../hooks/sports/useSports';
 import { formatGameClock, formatGameDay, formatGameTime, gameStatusLabels } from '../../utils/gameFormat';
 import { Crest } from '../gameDay/Crest';
 import { Column, LiveIndicator, Row, Text } from '../ui';
@@ -16,7 +16,7 @@ function formatGameStatus(game: Game): string {
 
 /** Both crests, the matchup, the sport and the time or score. It fills a `Row`. */
 export function GameSummary({ game }: { game: Game }) {
-  const sport = useSports().data?.find(({ id }) => id === game.sportId);
+  const sportName = useSportName(game.sportId);
   return (
     <Row fill gap="md">
       <Row>
@@ -25,7 +25,7 @@ export function GameSummary({ game }: { game: Game }) {
       </Row>
       <Column fill>
         <Text variant="overline" color="muted">
-          {sport?.name}
+          {sportName}
         </Text>
         <Text variant="bodyStrong">
           {game.awayTeam} at {game.homeTeam}

@@ -5,6 +5,7 @@ import {
   formatGameClock,
   formatGameDay,
   formatGameTime,
+  formatTeamStanding,
   gameStatusLabels,
   hasScore,
 } from '../../utils/gameFormat';
@@ -58,7 +59,7 @@ function TeamSummary({ team }: { team: Team }) {
         {team.name}
       </Text>
       <Text variant="caption" align="center">
-        {[team.rank && `#${team.rank}`, team.record].filter(Boolean).join(' · ')}
+        {formatTeamStanding(team)}
       </Text>
     </Column>
   );

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { Game, GameForecast, Team } from '../../api/schema';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getContrastRatio, mixColors, spacing, themes } from '../../styles';
-import { describeGame } from '../../utils/gameFormat';
+import { describeGame, formatTeamStanding } from '../../utils/gameFormat';
 import { Crest } from '../gameDay/Crest';
 import { Card, Column, DarkSurface, Gradient, Row, Text } from '../ui';
 import { FeaturedGameStatus } from './FeaturedGameStatus';
@@ -18,7 +18,7 @@ function pickTint({ color }: Team): string {
 }
 
 function TeamColumn({ team }: { team: Team }) {
-  const standing = [team.rank && `#${team.rank}`, team.record].filter(Boolean).join(' · ');
+  const standing = formatTeamStanding(team);
   return (
     <Column fill align="center" gap="xxs">
       <Crest team={team} size={56} />

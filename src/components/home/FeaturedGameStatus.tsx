@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { Game, GameForecast } from '../../api/schema';
 import { useToday } from '../../hooks/gameDay/useToday';
-import { useSports } from '../../hooks/sports/useSports';
+import { useSportName } from '../../hooks/sports/useSports';
 import {
   formatDownAndDistance,
   formatGameClock,
@@ -25,7 +25,7 @@ function formatRelativeDay(game: Game, today: string): string {
 /** The middle of the game card: the score, or else when and where to watch. */
 export function FeaturedGameStatus({ game, forecast }: { game: Game; forecast?: GameForecast }) {
   const day = formatRelativeDay(game, useToday());
-  const sportName = useSports().data?.find(({ id }) => id === game.sportId)?.name;
+  const sportName = useSportName(game.sportId);
   return (
     <>
       <Text variant="overline" align="center">

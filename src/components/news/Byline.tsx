@@ -1,4 +1,5 @@
 import type { InsiderItem } from '../../api/schema';
+import { joinDetails } from '../../utils/text';
 import { formatDate } from '../../utils/time';
 import { UserAvatar } from '../profile/UserAvatar';
 import { UserLabel } from '../profile/UserLabel';
@@ -17,7 +18,7 @@ export function Byline({ item }: { item: InsiderItem }) {
       <Column fill>
         <UserLabel user={item.author} />
         <Text variant="caption" color="muted">
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(...details)}
         </Text>
       </Column>
     </Row>

@@ -4,6 +4,7 @@ import { inputRules } from '../../api/inputRules';
 import type { InsiderItemKind } from '../../api/schema';
 import { isPlayableKind, type ItemForm } from '../../hooks/news/useItemForm';
 import { useSports } from '../../hooks/sports/useSports';
+import { buildSportOptions } from '../sports/sportOptions';
 import { ChipPicker, Column, Field, FormTextField, RowGroup, SegmentedControl, SwitchRow } from '../ui';
 import { CoverField } from './CoverField';
 import { itemKinds } from './itemKinds';
@@ -59,7 +60,7 @@ export function ItemFields({ itemForm }: { itemForm: ItemForm }) {
       />
       <Field label="Sport">
         <ChipPicker
-          options={sports.map(({ id, name }) => ({ value: id, label: name }))}
+          options={buildSportOptions(sports)}
           value={sportId}
           onChange={value => setField('sportId', value)}
         />

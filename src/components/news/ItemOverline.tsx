@@ -1,7 +1,8 @@
 import type { InsiderItem } from '../../api/schema';
-import { useSports } from '../../hooks/sports/useSports';
+import { useSportName } from '../../hooks/sports/useSports';
 import type { ColorToken } from '../../styles';
 import { formatPlaybackTime } from '../../utils/formatPlaybackTime';
+import { joinDetails } from '../../utils/text';
 import { Text } from '../ui';
 
 /** Returns "4 min read" or "12:30", or undefined for a post or a locked item. */
@@ -22,10 +23,10 @@ export function ItemOverline({
   detail = formatItemLength(item) ?? item.tag,
   color = 'muted',
 }: ItemOverlineProps) {
-  const sport = useSports().data?.find(({ id }) => id === item.sportId);
+  const sportName = useSportName(item.sportId);
   return (
     <Text variant="overline" color={color} numberOfLines={2}>
-      {sport ? `${sport.name} · ${detail}` : detail}
+      {joinDetails(sportName, detail)}
     </Text>
   );
 }

@@ -1,17 +1,17 @@
 import { StyleSheet } from 'react-native';
-import { useSports } from '../../hooks/sports/useSports';
+import { useSportName } from '../../hooks/sports/useSports';
 import { getSportAppearance } from '../sports/sportAppearance';
 import { Icon, Row, Text } from '../ui';
 
 /** A sport's icon and name, in the space that its row leaves. */
 export function SportLabel({ sportId }: { sportId: string }) {
   const { icon, color } = getSportAppearance(sportId);
-  const sport = useSports().data?.find(({ id }) => id === sportId);
+  const sportName = useSportName(sportId);
   return (
     <Row fill gap="xs">
       <Icon source={icon} size={14} color={color} weight="fill" />
       <Text variant="badge" color="muted" numberOfLines={1} style={styles.name}>
-        {sport?.name}
+        {sportName}
       </Text>
     </Row>
   );

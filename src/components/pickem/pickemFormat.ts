@@ -5,17 +5,14 @@ import {
   formatGameDay,
   formatGameTime,
   formatRecord,
+  formatTeamStanding,
   gameStatusLabels,
   hasScore,
 } from '../../utils/gameFormat';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 import { formatDate } from '../../utils/time';
 
 const outcomeSquares: Record<PickOutcome, string> = { correct: '🟩', wrong: '🟥', pending: '🟦', void: '⬜' };
-
-function joinDetails(...details: (string | false | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 export function formatPickRecord({ correctCount, wrongCount }: PickRecord): string {
   return formatRecord(correctCount, wrongCount, 0);
@@ -66,8 +63,7 @@ export function formatTeamDetail({ game, crowd }: PickemMatchup, side: GameSide)
   const share = crowd && `${side === 'home' ? crowd.homePercent : crowd.awayPercent}%`;
   if (lead) return joinDetails(lead, share);
   if (share) return `${share} picked`;
-  const { rank, record } = game[side];
-  return joinDetails(rank !== undefined && `#${rank}`, record) || (side === 'home' ? 'Home' : 'Away');
+  return formatTeamStanding(game[side]) || (side === 'home' ? 'Home' : 'Away');
 }
 
 /** Returns a text that names no team, or undefined for a week without picks. */

@@ -5,11 +5,11 @@ import type { useAnswerPrediction } from '../../hooks/predictions/usePredictions
 import { useSports } from '../../hooks/sports/useSports';
 import { arcadeGames } from '../arcade/arcadeGames';
 import { RecordStats } from '../pickem/RecordStats';
+import { buildSportFilterOptions } from '../sports/sportOptions';
 import { ChipPicker, EmptyState } from '../ui';
 import { PredictionCard } from './PredictionCard';
 import { PredictionSection } from './PredictionSection';
 
-const ALL_SPORTS = '';
 const sections = [
   { state: 'open', title: 'Open', detail: arcadeGames.prediction.awardRule },
   { state: 'locked', title: 'Locked', detail: 'Settled when the season closes' },
@@ -23,7 +23,7 @@ interface PredictionBoardProps {
 
 /** The fan's record, a sport filter, and the predictions by state. */
 export function PredictionBoard({ list: { items, record }, answerQueue }: PredictionBoardProps) {
-  const [chosenSportId, setChosenSportId] = useState(ALL_SPORTS);
+  const [chosenSportId, setChosenSportId] = useState<string>();
   const sports = (useSports().data ?? []).filter(({ id }) => items.some(item => item.sportId === id));
   if (items.length === 0) {
     return (
@@ -36,12 +36,8 @@ export function PredictionBoard({ list: { items, record }, answerQueue }: Predic
     );
   }
 
-  const sportId = sports.some(({ id }) => id === chosenSportId) ? chosenSportId : ALL_SPORTS;
-  const sportOptions = [
-    { value: ALL_SPORTS, label: 'All sports' },
-    ...sports.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  const shownItems = items.filter(item => sportId === ALL_SPORTS || item.sportId === sportId);
+  const sportId = sports.find(({ id }) => id === chosenSportId)?.id;
+  const shownItems = items.filter(item => !sportId || item.sportId === sportId);
   const renderCard = (prediction: Prediction) => (
     <PredictionCard
       key={prediction.id}
@@ -56,7 +52,9 @@ export function PredictionBoard({ list: { items, record }, answerQueue }: Predic
   return (
     <>
       <RecordStats record={record} />
-      {sports.length > 1 && <ChipPicker options={sportOptions} value={sportId} onChange={setChosenSportId} />}
+      {sports.length > 1 && (
+        <ChipPicker options={buildSportFilterOptions(sports)} value={sportId} onChange={setChosenSportId} />
+      )}
       {sections.map(({ state, title, detail }) => (
         <PredictionSection key={state} title={title} detail={detail}>
           {shownItems.filter(item => item.state === state).map(renderCard)}

@@ -9,6 +9,7 @@ import { usePlatform } from '../../platform';
 import { FOOTBALL_ID } from '../../utils/gameFormat';
 import { getServerTime } from '../../utils/serverClock';
 import { DAY_MS, HOUR_MS } from '../../utils/time';
+import { buildSportOptions } from '../sports/sportOptions';
 import { Button, ChipPicker, DateRow, Field, FormTextField, OfflineNotice, RowGroup, Screen } from '../ui';
 import { OptionFields } from './OptionFields';
 
@@ -60,7 +61,7 @@ export function PredictionForm({ prediction }: { prediction?: Prediction }) {
     name: 'locksAt',
     rules: { validate: value => Date.parse(value) > getServerTime() || 'Choose a time in the future.' },
   });
-  const sportOptions = (useSports().data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  const sportOptions = buildSportOptions(useSports().data ?? []);
   const leaveAfterSave = useDiscardGuard(formState.isDirty);
   const savePrediction = useSavePrediction(prediction?.id);
   const submitForm = handleSubmit(input => savePrediction.mutate(input, { onSuccess: leaveAfterSave }));

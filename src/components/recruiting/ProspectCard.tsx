@@ -1,6 +1,6 @@
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { Prospect } from '../../api/schema';
-import { joinDetails } from '../teams/playerText';
+import { joinDetails } from '../../utils/text';
 import { Avatar, Badge, Card, Column, IconButton, Row, Text } from '../ui';
 import { ProspectNotes } from './ProspectNotes';
 import { statusBadges } from './prospectStatuses';

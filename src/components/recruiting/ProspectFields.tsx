@@ -1,6 +1,7 @@
 import { useController, type Control } from 'react-hook-form';
 import { inputRules } from '../../api/inputRules';
 import { useSports } from '../../hooks/sports/useSports';
+import { buildSportOptions } from '../sports/sportOptions';
 import { ChipPicker, Column, Field, FormTextField, ListRow, Row, RowGroup, Stepper, SwitchRow } from '../ui';
 import type { ProspectFormValues } from './prospectFormValues';
 import { statusOptions } from './prospectStatuses';
@@ -42,7 +43,7 @@ export function ProspectFields({ control }: { control: Control<ProspectFormValue
       <Field label="Sport">
         <ChipPicker
           wrap
-          options={sports.map(({ id, name }) => ({ value: id, label: name }))}
+          options={buildSportOptions(sports)}
           value={sportId.value}
           onChange={sportId.onChange}
         />

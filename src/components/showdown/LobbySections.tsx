@@ -1,15 +1,16 @@
 import type { ShowdownLobby } from '../../api/schema';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { formatRecord } from '../../utils/gameFormat';
 import { RowGroup, SectionHeader } from '../ui';
 import { ChallengeRow } from './ChallengeRow';
 import { MatchRules } from './MatchRules';
 import { ResultRow } from './ResultRow';
-import { describeProgress, formatMatchDay, formatRecord } from './showdownText';
+import { describeProgress, formatMatchDay } from './showdownText';
 import { VersusCard } from './VersusCard';
 
 export function LobbySections({ lobby }: { lobby: ShowdownLobby }) {
   const navigation = useAppNavigation();
-  const { openMatch, recentResults, challengers } = lobby;
+  const { openMatch, recentResults, challengers, record } = lobby;
   const [featured, ...earlierResults] = openMatch ? [openMatch, ...recentResults] : recentResults;
   const listedResults = earlierResults.length > 0 ? earlierResults : recentResults;
 
@@ -42,7 +43,7 @@ export function LobbySections({ lobby }: { lobby: ShowdownLobby }) {
         <>
           <SectionHeader
             title="Recent"
-            detail={`Record ${formatRecord(lobby.record)} · See all`}
+            detail={`Record ${formatRecord(record.wonCount, record.lostCount, record.tiedCount)} · See all`}
             onPressDetail={() => navigation.navigate('ShowdownHistory')}
           />
           <RowGroup>

@@ -1,12 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import type {
-  ShowdownAnswer,
-  ShowdownMatch,
-  ShowdownOutcome,
-  ShowdownRecord,
-  ShowdownSummary,
-} from '../../api/schema';
+import type { ShowdownAnswer, ShowdownMatch, ShowdownOutcome, ShowdownSummary } from '../../api/schema';
 import { hasFinishedRound } from '../../hooks/showdown/useShowdownMatch';
 import type { ColorToken } from '../../styles';
 import { formatDate, SECOND_MS } from '../../utils/time';
@@ -20,10 +14,6 @@ export const outcomeBadges: Record<ShowdownOutcome, { label: string; color: Colo
 
 export function formatSeconds(timeMs: number): string {
   return `${(timeMs / SECOND_MS).toFixed(1)}s`;
-}
-
-export function formatRecord({ wonCount, lostCount, tiedCount }: ShowdownRecord): string {
-  return `${wonCount}–${lostCount}${tiedCount > 0 ? `–${tiedCount}` : ''}`;
 }
 
 export function getOpponentName({ pairing, opponent, outcome }: ShowdownSummary): string {

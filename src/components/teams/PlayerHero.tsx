@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 import type { RosterPlayer } from '../../api/schema';
 import { fonts, spacing, useTheme } from '../../styles';
+import { joinDetails } from '../../utils/text';
 import { Column, Text } from '../ui';
-import { joinDetails } from './playerText';
 
 const HERO_HEIGHT = 150;
 // Digits are shorter than the font size, so this size fills the hero's height.

@@ -1,8 +1,9 @@
 import type { RosterPlayer } from '../../api/schema';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { joinDetails } from '../../utils/text';
 import { Column, ListRow, Text } from '../ui';
 import { JerseyNumber } from './JerseyNumber';
-import { formatHeight, joinDetails } from './playerText';
+import { formatHeight } from './playerText';
 
 export function RosterRow({ player }: { player: RosterPlayer }) {
   const navigation = useAppNavigation();

@@ -3,6 +3,7 @@ import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { useState } from 'react';
 import type { Roster, Sport } from '../../api/schema';
 import { usePrefetchRosters, useRoster } from '../../hooks/teams/useRoster';
+import { buildSportOptions } from '../sports/sportOptions';
 import { ChipPicker, EmptyState, QueryView, SegmentedControl, SkeletonRows } from '../ui';
 import { DepthChart } from './DepthChart';
 import { RosterList } from './RosterList';
@@ -50,11 +51,7 @@ export function TeamBrowser({ sports }: { sports: Sport[] }) {
 
   return (
     <>
-      <ChipPicker
-        options={sports.map(({ id, name }) => ({ value: id, label: name }))}
-        value={sportId}
-        onChange={setSportId}
-      />
+      <ChipPicker options={buildSportOptions(sports)} value={sportId} onChange={setSportId} />
       <SegmentedControl options={sectionOptions} value={section} onChange={setSection} />
       <QueryView key={sportId} query={rosterQuery} skeleton={<SkeletonRows count={7} />}>
         {renderSection}

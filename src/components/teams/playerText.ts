@@ -8,11 +8,6 @@ export function formatHeight(heightInches: number): string {
   return `${Math.floor(heightInches / INCHES_PER_FOOT)}′${heightInches % INCHES_PER_FOOT}″`;
 }
 
-/** Joins the details that are known: "Wide Receiver · Junior". */
-export function joinDetails(...details: (string | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** Keeps the players for whom each term is the jersey number, or starts a word of their other details. */
 export function searchPlayers(players: RosterPlayer[], searchText: string): RosterPlayer[] {
   const terms = normalizeSearchText(searchText.replace('#', '')).split(' ');

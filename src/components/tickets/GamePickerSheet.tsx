@@ -6,6 +6,7 @@ import type { Game } from '../../api/schema';
 import { useSports } from '../../hooks/sports/useSports';
 import { spacing } from '../../styles';
 import { GameSummary } from '../community/GameSummary';
+import { buildSportOptions } from '../sports/sportOptions';
 import { ChipPicker, EmptyState, Icon, Row, RowGroup, Sheet, Touchable } from '../ui';
 
 interface GamePickerSheetProps {
@@ -27,11 +28,7 @@ export function GamePickerSheet({ games, selectedGame, onPick, onClose }: GamePi
 
   return (
     <Sheet title="Pick a game" onClose={onClose}>
-      <ChipPicker
-        options={sports.map(({ id, name }) => ({ value: id, label: name }))}
-        value={sportId}
-        onChange={setPickedSportId}
-      />
+      <ChipPicker options={buildSportOptions(sports)} value={sportId} onChange={setPickedSportId} />
       {games.length === 0 && (
         <EmptyState
           icon={CalendarBlankIcon}

@@ -1,11 +1,12 @@
-import { focusManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { usePlatform, type StoreTransaction } from '../../platform';
 import { hasErrorCode } from '../../utils/errors';
 import { getServerTime } from '../../utils/serverClock';
 import { SECOND_MS } from '../../utils/time';
 import { profileQueryKey, useProfile } from '../profile/useProfile';
 import { useIsOnline } from '../useIsOnline';
+import { useIsInForeground } from '../useIsScreenActive';
 import { useSubmitTransaction } from './useSubmitTransaction';
 
 const MAX_TIMEOUT_MS = 2 ** 31 - 1;
@@ -18,7 +19,7 @@ function useTransactionObserver(): void {
   const { isPremium } = useProfile();
   const submitTransaction = useSubmitTransaction();
   const isOnline = useIsOnline();
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isInForeground = useIsInForeground();
   const isObserving = isOnline && isInForeground;
 
   useEffect(() => {

@@ -4,6 +4,7 @@ import { usePlatform, type MenuAction } from '../../platform';
 import { showToast } from '../../services/toast';
 import { useBlockUser } from '../profile/useBlockedUsers';
 import { useProfile } from '../profile/useProfile';
+import { useShareText } from '../useShareText';
 import { useDeleteReply } from './useReplies';
 import { useDeleteThread } from './useThreads';
 
@@ -24,7 +25,8 @@ function usePostMenu(): (options: PostMenuOptions) => void {
   const navigation = useAppNavigation();
   const profile = useProfile();
   const blockUser = useBlockUser();
-  const { dialogs, shareText } = usePlatform();
+  const { dialogs } = usePlatform();
+  const shareText = useShareText();
 
   return ({ post, noun, shareMessage, deleteWarning, leadingActions = [], onEdit, onDelete }) => {
     async function confirmDeletion() {
@@ -32,13 +34,9 @@ function usePostMenu(): (options: PostMenuOptions) => void {
       if (await dialogs.confirm({ ...question, confirmLabel: 'Delete', destructive: true })) onDelete();
     }
 
-    function sharePost() {
-      shareText(shareMessage).catch(() => showToast(`Couldn't share this ${noun}. Try again.`, 'error'));
-    }
-
     const { author } = post;
     const isGameThread = 'kind' in post && post.kind === 'games';
-    const actions = [...leadingActions, { label: 'Share', onSelect: sharePost }];
+    const actions = [...leadingActions, { label: 'Share', onSelect: () => shareText(shareMessage) }];
     if (author?.id === profile.id) {
       const isSold = 'kind' in post && post.listing?.state === 'sold';
       if (!isSold) actions.push({ label: 'Edit', onSelect: onEdit });

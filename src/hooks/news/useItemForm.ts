@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useForm, useWatch, type FieldPath, type FieldPathValue } from 'react-hook-form';
 import type { CoverScene, InsiderItem, InsiderItemInput, InsiderItemKind, Media } from '../../api/schema';
+import { FOOTBALL_ID } from '../../utils/gameFormat';
 import { useAttachmentUploads, type Attachment } from '../media/useAttachmentUploads';
 
 export const coverScenes: CoverScene[] = ['venue', 'ball', 'playbook', 'jersey'];
@@ -23,7 +24,7 @@ function buildInitialValues({
   kind = 'post',
   title = '',
   body = '',
-  sportId = 'football',
+  sportId = FOOTBALL_ID,
   tag = '',
   premium = false,
   coverScene = coverScenes[Math.floor(Math.random() * coverScenes.length)] ?? 'venue',

@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import type { PickemMatchup, PickemMove, PickemPickInput, PickemWeek } from '../../api/schema';
 import { SECOND_MS } from '../../utils/time';
 import { getQueryKey, useApi, useApiQuery } from '../api';
+import { useBalanceRefresh } from '../arcade/useBalanceRefresh';
 import { useScorePollInterval } from '../gameDay/useScorePollInterval';
 import { useHasPassed } from '../useClock';
 import { usePickQueue } from './usePickQueue';
-import { useSettledCoinsRefresh } from './useSettledCoinsRefresh';
 
 const SETTLEMENT_POLL_INTERVAL_MS = 3 * SECOND_MS;
 const currentWeekQueryKey = getQueryKey('/arcade/pickem', {});
@@ -26,7 +26,7 @@ export function useCurrentPickemWeek() {
   const refetchInterval = useWeekPollInterval(useQueryClient().getQueryData(currentWeekQueryKey));
   const query = useApiQuery('/arcade/pickem', {}, { refetchInterval });
   const { data, refetch } = query;
-  useSettledCoinsRefresh(data?.seasonRecord.coins);
+  useBalanceRefresh(data?.seasonRecord.coins);
 
   const isWeekOver = useHasPassed(data?.endsAt);
   useEffect(() => {

@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { PredictionMove, PredictionOptionInput } from '../../api/schema';
 import { getQueryKey, useApi, useApiQuery } from '../api';
+import { useBalanceRefresh } from '../arcade/useBalanceRefresh';
 import { usePickQueue } from '../pickem/usePickQueue';
-import { useSettledCoinsRefresh } from '../pickem/useSettledCoinsRefresh';
 
 const predictionsQueryKey = getQueryKey('/arcade/predictions', {});
 
 export function usePredictions() {
   const query = useApiQuery('/arcade/predictions', {});
-  useSettledCoinsRefresh(query.data?.record.coins);
+  useBalanceRefresh(query.data?.record.coins);
   return query;
 }
 

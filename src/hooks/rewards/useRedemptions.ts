@@ -7,7 +7,7 @@ import { createIdempotencyKey } from '../../utils/createIdempotencyKey';
 import { formatCount } from '../../utils/text';
 import { SECOND_MS } from '../../utils/time';
 import { getQueryKey, useApi, useApiQuery, usePagedQuery } from '../api';
-import { useBalanceRefresh } from './useBalanceRefresh';
+import { useBalanceRefresh } from '../arcade/useBalanceRefresh';
 
 const STATUS_POLL_INTERVAL_MS = 15 * SECOND_MS;
 

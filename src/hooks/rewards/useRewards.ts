@@ -3,7 +3,7 @@ import type { Reward, RewardArtId, RewardInput } from '../../api/schema';
 import { usePlatform } from '../../platform';
 import { showToast } from '../../services/toast';
 import { useApi, useApiQuery } from '../api';
-import { useBalanceRefresh } from './useBalanceRefresh';
+import { useBalanceRefresh } from '../arcade/useBalanceRefresh';
 
 interface RewardChange {
   input: RewardInput & { artId: RewardArtId };

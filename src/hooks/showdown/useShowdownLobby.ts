@@ -1,24 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import type { ShowdownMatch } from '../../api/schema';
 import { usePlatform } from '../../platform';
 import { showToast } from '../../services/toast';
 import { useApi, useApiQuery, useInvalidateQueries, usePagedQuery } from '../api';
+import { useBalanceRefresh } from '../arcade/useBalanceRefresh';
 import { SHOWDOWN_POLL_INTERVAL_MS, useStoreMatch } from './useShowdownMatch';
 
 export function useShowdownLobby() {
-  const invalidateQueries = useInvalidateQueries();
   const query = useApiQuery(
     '/arcade/showdown',
     {},
     { staleTime: 0, refetchInterval: SHOWDOWN_POLL_INTERVAL_MS },
   );
 
-  // The opponent's last answer pays a win without a request from this phone.
-  const wonCount = query.data?.record.wonCount;
-  useEffect(() => {
-    if (wonCount) void invalidateQueries('/me');
-  }, [wonCount, invalidateQueries]);
+  useBalanceRefresh(query.data?.record.wonCount);
 
   return query;
 }

@@ -17,3 +17,7 @@ export function useSports() {
     },
   );
 }
+
+export function useSportName(sportId: string | undefined): string | undefined {
+  return useSports().data?.find(({ id }) => id === sportId)?.name;
+}

@@ -5,7 +5,7 @@ import { Column, EmptyState, PagedList, Row, Screen, Text } from '../../componen
 import { useCoinHistory } from '../../hooks/arcade/useArcade';
 import { useProfile } from '../../hooks/profile/useProfile';
 import type { ScreenProps } from '../../navigation/types';
-import { formatNumber } from '../../utils/text';
+import { formatNumber, joinDetails } from '../../utils/text';
 import { formatDate } from '../../utils/time';
 
 export function CoinHistoryScreen({ navigation }: ScreenProps<'CoinHistory'>) {
@@ -28,7 +28,7 @@ export function CoinHistoryScreen({ navigation }: ScreenProps<'CoinHistory'>) {
           <CoinTxnRow
             reason={reason}
             amount={amount}
-            detail={[description, formatDate(createdAt, 'monthDayTime')].filter(Boolean).join(' · ')}
+            detail={joinDetails(description, formatDate(createdAt, 'monthDayTime'))}
           />
         )}
         empty={

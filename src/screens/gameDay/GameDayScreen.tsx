@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { RankingPollId } from '../../api/schema';
 import { PollList } from '../../components/gameDay/PollList';
 import { ScheduleList } from '../../components/gameDay/ScheduleList';
+import { buildSportOptions } from '../../components/sports/sportOptions';
 import {
   ChipPicker,
   HeaderPill,
@@ -48,11 +49,7 @@ export function GameDayScreen() {
 
   return (
     <Screen kind="tab" title="Game Day" headerRight={followedGamesButton} scrolls={false}>
-      <ChipPicker
-        options={sports.map(sport => ({ value: sport.id, label: sport.name }))}
-        value={sportId}
-        onChange={setSelectedSportId}
-      />
+      <ChipPicker options={buildSportOptions(sports)} value={sportId} onChange={setSelectedSportId} />
       <SegmentedControl options={segments} value={segment} onChange={setSegment} />
       <QueryView
         key={`${sportId}:${segment}`}

@@ -2,6 +2,7 @@ import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { useState } from 'react';
 import { itemKinds } from '../../components/news/itemKinds';
 import { PostFeed } from '../../components/news/PostFeed';
+import { buildSportFilterOptions } from '../../components/sports/sportOptions';
 import { ChipPicker, EmptyState, IconButton, Screen } from '../../components/ui';
 import { useInsiderTags } from '../../hooks/news/useInsiderItems';
 import type { PostFilter } from '../../hooks/news/usePostFeed';
@@ -47,10 +48,7 @@ export function InsiderFeedScreen({ navigation }: ScreenProps<'InsiderFeed'>) {
       }
     >
       <ChipPicker<string | undefined>
-        options={[
-          { value: undefined, label: 'All sports' },
-          ...sports.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
+        options={buildSportFilterOptions(sports)}
         value={filter.sportId}
         onChange={sportId => setFilter({ ...filter, sportId })}
       />

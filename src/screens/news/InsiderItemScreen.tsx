@@ -22,12 +22,12 @@ import {
 import { useInsiderItem } from '../../hooks/news/useInsiderItems';
 import { useItemMenu } from '../../hooks/news/useItemMenu';
 import { getItemPath } from '../../hooks/news/useOpenItem';
+import { useShareText } from '../../hooks/useShareText';
 import type { ScreenProps } from '../../navigation/types';
-import { usePlatform } from '../../platform';
 import { isWithdrawn } from '../../utils/errors';
 
 export function InsiderItemScreen({ route }: ScreenProps<'InsiderItem'>) {
-  const { shareText } = usePlatform();
+  const shareText = useShareText();
   const query = useInsiderItem(route.params.itemId);
   const shownItem = isWithdrawn(query.error) ? undefined : query.data;
   const showMenu = useItemMenu(shownItem);

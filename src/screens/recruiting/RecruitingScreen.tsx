@@ -5,6 +5,7 @@ import type { ProspectStatus } from '../../api/schema';
 import { ClassSummary } from '../../components/recruiting/ClassSummary';
 import { ProspectCard } from '../../components/recruiting/ProspectCard';
 import { statusOptions } from '../../components/recruiting/prospectStatuses';
+import { buildSportFilterOptions } from '../../components/sports/sportOptions';
 import { ChipPicker, EmptyState, IconButton, PagedList, Screen, SkeletonBlocks } from '../../components/ui';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useProspects } from '../../hooks/recruiting/useProspects';
@@ -55,14 +56,7 @@ export function RecruitingScreen({ navigation }: ScreenProps<'Recruiting'>) {
       scrolls={false}
       headerRight={canEdit && <IconButton icon={PlusIcon} label="Add prospect" onPress={addProspect} />}
     >
-      <ChipPicker
-        options={[
-          { value: undefined, label: 'All sports' },
-          ...sports.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-        value={sportId}
-        onChange={setSportId}
-      />
+      <ChipPicker options={buildSportFilterOptions(sports)} value={sportId} onChange={setSportId} />
       <ChipPicker
         options={[{ value: undefined, label: 'Any status' }, ...statusOptions]}
         value={status}
