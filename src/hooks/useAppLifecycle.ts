@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { usePlatform } from '../platform';
+import { clearUserData } from '../services/clearUserData';
 import { useApi } from './api';
 import { useSessionStatus } from './auth/useSession';
 
@@ -29,15 +29,14 @@ export function useAppLifecycle(): void {
   );
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', state =>
-      focusManager.setFocused(state !== 'background'),
-    );
+    const applyAppState = (state: AppStateStatus) => focusManager.setFocused(state !== 'background');
+    // A push can launch the app in the background, and no change event reports that.
+    applyAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', applyAppState);
     return () => subscription.remove();
   }, []);
 
   useEffect(() => {
-    if (sessionStatus !== 'signedOut' || isRestoringCache) return;
-    queryClient.clear();
-    void AsyncStorage.clear();
+    if (sessionStatus === 'signedOut' && !isRestoringCache) void clearUserData(queryClient);
   }, [sessionStatus, isRestoringCache, queryClient]);
 }

@@ -1,11 +1,22 @@
-import { useMutation } from '@tanstack/react-query';
-import type { EmailCodeInput } from '../../api/schema';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { EmailCodeInput, Tokens } from '../../api/schema';
 import { usePlatform } from '../../platform';
+import { clearUserData } from '../../services/clearUserData';
 import { useApi } from '../api';
 import { useStore } from '../useStore';
 
 export function useSessionStatus() {
   return useStore(useApi().session.status);
+}
+
+function useStartSession(): (tokens: Tokens) => Promise<void> {
+  const { session } = useApi();
+  const queryClient = useQueryClient();
+  return async tokens => {
+    // A request that was in flight at sign-out can have stored the previous user's data since.
+    await clearUserData(queryClient);
+    await session.signIn(tokens);
+  };
 }
 
 export function useRequestEmailCode() {
@@ -18,9 +29,10 @@ export function useRequestEmailCode() {
 
 export function useVerifyEmailCode() {
   const api = useApi();
+  const startSession = useStartSession();
   return useMutation({
     mutationFn: async (body: EmailCodeInput) =>
-      api.session.signIn(await api.anonymous.post('/auth/email/verify', { body })),
+      startSession(await api.anonymous.post('/auth/email/verify', { body })),
     meta: { showsOwnError: true },
   });
 }
@@ -28,10 +40,11 @@ export function useVerifyEmailCode() {
 export function useSignInWithApple() {
   const api = useApi();
   const { appleSignIn } = usePlatform();
+  const startSession = useStartSession();
   return useMutation({
     async mutationFn() {
       const credential = await appleSignIn.requestCredential();
-      if (credential) await api.session.signIn(await api.anonymous.post('/auth/apple', { body: credential }));
+      if (credential) await startSession(await api.anonymous.post('/auth/apple', { body: credential }));
     },
   });
 }

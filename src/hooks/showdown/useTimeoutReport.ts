@@ -16,7 +16,10 @@ export function useTimeoutReport(
 ): boolean {
   const { mutate: sendMove, isPending, isError } = move;
   const isOnline = useIsOnline();
-  const hasTimedOut = useClock(() => deadlineMs !== undefined && Date.now() >= deadlineMs, CHECK_INTERVAL_MS);
+  const hasTimedOut = useClock(
+    () => deadlineMs !== undefined && Date.now() >= deadlineMs,
+    deadlineMs !== undefined && CHECK_INTERVAL_MS,
+  );
   const shouldReport = hasTimedOut && isOnline && !isPending && !isError;
   useEffect(() => {
     if (shouldReport) sendMove({ action: 'answer', questionIndex });
