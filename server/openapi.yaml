@@ -1264,6 +1264,8 @@ paths:
           schema:
             type: integer
             format: int64
+            minimum: 0
+            maximum: 99999999999
         - name: signature
           in: query
           required: true
@@ -2953,7 +2955,6 @@ paths:
       security:
         - bearerAuth:
             - insider
-            - moderator
       parameters:
         - $ref: "#/components/parameters/IdempotencyKey"
       requestBody:

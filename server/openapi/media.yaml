@@ -29,7 +29,12 @@ paths:
       parameters:
         - { name: mediaId, in: path, required: true, schema: { type: string, format: uuid } }
         - { name: fileName, in: path, required: true, schema: { type: string, maxLength: 20 } }
-        - { name: expires, in: query, required: true, schema: { type: integer, format: int64 } }
+        - {
+            name: expires,
+            in: query,
+            required: true,
+            schema: { type: integer, format: int64, minimum: 0, maximum: 99999999999 },
+          }
         - { name: signature, in: query, required: true, schema: { type: string, maxLength: 100 } }
       responses:
         '200':

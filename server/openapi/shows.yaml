@@ -12,7 +12,7 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/ShowListing' } } }
     post:
       operationId: scheduleShow
-      security: [bearerAuth: [insider, moderator]]
+      security: [bearerAuth: [insider]]
       parameters:
         - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
