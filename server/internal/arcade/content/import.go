@@ -2,6 +2,7 @@ package content
 
 import (
 	"fmt"
+	"strings"
 
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -72,6 +73,7 @@ func (b Bank[Content]) importTable(tx *gorm.DB, table *csvimport.Table, today ca
 		return err
 	}
 	table.AddNote("New: %d. Already in the bank: %d.", len(items)-len(storedItems), len(storedItems))
+	addDateOrderNote(table)
 	if err := tx.Clauses(updateOnConflict).CreateInBatches(items, importBatchSize).Error; err != nil {
 		return fmt.Errorf("store %d items of bank %s: %w", len(items), b.name, err)
 	}
@@ -100,6 +102,16 @@ func mergeItems[Content Material](table *csvimport.Table, items []Item[Content],
 	for _, index := range rescheduledIndexes {
 		if err := slots.reserveSlot(*items[index].ScheduledOn); err != nil {
 			table.Rows[index].Reject(dateColumn, "%v", err)
+		}
+	}
+}
+
+// addDateOrderNote shows how the first date with slashes was read, because its author may have put the day first.
+func addDateOrderNote(table *csvimport.Table) {
+	for _, row := range table.Rows {
+		if text := row.Get(dateColumn); strings.Contains(text, "/") {
+			table.AddNote("The month is read before the day: %q in row %d is %s.", text, row.Number, row.ReadDate(dateColumn))
+			return
 		}
 	}
 }

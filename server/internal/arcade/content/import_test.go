@@ -84,6 +84,15 @@ func TestImportCanBeRepeatedAfterItsDateHasPassed(t *testing.T) {
 	require.NoError(t, f.importText("polls", text))
 }
 
+func TestImportReportsHowItReadAnAmbiguousDate(t *testing.T) {
+	t.Parallel()
+
+	result, err := newFixture(t).Importers.Import(t.Context(), "polls", strings.NewReader(pollHeader+"Best dish?,Ribs,Wings,11/12/2026"))
+
+	require.NoError(t, err)
+	assert.Contains(t, result.Notes, `The month is read before the day: "11/12/2026" in row 2 is 2026-11-12.`)
+}
+
 func TestImportCanExchangeTwoDates(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
