@@ -1,7 +1,9 @@
 import {
   DarkTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type LinkingOptions,
+  type NavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
 import {
@@ -9,17 +11,17 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useContext, useMemo, type ComponentType, type ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { useSessionStatus } from '../hooks/auth/useSession';
 import { ProfileContext } from '../hooks/profile/useProfile';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
 import { useTheme } from '../styles';
+import { closeSheetRoutes } from './closeSheetRoutes';
 import { tabs } from './MainTabs';
-import { signedInRoutes } from './routes';
+import { isSheetRoute, signedInRoutes } from './routes';
 import { onboardingRoutes, signedOutRoutes } from './routes/auth';
-import type { RouteDefinition } from './routes/RouteDefinition';
+import type { RouteTable } from './routes/RouteDefinition';
 import { SessionObservers } from './SessionObservers';
-
-type RouteTable = Partial<Record<string, RouteDefinition>>;
 
 const Stack = createNativeStackNavigator();
 
@@ -34,21 +36,32 @@ const presentationOptions: Record<string, NativeStackNavigationOptions> = {
 };
 
 /** A deep link opens on top of the table's first route, so that Back always has somewhere to go. */
-function buildLinking(routes: RouteTable): LinkingOptions<ParamListBase> {
+function buildLinking(
+  routes: RouteTable,
+  navigation: NavigationContainerRef<ParamListBase>,
+): LinkingOptions<ParamListBase> {
   const tabPaths = Object.fromEntries(tabs.map(({ name, path }) => [name, path]));
   const linkedRoutes = Object.entries(routes).flatMap(([name, route]) => {
     if (name === 'Tabs') return [[name, { screens: tabPaths }]];
-    return route?.path === undefined ? [] : [[name, route.path]];
+    return route.path === undefined ? [] : [[name, route.path]];
   });
   return {
     prefixes: ['redcrest://'],
     config: { initialRouteName: Object.keys(routes)[0], screens: Object.fromEntries(linkedRoutes) },
+    subscribe(openUrl) {
+      const subscription = Linking.addEventListener('url', ({ url }) => {
+        if (navigation.isReady()) closeSheetRoutes(navigation, isSheetRoute);
+        openUrl(url);
+      });
+      return () => subscription.remove();
+    },
   };
 }
 
 function RouteStack({ routes, children }: { routes: RouteTable; children?: ReactNode }) {
   const { colors, isDark } = useTheme();
-  const linking = useMemo(() => buildLinking(routes), [routes]);
+  const navigationRef = useNavigationContainerRef<ParamListBase>();
+  const linking = useMemo(() => buildLinking(routes, navigationRef), [routes, navigationRef]);
   const theme = useMemo(() => {
     const { background, text, border, accent } = colors;
     return {
@@ -59,19 +72,21 @@ function RouteStack({ routes, children }: { routes: RouteTable; children?: React
   }, [colors, isDark]);
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {Object.entries(routes).map(
-          ([name, route]) =>
-            route && (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={route.component as ComponentType}
-                options={route.presentation && presentationOptions[route.presentation]}
-              />
-            ),
-        )}
+        {Object.entries(routes).map(([name, route]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={route.component as ComponentType}
+            options={route.presentation && presentationOptions[route.presentation]}
+          />
+        ))}
       </Stack.Navigator>
       {children}
     </NavigationContainer>

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useContext, useEffect, useEffectEvent } from 'react';
+import { closeSheetRoutes } from '../../navigation/closeSheetRoutes';
 import { usePlatform } from '../../platform';
 import { showToast } from '../../services/toast';
 
@@ -36,11 +37,8 @@ export function useOpenedNotifications(isSheetRoute: (name: string) => boolean):
       showToast('Update Redcrest to open that notification.', 'error');
       return;
     }
-    const routes = navigation.getRootState()?.routes ?? [];
-    // iOS would present a screen that is pushed over a sheet as a second modal.
-    const sheetIndex = routes.findIndex(route => isSheetRoute(route.name));
-    if (sheetIndex >= 0) navigation.dispatch(StackActions.pop(routes.length - sheetIndex));
-    const topRoute = routes[(sheetIndex >= 0 ? sheetIndex : routes.length) - 1];
+    closeSheetRoutes(navigation, isSheetRoute);
+    const topRoute = navigation.getRootState()?.routes.at(-1);
 
     const destination = action.payload as Destination;
     if (destination.pop) {

@@ -8,4 +8,6 @@ export interface RouteDefinition {
   presentation?: 'sheet' | 'cover';
 }
 
-export type Routes<ParamList> = { [Name in keyof ParamList]?: RouteDefinition };
+export type Routes<ParamList> = Record<keyof ParamList, RouteDefinition>;
+
+export type RouteTable = Record<string, RouteDefinition>;

@@ -4,7 +4,8 @@ import { ScorekeepingScreen } from '../../screens/gameDay/ScorekeepingScreen';
 import type { Routes } from './RouteDefinition';
 
 export type GameDayParamList = {
-  Game: { gameId: string };
+  /** `segment` is the label of the segment to open. */
+  Game: { gameId: string; segment?: string };
   AllGames: { sportId: string };
   Scorekeeping: { gameId: string };
 };

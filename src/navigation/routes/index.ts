@@ -12,6 +12,7 @@ import { newsRoutes, type NewsParamList } from './news';
 import { pickemRoutes, type PickemParamList } from './pickem';
 import { pushRoutes, type PushParamList } from './push';
 import { rewardsRoutes, type RewardsParamList } from './rewards';
+import type { RouteTable } from './RouteDefinition';
 import { settingsRoutes, type SettingsParamList } from './settings';
 import { showdownRoutes, type ShowdownParamList } from './showdown';
 import { showsRoutes, type ShowsParamList } from './shows';
@@ -36,7 +37,7 @@ export type StackParamList = { Tabs: NavigatorScreenParams<TabParamList> } & Aut
   TeamsParamList &
   WordParamList;
 
-export const signedInRoutes = {
+export const signedInRoutes: RouteTable = {
   Tabs: { component: MainTabs },
   ...legalRoutes,
   ...arcadeRoutes,
@@ -56,3 +57,7 @@ export const signedInRoutes = {
   ...teamsRoutes,
   ...wordRoutes,
 };
+
+export function isSheetRoute(name: string): boolean {
+  return signedInRoutes[name]?.presentation === 'sheet';
+}

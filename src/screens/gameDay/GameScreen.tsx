@@ -22,10 +22,9 @@ import {
 import { useReplyComposer } from '../../hooks/community/useReplyComposer';
 import { useGame, useRefreshGamePage } from '../../hooks/gameDay/useGame';
 import { useProfile } from '../../hooks/profile/useProfile';
-import { useSports } from '../../hooks/sports/useSports';
+import { useSportName } from '../../hooks/sports/useSports';
+import { useShareText } from '../../hooks/useShareText';
 import type { ScreenProps } from '../../navigation/types';
-import { usePlatform } from '../../platform';
-import { showToast } from '../../services/toast';
 import { spacing } from '../../styles';
 import { describeGame } from '../../utils/gameFormat';
 
@@ -42,28 +41,26 @@ const segments: [GameSegment, ...GameSegment[]] = [
 const segmentOptions = segments.map(segment => ({ value: segment.label, label: segment.label }));
 
 export function GameScreen({ route }: ScreenProps<'Game'>) {
-  const { shareText } = usePlatform();
+  const shareText = useShareText();
   const isStaff = useProfile().role !== 'fan';
   const query = useGame(route.params.gameId);
   const loadedGame = query.data;
-  const sport = useSports().data?.find(({ id }) => id === loadedGame?.sportId);
-  const [selectedLabel, setSelectedLabel] = useState<string>();
+  const sportName = useSportName(loadedGame?.sportId);
+  const [selectedLabel, setSelectedLabel] = useState(route.params.segment);
   const { label, Panel } = segments.find(segment => segment.label === selectedLabel) ?? segments[0];
   const composer = useReplyComposer({ gameId: route.params.gameId });
 
-  function shareGame(game: Game): void {
-    shareText(`${describeGame(game)}. Follow along on Redcrest.`).catch(() =>
-      showToast("Couldn't share this game. Try again.", 'error'),
-    );
-  }
-
   return (
     <Screen
-      title={sport?.name}
+      title={sportName}
       headerRight={
         loadedGame && (
           <View style={styles.shareButton}>
-            <IconButton icon={ExportIcon} label="Share this game" onPress={() => shareGame(loadedGame)} />
+            <IconButton
+              icon={ExportIcon}
+              label="Share this game"
+              onPress={() => shareText(`${describeGame(loadedGame)}. Follow along on Redcrest.`)}
+            />
           </View>
         )
       }

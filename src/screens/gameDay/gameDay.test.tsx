@@ -227,3 +227,14 @@ describe('game page', () => {
     );
   });
 });
+
+test('a link opens the game page at its segment', async () => {
+  const game = buildGame();
+
+  await renderScreen(GameScreen, {
+    ...buildPageOptions(game),
+    params: { gameId: game.id, segment: 'Weather' },
+  });
+
+  expect(screen.getByRole('tab', { name: 'Weather' })).toBeSelected();
+});
