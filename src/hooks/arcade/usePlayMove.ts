@@ -24,6 +24,8 @@ interface PlayMoveOptions<Input, Move> {
   /** Runs when another phone has already made this move. */
   reloadGame(): unknown;
   showsOwnError?: boolean;
+  /** Holds back the new balance, which would reveal a win before the game's animation does. */
+  receiptDelayMs?: number;
 }
 
 function isStillOpen({ state }: { state: { data?: { locksAt: string } } }): boolean {
@@ -64,7 +66,8 @@ export function usePlayMove<Input, Move extends { receipt: PlayReceipt }>(
     mutationFn: (input: Input) => options.sendMove(input),
     onSuccess(result, input) {
       options.onMove(result, input);
-      applyReceipt(result.receipt);
+      if (options.receiptDelayMs) setTimeout(() => applyReceipt(result.receipt), options.receiptDelayMs);
+      else applyReceipt(result.receipt);
     },
     onError: error => hasErrorCode(error, 'already_answered') && options.reloadGame(),
     meta: { showsOwnError: options.showsOwnError },

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { getQueryKey, useApi, useApiQuery, useInvalidateQueries } from '../api';
 import { dailyGameQueryOptions, usePlayMove } from '../arcade/usePlayMove';
+import { ROW_FLIP_DURATION_MS } from './useTileAnimation';
 
 export function useWordGame() {
   return useApiQuery('/arcade/word', {}, dailyGameQueryOptions);
@@ -18,5 +19,6 @@ export function useGuessWord(arcadeGameId: string) {
     },
     reloadGame: () => invalidateQueries('/arcade/word'),
     showsOwnError: true,
+    receiptDelayMs: ROW_FLIP_DURATION_MS,
   });
 }

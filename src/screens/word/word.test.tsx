@@ -7,6 +7,7 @@ import { getContrastRatio, themes } from '../../styles';
 import { getKeyColors, getTileColors } from '../../styles/wordColors';
 import {
   advanceTime,
+  buildProfile,
   findPhoneRuleViolations,
   pressControl,
   ProblemResponse,
@@ -206,4 +207,18 @@ test.each(Object.values(themes))('tiles and keys have a contrast of 4.5 in $name
   );
 
   expect(letterColors.filter(({ fill, text }) => getContrastRatio(fill, text) < 4.5)).toEqual([]);
+});
+
+test('the balance rises only after the tiles have flipped', async () => {
+  const { server } = await renderGame(startedGame, {
+    game: solvedGame,
+    receipt: buildReceipt({ balance: 20 }),
+  });
+  server.setResponses({ 'GET /me': buildProfile({ coins: 20 }) });
+
+  await submitWord('CARDS');
+  expect(screen.getByLabelText('Balance: 0 coins')).toBeOnTheScreen();
+
+  await advanceTime(1000);
+  expect(screen.getByLabelText('Balance: 20 coins')).toBeOnTheScreen();
 });
