@@ -5,7 +5,7 @@ import { usePlatform } from '../../platform';
 import { Button, Card, Column, IconTile, Row, Text } from '../ui';
 
 /** Asks for notification permission, or links to Settings once it is denied. Renders nothing when it is granted. */
-export function PermissionCard() {
+export function PermissionCard({ benefit }: { benefit: string }) {
   const { openSettings } = usePlatform();
   const capability = usePushCapability();
   const request = useRequestPermission();
@@ -22,7 +22,7 @@ export function PermissionCard() {
           <Column fill>
             <Text variant="bodyStrong">{isDenied ? 'Notifications are off' : 'Never miss a moment'}</Text>
             <Text variant="caption" color="muted">
-              {isDenied ? 'Turn them on in Settings to get these.' : 'You only get what you choose below.'}
+              {isDenied ? 'Turn them on in Settings to get these.' : benefit}
             </Text>
           </Column>
         </Row>
@@ -39,4 +39,9 @@ export function PermissionCard() {
       </Column>
     </Card>
   );
+}
+
+/** Offers notifications where they are useful, until the user has answered the system's prompt. */
+export function PermissionOffer({ benefit }: { benefit: string }) {
+  return usePushCapability() === 'undetermined' ? <PermissionCard benefit={benefit} /> : null;
 }

@@ -1,5 +1,6 @@
 import type { ArcadeGameTotals } from '../../api/schema';
 import { arcadeGameKinds, arcadeGames } from '../../components/arcade/arcadeGames';
+import { PermissionOffer } from '../../components/push/PermissionCard';
 import { PlayCalendar } from '../../components/streak/PlayCalendar';
 import { StreakCard } from '../../components/streak/StreakCard';
 import {
@@ -29,6 +30,7 @@ export function StreakScreen() {
         {({ today, streak, playedDates, games, bestWeeklyFinish }) => (
           <>
             <StreakCard streak={streak} />
+            <PermissionOffer benefit="Get a reminder before your streak ends." />
             <StatGroup
               stats={[
                 { label: 'Longest streak', value: streak.longestDays },

@@ -147,3 +147,11 @@ test('the calendar goes back to the month of the first play', async () => {
   expect(screen.getByLabelText('Sep 30, played')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
 });
+
+test('the streak screen offers notifications until the prompt is answered', async () => {
+  await renderScreen(StreakScreen, { responses });
+
+  await pressControl('Turn on notifications');
+
+  expect(screen.queryByText(/notifications/i)).toBeNull();
+});

@@ -30,7 +30,7 @@ export function NotificationSettingsScreen() {
         {({ disabledTopics }) => (
           <>
             <OfflineNotice action="change your notifications" />
-            <PermissionCard />
+            <PermissionCard benefit="You only get what you choose below." />
             {sections.map(({ title, topics }) => (
               <Fragment key={title}>
                 <SectionHeader title={title} />

@@ -1,5 +1,6 @@
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
 import type { Redemption } from '../../api/schema';
+import { PermissionOffer } from '../../components/push/PermissionCard';
 import { RedemptionTicket } from '../../components/rewards/RedemptionTicket';
 import { RedemptionTimeline } from '../../components/rewards/RedemptionTimeline';
 import { Button, Notice, OfflineNotice, QueryView, Screen, SkeletonBlocks, Text } from '../../components/ui';
@@ -53,6 +54,9 @@ export function RedemptionScreen({ route }: ScreenProps<'Redemption'>) {
               </Notice>
             ) : null}
             <RedemptionTimeline redemption={redemption} />
+            {redemption.state === 'requested' && (
+              <PermissionOffer benefit="Hear as soon as your claim code is ready." />
+            )}
           </>
         )}
       </QueryView>

@@ -162,3 +162,9 @@ test('declining the cancel dialog keeps the request', async () => {
 
   expect(server.getRequests(CANCEL_OPERATION)).toEqual([]);
 });
+
+test('a pending request offers notifications', async () => {
+  await renderScreen(RedemptionScreen, buildStatusOptions(buildRedemption()));
+
+  expect(screen.getByText('Hear as soon as your claim code is ready.')).toBeOnTheScreen();
+});
