@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { PurchaseOutcome, RestoreOutcome } from '../../hooks/billing/usePurchases';
 import type { ColorToken } from '../../styles';
-import { billingMessages } from '../../utils/errorMessages/billing';
+import { errorMessages } from '../../utils/errorMessages';
 import { Notice } from '../ui';
 
 type Outcome = PurchaseOutcome | RestoreOutcome;
@@ -20,7 +20,7 @@ const notices: Partial<Record<Outcome, { color: ColorToken; message: string }>> 
       "Your purchase went through, but we couldn't confirm it yet. Tap Restore purchases to try again.",
   },
   nothingToRestore: { color: 'muted', message: 'This Apple Account has no active subscription to restore.' },
-  otherAccount: { color: 'danger', message: billingMessages.subscription_in_use },
+  otherAccount: { color: 'danger', message: errorMessages.subscription_in_use },
 };
 
 /** Explains a purchase or restore that did not unlock premium. */

@@ -1,3 +1,0 @@
-export const wordMessages = {
-  unknown_word: 'Not in our dictionary',
-};
