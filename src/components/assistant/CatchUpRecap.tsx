@@ -2,11 +2,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { CatchUp, CatchUpBullet } from '../../api/schema';
 import { getServerTime } from '../../utils/serverClock';
-import { formatDate } from '../../utils/time';
+import { DAYS_PER_WEEK, formatDate } from '../../utils/time';
 import { EmptyState, Text } from '../ui';
 import { CatchUpBulletRow } from './CatchUpBulletRow';
-
-const DAYS_PER_WEEK = 7;
 
 function formatSince(since: string): string {
   const dayCount = differenceInCalendarDays(getServerTime(), Date.parse(since));

@@ -10,11 +10,10 @@ import {
   formatGameTime,
   hasScore,
 } from '../../utils/gameFormat';
+import { DAYS_PER_WEEK } from '../../utils/time';
 import { LastUpdated } from '../gameDay/LastUpdated';
 import { weatherConditions } from '../gameDay/weatherConditions';
 import { Icon, LiveIndicator, Row, Text } from '../ui';
-
-const DAYS_PER_WEEK = 7;
 
 function formatRelativeDay(game: Game, today: string): string {
   const dayOffset = differenceInCalendarDays(parseISO(formatGameDay(game, 'isoDate')), parseISO(today));

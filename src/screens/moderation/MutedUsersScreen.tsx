@@ -15,6 +15,7 @@ export function MutedUsersScreen() {
         renderItem={({ user, mutedUntil }) => (
           <ListRow
             title={user.handle}
+            titleLineCount={1}
             subtitle={`Until ${formatDate(mutedUntil, 'monthDayTime')}`}
             leading={<UserAvatar user={user} />}
             trailing={<UnmuteButton key={user.id} user={user} />}

@@ -1,8 +1,7 @@
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useState } from 'react';
 import { inputRules } from '../../api/inputRules';
 import { OpponentList } from '../../components/showdown/OpponentList';
-import { OfflineNotice, QueryView, Screen, SkeletonRows, TextField } from '../../components/ui';
+import { OfflineNotice, QueryView, Screen, SearchField, SkeletonRows } from '../../components/ui';
 import { useOpponentSearch } from '../../hooks/showdown/useShowdownLobby';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
@@ -17,18 +16,11 @@ export function ShowdownChallengeScreen() {
   const query = useOpponentSearch(prefix);
   return (
     <Screen title="Challenge a fan" tint="red">
-      <TextField
+      <SearchField
         label="Search by handle"
-        hidesLabel
-        placeholder="Search by handle"
-        icon={MagnifyingGlassIcon}
         value={searchText}
         onChangeText={setSearchText}
-        autoCapitalize="none"
-        autoCorrect={false}
         keyboardType="ascii-capable"
-        returnKeyType="search"
-        clearButtonMode="while-editing"
       />
       <OfflineNotice action="send a challenge" />
       <QueryView query={query} skeleton={<SkeletonRows count={4} />}>

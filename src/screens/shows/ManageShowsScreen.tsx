@@ -14,11 +14,13 @@ import {
   SectionHeader,
   SkeletonBlocks,
 } from '../../components/ui';
+import { useProfile } from '../../hooks/profile/useProfile';
 import { useManagedShows } from '../../hooks/shows/useShows';
 import type { ScreenProps } from '../../navigation/types';
 
 export function ManageShowsScreen({ navigation }: ScreenProps<'ManageShows'>) {
   const query = useManagedShows();
+  const isInsider = useProfile().role === 'insider';
   const [replayShow, setReplayShow] = useState<Show>();
   const { liveShows = [], upcomingShows = [], items = [] } = query.data?.pages[0] ?? {};
 
@@ -34,7 +36,7 @@ export function ManageShowsScreen({ navigation }: ScreenProps<'ManageShows'>) {
       {items.length > 0 && <SectionHeader title="Past shows" />}
     </Column>
   );
-  const footer = query.data && (
+  const footer = isInsider && query.data && (
     <>
       <OfflineNotice action="manage shows" />
       <Button
@@ -60,7 +62,7 @@ export function ManageShowsScreen({ navigation }: ScreenProps<'ManageShows'>) {
             <EmptyState
               icon={BroadcastIcon}
               title="No past shows"
-              message="Schedule a show and go live. When it ends, attach its replay here."
+              message="When a show ends, attach its replay here."
             />
           }
         />

@@ -144,3 +144,9 @@ describe('VideoPlayer', () => {
 test('playback times have hours only when needed', () => {
   expect([7.9, 750, 3725].map(formatPlaybackTime)).toEqual(['0:07', '12:30', '1:02:05']);
 });
+
+test('a moderator is not offered to schedule a show', async () => {
+  await renderScreen(ManageShowsScreen, { ...managerOptions, profile: { role: 'moderator' } });
+
+  expect(screen.queryByText('Schedule a show')).toBeNull();
+});
