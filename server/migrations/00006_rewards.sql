@@ -7,6 +7,7 @@ CREATE TABLE rewards (
     art_id text NOT NULL,
     cost_coins integer NOT NULL CHECK (cost_coins > 0),
     stock integer NOT NULL CHECK (stock >= 0),
+    supply integer NOT NULL,
     per_fan_limit integer CHECK (per_fan_limit > 0),
     is_retired boolean NOT NULL,
     created_at timestamptz NOT NULL

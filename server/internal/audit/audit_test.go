@@ -61,6 +61,19 @@ func TestDeletedAccountPasses(t *testing.T) {
 	requireNoMismatch(t, server)
 }
 
+func TestRestockedRewardPasses(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	reward := servertest.Decode[apitypes.RewardList](createHistory(server).Get("/rewards")).Items[0]
+
+	server.CreateModerator().Put("/rewards/"+reward.ID.String(), servertest.Body{
+		"name": reward.Name, "description": reward.Description, "instructions": reward.Instructions, "artId": reward.ArtID,
+		"costCoins": reward.CostCoins, "stockUpdate": servertest.Body{"expectedStock": 2, "stock": 9},
+	}).RequireSuccess()
+
+	requireNoMismatch(t, server)
+}
+
 func TestCorruptionIsNamed(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
@@ -71,6 +84,7 @@ func TestCorruptionIsNamed(t *testing.T) {
 		"UPDATE leaderboard_totals SET coins = 5 WHERE window_id LIKE 'week:%'": user + " in week:2026-10-12 is 5, but the ledger sums to 35",
 		"DELETE FROM leaderboard_totals WHERE window_id LIKE 'season:%'":        user + " in season:2026-08-01 is 0, but the ledger sums to 35",
 		"UPDATE arcade_entries SET coins_awarded = 10":                          user + " in game poll-2026-10-14 records 10 coins",
+		"UPDATE rewards SET stock = 3":                                          "is 3, but 1 of its 3 units are redeemed",
 		"DELETE FROM arcade_entries":                                            "records 0 coins, but the ledger sums to 5",
 		"UPDATE redemptions SET state = 'rejected' WHERE state = 'requested'":   "needs a refund transaction of 10, but the ledger has 0",
 		"DELETE FROM redemptions WHERE state = 'requested'":                     "needs a redemption transaction of 0, but the ledger has -10",

@@ -46,6 +46,7 @@ func (s *Service) CreateReward(ctx context.Context, moderatorID uuid.UUID, input
 		ArtID:        apitypes.RewardArtIDGift,
 		CostCoins:    input.CostCoins,
 		Stock:        input.Stock,
+		Supply:       input.Stock,
 		PerFanLimit:  input.PerFanLimit,
 	}
 	if input.ArtID != nil {
@@ -66,6 +67,7 @@ func (s *Service) UpdateReward(ctx context.Context, moderatorID, rewardID uuid.U
 			if reward.Stock != update.ExpectedStock {
 				return problem.Conflict("reward_stock_changed", "update reward %s: stock is %d, expected %d", rewardID, reward.Stock, update.ExpectedStock)
 			}
+			reward.Supply += update.Stock - reward.Stock
 			reward.Stock = update.Stock
 		}
 		reward.Name, reward.Description, reward.Instructions = input.Name, input.Description, input.Instructions

@@ -37,6 +37,8 @@ type Reward struct {
 	PerFanLimit  *int
 	IsRetired    bool
 	CreatedAt    time.Time
+	// Supply is Stock plus the units redeemed. Only staff edits change it, which lets the audit check Stock.
+	Supply int
 	// IsLimitReached is computed for one user by selectRewards.
 	IsLimitReached bool `gorm:"->"`
 }
