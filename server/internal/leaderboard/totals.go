@@ -7,21 +7,18 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"redcrest/server/internal/calendar"
+	"redcrest/server/internal/database"
 )
 
 // rankOrder matches the index leaderboard_totals_rank_idx and comparePositions.
 const rankOrder = "-coins, reached_at, user_id"
 
-var addToExistingTotal = clause.OnConflict{
-	Columns: []clause.Column{{Name: "user_id"}, {Name: "window_id"}},
-	DoUpdates: clause.Assignments(map[string]any{
-		"coins":      gorm.Expr("leaderboard_totals.coins + excluded.coins"),
-		"reached_at": gorm.Expr("excluded.reached_at"),
-	}),
-}
+const addEarningsStatement = `
+	INSERT INTO leaderboard_totals (window_id, user_id, coins, reached_at)
+	SELECT unnest(?::text[]), unnest(?::uuid[]), unnest(?::int[]), ?
+	ON CONFLICT (user_id, window_id) DO UPDATE SET coins = leaderboard_totals.coins + excluded.coins, reached_at = excluded.reached_at`
 
 type total struct {
 	WindowID  string
@@ -36,17 +33,20 @@ func (total) TableName() string { return "leaderboard_totals" }
 // The caller holds the locks on the users' profiles.
 func (s *Service) AddEarnings(tx *gorm.DB, earnedOn calendar.Date, coinsByUserID map[uuid.UUID]int) error {
 	now, week, season := s.clock.Now(), getWeekWindow(earnedOn), getSeasonWindow(earnedOn)
-	var changes []total
+	var windowIDs []string
+	var userIDs []uuid.UUID
+	var amounts []int
 	for userID, coins := range coinsByUserID {
 		if coins != 0 {
-			changes = append(changes, total{week.id, userID, coins, now}, total{season.id, userID, coins, now})
+			windowIDs, userIDs, amounts = append(windowIDs, week.id, season.id), append(userIDs, userID, userID), append(amounts, coins, coins)
 		}
 	}
-	if len(changes) == 0 {
+	if len(amounts) == 0 {
 		return nil
 	}
-	if err := tx.Clauses(addToExistingTotal).Create(changes).Error; err != nil {
-		return fmt.Errorf("add earnings of %s to %d totals: %w", earnedOn, len(changes), err)
+	err := tx.Exec(addEarningsStatement, database.Array(windowIDs), database.Array(userIDs), database.Array(amounts), now).Error
+	if err != nil {
+		return fmt.Errorf("add earnings of %s to %d totals: %w", earnedOn, len(amounts), err)
 	}
 	if week.lastDay < s.clock.DateOf(now) {
 		return markWeekUnranked(tx, week)

@@ -2,6 +2,7 @@ package entry
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
 	"time"
 
@@ -163,14 +164,24 @@ func (d Dependencies) payAward(tx *gorm.DB, award ledger.Txn) error {
 	return d.Leaderboards.AddEarnings(tx, *award.EarnedOn, map[uuid.UUID]int{award.UserID: award.Amount})
 }
 
-func saveEntry[Response any](tx *gorm.DB, changed *Entry[Response]) (err error) {
-	if changed.IsStored() {
-		err = tx.Select("response", "play_count", "score", "finished", "coins_awarded").Updates(changed).Error
-	} else {
-		changed.ID = database.NewID()
-		err = tx.Create(changed).Error
-	}
+// saveEntry does without GORM's statement builder, because every play runs it.
+func saveEntry[Response any](tx *gorm.DB, changed *Entry[Response]) error {
+	response, err := json.Marshal(changed.Response)
 	if err != nil {
+		return fmt.Errorf("encode response in game %s: %w", changed.GameID, err)
+	}
+	statement := `
+		UPDATE arcade_entries SET response = ?, play_count = ?, score = ?, finished = ?, coins_awarded = ? WHERE user_id = ? AND game_id = ?`
+	values := []any{string(response), changed.PlayCount, changed.Score, changed.Finished, changed.CoinsAwarded, changed.UserID, changed.GameID}
+	if !changed.IsStored() {
+		changed.ID, changed.CreatedAt = database.NewID(), tx.NowFunc()
+		statement = `
+			INSERT INTO arcade_entries (
+				response, play_count, score, finished, coins_awarded, user_id, game_id, id, kind, created_at, unannounced_coins, settled_revision
+			) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 0, 0)`
+		values = append(values, changed.ID, changed.Kind, changed.CreatedAt)
+	}
+	if err := tx.Exec(statement, values...).Error; err != nil {
 		return fmt.Errorf("store entry of user %s in game %s: %w", changed.UserID, changed.GameID, err)
 	}
 	return nil
