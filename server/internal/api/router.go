@@ -41,7 +41,7 @@ func RegisterOperations(router *gin.Engine, authenticator Authenticator, handler
 	if err != nil {
 		return err
 	}
-	guarded := router.Group("", func(c *gin.Context) {
+	guarded := router.Group("", setContentLength, func(c *gin.Context) {
 		current := operations[operationKey{method: c.Request.Method, path: c.FullPath()}]
 		if err := authenticator.authorizeRequest(c, current); err != nil {
 			RenderError(c, err)

@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,6 +18,7 @@ import (
 	"gorm.io/gorm/logger"
 
 	"redcrest/server/internal/problem"
+	"redcrest/server/internal/sliceutil"
 )
 
 const connectTimeout = 5 * time.Second
@@ -34,7 +36,7 @@ func Open(url string, poolSize int, getNow func() time.Time) (*gorm.DB, error) {
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
 	config.ConnectTimeout = connectTimeout
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(scanTimestampsInUTC))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 
@@ -47,12 +49,22 @@ func Open(url string, poolSize int, getNow func() time.Time) (*gorm.DB, error) {
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
 	}
+	db.ClauseBuilders["LIMIT"] = buildLiteralLimit
 	return db, nil
 }
 
-func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+// buildLiteralLimit writes the limit as a number. With a parameter there, PostgreSQL plans a list query again for each call.
+func buildLiteralLimit(limitClause clause.Clause, builder clause.Builder) {
+	if limit, ok := limitClause.Expression.(clause.Limit); ok && limit.Offset == 0 && limit.Limit != nil && *limit.Limit >= 0 {
+		limitClause.Expression = gorm.Expr("LIMIT " + strconv.Itoa(*limit.Limit))
+	}
+	limitClause.Build(builder)
+}
+
+func registerCodecs(_ context.Context, connection *pgx.Conn) error {
 	codec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
 	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: codec})
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 	return nil
 }
 
@@ -65,6 +77,11 @@ func NewID() uuid.UUID {
 func Array[T any](values []T) pgtype.Array[T] {
 	dimension := pgtype.ArrayDimension{Length: int32(len(values)), LowerBound: 1} //nolint:gosec // Batches are far below 2^31.
 	return pgtype.Array[T]{Elements: values, Dims: []pgtype.ArrayDimension{dimension}, Valid: true}
+}
+
+// MapArray passes one field of each row as an array parameter.
+func MapArray[Row, Value any](rows []Row, getValue func(Row) Value) pgtype.Array[Value] {
+	return Array(sliceutil.Map(rows, getValue))
 }
 
 // TakeRow returns the row that the query selects, or a 404 problem that names the resource and its ID.
