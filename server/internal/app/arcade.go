@@ -3,6 +3,8 @@ package app
 import (
 	"time"
 
+	"golang.org/x/sync/semaphore"
+
 	"redcrest/server/internal/api"
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/arcade/entry"
@@ -12,6 +14,9 @@ import (
 	"redcrest/server/internal/jobs"
 	"redcrest/server/internal/leaderboard"
 )
+
+// Settlement takes at most a quarter of the pool.
+const poolConnectionsPerSettlementBatch = 4
 
 type arcadeServices struct {
 	Arcade *overview.Service
@@ -27,7 +32,10 @@ func (a *App) wireArcade() {
 	a.handlers.LeaderboardsHandler = api.LeaderboardsHandler{Leaderboards: leaderboards}
 	a.Jobs.Register(jobs.Job{Name: "rank-ended-weeks", Interval: time.Minute, Run: leaderboards.RankEndedWeeks})
 
-	gameDeps := entry.Dependencies{DB: a.DB, Clock: a.Clock, Leaderboards: leaderboards, CacheLifetime: a.deps.CacheLifetime}
+	gameDeps := entry.Dependencies{
+		DB: a.DB, Clock: a.Clock, Leaderboards: leaderboards, CacheLifetime: a.deps.CacheLifetime,
+		SettlementConnections: semaphore.NewWeighted(int64(max(1, a.deps.DatabasePoolSize/poolConnectionsPerSettlementBatch))),
+	}
 	a.Arcade = overview.NewService(gameDeps)
 	a.handlers.ArcadeHandler = api.ArcadeHandler{Arcade: a.Arcade}
 	a.handlers.CoinsHandler = api.CoinsHandler{DB: a.DB}

@@ -53,22 +53,26 @@ func AppendBatch(tx *gorm.DB, txns []Txn) error {
 	if len(txns) == 0 {
 		return nil
 	}
-	userIDs, amounts := make([]uuid.UUID, len(txns)), make([]int, len(txns))
-	for index := range txns {
-		txns[index].ID = database.NewID()
-		userIDs[index], amounts[index] = txns[index].UserID, txns[index].Amount
-	}
-	if err := tx.Create(txns).Error; err != nil {
-		return fmt.Errorf("append %d transactions: %w", len(txns), err)
-	}
 	err := tx.Exec(`
+		WITH inserted AS (
+			INSERT INTO coin_txns (id, user_id, amount, reason, ref_id, description, earned_on, created_at)
+			SELECT *, ? FROM unnest(?::uuid[], ?::uuid[], ?::int[], ?::text[], ?::text[], ?::text[], ?::date[])
+			RETURNING user_id, amount
+		)
 		UPDATE profiles SET coins = coins + change.amount
-		FROM (
-			SELECT user_id, sum(amount) AS amount FROM unnest(?::uuid[], ?::int[]) AS txn (user_id, amount) GROUP BY user_id
-		) AS change
-		WHERE id = change.user_id`, database.Array(userIDs), database.Array(amounts)).Error
+		FROM (SELECT user_id, sum(amount) AS amount FROM inserted GROUP BY user_id) AS change
+		WHERE id = change.user_id`,
+		tx.NowFunc(),
+		database.MapArray(txns, func(Txn) uuid.UUID { return database.NewID() }),
+		database.MapArray(txns, func(txn Txn) uuid.UUID { return txn.UserID }),
+		database.MapArray(txns, func(txn Txn) int { return txn.Amount }),
+		database.MapArray(txns, func(txn Txn) string { return string(txn.Reason) }),
+		database.MapArray(txns, func(txn Txn) string { return txn.RefID }),
+		database.MapArray(txns, func(txn Txn) string { return txn.Description }),
+		database.MapArray(txns, func(txn Txn) *calendar.Date { return txn.EarnedOn }),
+	).Error
 	if err != nil {
-		return fmt.Errorf("update the balances of %d transactions: %w", len(txns), err)
+		return fmt.Errorf("append %d transactions: %w", len(txns), err)
 	}
 	return nil
 }

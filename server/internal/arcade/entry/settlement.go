@@ -18,8 +18,7 @@ import (
 )
 
 const (
-	settlementBatchSize  = 1000
-	concurrentBatchCount = 4
+	settlementBatchSize = 1000
 	// A game stays unsettled this long, to catch the moves that read the old answer and committed later.
 	settlementGracePeriod = time.Minute
 )
@@ -64,14 +63,15 @@ func (s *Store[Payload, Answer, Response]) SettleRevisedGames(ctx context.Contex
 	}
 	var failures []error
 	for _, game := range games {
-		if err := s.settleGame(db, game, settlement); err != nil {
+		if err := s.settleGame(ctx, game, settlement); err != nil {
 			failures = append(failures, fmt.Errorf("settle game %s: %w", game.ID, err))
 		}
 	}
 	return errors.Join(failures...)
 }
 
-func (s *Store[Payload, Answer, Response]) settleGame(db *gorm.DB, game Game[Payload, Answer], settlement Settlement[Payload, Answer, Response]) error {
+func (s *Store[Payload, Answer, Response]) settleGame(ctx context.Context, game Game[Payload, Answer], settlement Settlement[Payload, Answer, Response]) error {
+	db := s.DB.WithContext(ctx)
 	isLastPass := s.Clock.Now().Sub(*game.UnsettledSince) >= settlementGracePeriod
 	var userIDs []uuid.UUID
 	if err := s.selectUnsettledEntries(db, game).Order("user_id").Pluck("user_id", &userIDs).Error; err != nil {
@@ -79,9 +79,12 @@ func (s *Store[Payload, Answer, Response]) settleGame(db *gorm.DB, game Game[Pay
 	}
 	// No two batches share a user, so they do not wait for each other's row locks.
 	var batches errgroup.Group
-	batches.SetLimit(concurrentBatchCount)
 	for batch := range slices.Chunk(userIDs, settlementBatchSize) {
+		if err := s.SettlementConnections.Acquire(ctx, 1); err != nil {
+			return errors.Join(err, batches.Wait())
+		}
 		batches.Go(func() error {
+			defer s.SettlementConnections.Release(1)
 			return db.Transaction(func(tx *gorm.DB) error { return s.SettleEntries(tx, game, batch, settlement) })
 		})
 	}

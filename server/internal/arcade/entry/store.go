@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/apitypes"
@@ -24,6 +25,8 @@ type Dependencies struct {
 	Clock         *calendar.Calendar
 	Leaderboards  *leaderboard.Service
 	CacheLifetime time.Duration
+	// SettlementConnections bounds the database connections that the settlements of all kinds hold together.
+	SettlementConnections *semaphore.Weighted
 }
 
 // Game is a row of arcade_games: a day's puzzle, one pick'em matchup or one prediction.
