@@ -14,6 +14,9 @@ import (
 	"redcrest/server/internal/apitypes"
 )
 
+// spareRowCount leaves room in a snapshot for the fans who join between counting its rows and reading them.
+const spareRowCount = 1000
+
 // position is a total in the compact form that a snapshot holds.
 type position struct {
 	userID          uuid.UUID
@@ -77,13 +80,20 @@ func (s snapshot) compareUserID(rankIndex int32, userID uuid.UUID) int {
 }
 
 func (s *Service) loadSnapshot(ctx context.Context, windowID string) (snapshot, error) {
-	rows, err := selectRankedTotals(s.db.WithContext(ctx), windowID).Select("user_id", "coins", "reached_at").Rows()
+	db := s.db.WithContext(ctx)
+	// Growing the slices row by row would allocate five times their final size.
+	var expectedCount int64
+	if err := selectRankedTotals(db, windowID).Count(&expectedCount).Error; err != nil {
+		return snapshot{}, err
+	}
+	rows, err := selectRankedTotals(db, windowID).Select("user_id", "coins", "reached_at").Rows()
 	if err != nil {
 		return snapshot{}, err
 	}
 	defer rows.Close()
 
-	var loaded snapshot
+	capacity := expectedCount + spareRowCount
+	loaded := snapshot{byRank: make([]position, 0, capacity), rankIndexesByUserID: make([]int32, 0, capacity)}
 	var row total
 	for rankIndex := int32(0); rows.Next(); rankIndex++ {
 		if err := rows.Scan(&row.UserID, &row.Coins, &row.ReachedAt); err != nil {

@@ -15,15 +15,17 @@ import (
 	"redcrest/server/internal/sliceutil"
 )
 
+const limitReachedCondition = `(per_fan_limit IS NOT NULL AND per_fan_limit <= (
+	SELECT count(*) FROM redemptions WHERE user_id = ? AND reward_id = rewards.id AND state NOT IN ('rejected', 'canceled')))`
+
 // CountInReach returns the number of rewards that the user can redeem now.
-func CountInReach(db *gorm.DB, user profile.Profile) (int, error) {
-	var count int64
-	err := db.Table("(?) AS catalog", selectRewards(db, user.ID)).
-		Where("NOT is_retired AND NOT is_limit_reached AND stock > 0 AND cost_coins <= ?", user.Coins).Count(&count).Error
+func CountInReach(db *gorm.DB, user profile.Profile) (count int, err error) {
+	err = db.Raw("SELECT count(*) FROM rewards WHERE NOT is_retired AND stock > 0 AND cost_coins <= ? AND NOT "+limitReachedCondition,
+		user.Coins, user.ID).Row().Scan(&count)
 	if err != nil {
 		return 0, fmt.Errorf("count rewards in reach of user %s: %w", user.ID, err)
 	}
-	return int(count), nil
+	return count, nil
 }
 
 // ListCatalog returns the rewards that are not retired, cheapest first.
@@ -116,10 +118,7 @@ func (s *Service) editReward(ctx context.Context, moderatorID, rewardID uuid.UUI
 
 // selectRewards selects rewards with IsLimitReached for the user. Refunded redemptions do not count toward a limit.
 func selectRewards(db *gorm.DB, userID uuid.UUID) *gorm.DB {
-	return db.Model(&Reward{}).Select(`*, per_fan_limit IS NOT NULL AND per_fan_limit <= (
-		SELECT count(*) FROM redemptions
-		WHERE user_id = ? AND reward_id = rewards.id AND state NOT IN ('rejected', 'canceled')
-	) AS is_limit_reached`, userID)
+	return db.Model(&Reward{}).Select("*, "+limitReachedCondition+" AS is_limit_reached", userID)
 }
 
 func lockReward(tx *gorm.DB, rewardID, userID uuid.UUID) (Reward, error) {
