@@ -63,7 +63,7 @@ func (s *season) loadCommunity(ctx context.Context) error {
 		return fmt.Errorf("add sample reactions: %w", err)
 	}
 	// The sample replies are history, so they must not be pushed when the server starts.
-	return s.db.Delete(&notification.Notification{}, "topic = ?", notification.TopicReplies).Error
+	return s.db.Delete(&notification.Notification{}, "topic = ?", apitypes.NotificationTopicReplies).Error
 }
 
 func (s *season) postSampleThread(ctx context.Context, thread sampleThread) error {

@@ -35,7 +35,7 @@ func (s *season) loadNews(ctx context.Context) error {
 		}
 	}
 	// The stories are in the past, so their notifications must not be sent now.
-	return s.db.Delete(&notification.Notification{}, "topic = ?", notification.TopicInsider).Error
+	return s.db.Delete(&notification.Notification{}, "topic = ?", apitypes.NotificationTopicInsider).Error
 }
 
 func (s *season) publishStory(ctx context.Context, story sampleStory) error {

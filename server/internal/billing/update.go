@@ -13,6 +13,7 @@ import (
 	"redcrest/server/internal/adapter/appstore"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sliceutil"
 )
 
 // subscriptionUpdate is verified data about one subscription.
@@ -87,12 +88,7 @@ func storeUpdate(tx *gorm.DB, update subscriptionUpdate, now time.Time) (subscri
 
 // lockExistingUsers locks the profiles in ID order, and returns those that exist in the order of userIDs.
 func lockExistingUsers(tx *gorm.DB, userIDs ...*uuid.UUID) ([]profile.Profile, error) {
-	var presentIDs []uuid.UUID
-	for _, userID := range userIDs {
-		if userID != nil {
-			presentIDs = append(presentIDs, *userID)
-		}
-	}
+	presentIDs := sliceutil.OmitNil(userIDs...)
 	if len(presentIDs) == 0 {
 		return nil, nil
 	}

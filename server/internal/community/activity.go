@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/textutil"
 	"redcrest/server/internal/visibility"
 )
 
@@ -37,7 +38,7 @@ func (s *Service) ListActiveThreads(ctx context.Context, viewer profile.Profile,
 		return nil, fmt.Errorf("read threads active since %s: %w", since.Format(time.RFC3339), err)
 	}
 	for index := range threads {
-		threads[index].Excerpt = buildExcerpt(threads[index].Excerpt)
+		threads[index].Excerpt = textutil.BuildExcerpt(threads[index].Excerpt, maxExcerptLength)
 	}
 	return threads, nil
 }

@@ -80,7 +80,7 @@ func (s *Service) CreateGameThreads(ctx context.Context) error {
 
 // insertGameThread does nothing when a concurrent request has created the thread.
 func (s *Service) insertGameThread(db *gorm.DB, game sports.Game) error {
-	created := newThread(gameBoardID, formatMatchup(game), s.clock.Now())
+	created := newThread(gameBoardID, game.FormatMatchup(), s.clock.Now())
 	created.GameID = &game.ID
 	if game.StartAt.Before(created.LastActivityAt) {
 		created.LastActivityAt = game.StartAt
@@ -93,8 +93,4 @@ func (s *Service) insertGameThread(db *gorm.DB, game sports.Game) error {
 
 func selectGameThread(db *gorm.DB, gameID string) *gorm.DB {
 	return db.Where("game_id = ? AND board_id = ?", gameID, gameBoardID)
-}
-
-func formatMatchup(game sports.Game) string {
-	return game.Away.Name + " at " + game.Home.Name
 }

@@ -113,7 +113,7 @@ func buildListingTitle(tx *gorm.DB, input apitypes.TicketListingInput, now time.
 	if len(games) == 0 {
 		return "", problem.Conflict("listing_game_unavailable", "gameId %q is not an upcoming game of the university", input.GameID)
 	}
-	return "Tickets for " + formatMatchup(games[0]), nil
+	return "Tickets for " + games[0].FormatMatchup(), nil
 }
 
 func matchesListingInput(view apitypes.Thread, input apitypes.TicketListingInput) bool {

@@ -6,8 +6,10 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/notification"
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/textutil"
 )
 
 // enqueueReplyNotifications notifies the authors of the thread and of the quoted reply, if they can read the reply.
@@ -18,7 +20,7 @@ func enqueueReplyNotifications(tx *gorm.DB, author profile.Profile, parent threa
 	if err != nil {
 		return fmt.Errorf("read recipients of reply %s: %w", created.ID, err)
 	}
-	body := buildExcerpt(created.Body)
+	body := textutil.BuildExcerpt(created.Body, maxExcerptLength)
 	if parent.BoardPremium {
 		// A subscription can lapse before delivery, so no premium text enters the outbox.
 		body = fmt.Sprintf("Read it in the %s room.", parent.BoardName)
@@ -33,7 +35,7 @@ func enqueueReplyNotifications(tx *gorm.DB, author profile.Profile, parent threa
 			notifications = append(notifications, notification.Notification{
 				EventKey: "reply:" + created.ID.String(),
 				UserID:   &recipient.ID,
-				Topic:    notification.TopicReplies,
+				Topic:    apitypes.NotificationTopicReplies,
 				Title:    *author.Handle + " replied to you",
 				Body:     body,
 				Path:     GetThreadPath(parent.ID) + "?cursor=" + created.formatCursor(),

@@ -16,6 +16,7 @@ import (
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
+	"redcrest/server/internal/textutil"
 )
 
 // formatCursor returns the cursor of the point just before the reply. Both paging directions take the same cursors.
@@ -103,13 +104,13 @@ func (s *Service) buildReplyView(ctx context.Context, viewer profile.Profile, ro
 // buildReplyViews reads each quote from the quoted reply, so a quote follows edits, removals and blocks.
 func (s *Service) buildReplyViews(db *gorm.DB, viewerID, threadID uuid.UUID, replies []reply) ([]apitypes.Reply, error) {
 	var quotedReplies []reply
-	if quotedIDs := collectValues(replies, func(row reply) *uuid.UUID { return row.QuotedReplyID }); len(quotedIDs) > 0 {
+	if quotedIDs := sliceutil.OmitNil(sliceutil.Map(replies, func(row reply) *uuid.UUID { return row.QuotedReplyID })...); len(quotedIDs) > 0 {
 		err := selectVisibleReplies(db, viewerID).Where("id = ANY(?)", database.Array(quotedIDs)).Find(&quotedReplies).Error
 		if err != nil {
 			return nil, fmt.Errorf("read quoted replies of thread %s: %w", threadID, err)
 		}
 	}
-	authorIDs := collectValues(slices.Concat(replies, quotedReplies), func(row reply) *uuid.UUID { return row.AuthorID })
+	authorIDs := sliceutil.OmitNil(sliceutil.Map(slices.Concat(replies, quotedReplies), func(row reply) *uuid.UUID { return row.AuthorID })...)
 	authors, err := profile.LoadSummaries(db, authorIDs, s.clock.Now())
 	if err != nil {
 		return nil, err
@@ -134,7 +135,7 @@ func (s *Service) buildReplyViews(db *gorm.DB, viewerID, threadID uuid.UUID, rep
 		if row.QuotedReplyID != nil {
 			view.Quote = &apitypes.ReplyQuote{ReplyID: *row.QuotedReplyID}
 			if quoted, isVisible := quotedByID[*row.QuotedReplyID]; isVisible {
-				view.Quote.Author, view.Quote.Excerpt = authors.Find(quoted.AuthorID), new(buildExcerpt(quoted.Body))
+				view.Quote.Author, view.Quote.Excerpt = authors.Find(quoted.AuthorID), new(textutil.BuildExcerpt(quoted.Body, maxExcerptLength))
 			}
 		}
 		return view

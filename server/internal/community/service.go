@@ -90,14 +90,3 @@ func requireAuthor(user profile.Profile, postID uuid.UUID, authorID *uuid.UUID) 
 	}
 	return nil
 }
-
-// collectValues returns the values of a nullable column, without the nulls.
-func collectValues[Row, Value any](rows []Row, getValue func(Row) *Value) []Value {
-	values := make([]Value, 0, len(rows))
-	for _, row := range rows {
-		if value := getValue(row); value != nil {
-			values = append(values, *value)
-		}
-	}
-	return values
-}

@@ -2,7 +2,6 @@ package community
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -14,18 +13,10 @@ import (
 	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/sports"
+	"redcrest/server/internal/textutil"
 )
 
 const maxExcerptLength = 160
-
-// buildExcerpt returns the start of text on one line.
-func buildExcerpt(text string) string {
-	characters := []rune(strings.Join(strings.Fields(text), " "))
-	if len(characters) <= maxExcerptLength {
-		return string(characters)
-	}
-	return string(characters[:maxExcerptLength-1]) + "…"
-}
 
 func (s *Service) getThreadView(db *gorm.DB, viewer profile.Profile, threadID uuid.UUID) (apitypes.Thread, error) {
 	found, err := getReadableThread(db, viewer, threadID, s.clock.Now())
@@ -62,7 +53,7 @@ func (s *Service) findThreadPage(db *gorm.DB, viewerID uuid.UUID, query *gorm.DB
 		return apitypes.ThreadPage{}, err
 	}
 	for index := range threads {
-		threads[index].Body = buildExcerpt(threads[index].Body)
+		threads[index].Body = textutil.BuildExcerpt(threads[index].Body, maxExcerptLength)
 	}
 	views, err := s.buildThreadViews(db, viewerID, threads)
 	return apitypes.ThreadPage{Items: views, NextCursor: nextCursor}, err
@@ -78,7 +69,7 @@ func (s *Service) buildThreadViews(db *gorm.DB, viewerID uuid.UUID, threads []th
 		}
 	}
 	now := s.clock.Now()
-	authors, err := profile.LoadSummaries(db, collectValues(threads, func(row thread) *uuid.UUID { return row.AuthorID }), now)
+	authors, err := profile.LoadSummaries(db, sliceutil.OmitNil(sliceutil.Map(threads, func(row thread) *uuid.UUID { return row.AuthorID })...), now)
 	if err != nil {
 		return nil, err
 	}
@@ -90,7 +81,7 @@ func (s *Service) buildThreadViews(db *gorm.DB, viewerID uuid.UUID, threads []th
 	if err != nil {
 		return nil, err
 	}
-	games, err := loadGameViews(db, collectValues(threads, func(row thread) *string { return row.GameID }))
+	games, err := loadGameViews(db, sliceutil.OmitNil(sliceutil.Map(threads, func(row thread) *string { return row.GameID })...))
 	if err != nil {
 		return nil, err
 	}

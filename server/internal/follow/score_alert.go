@@ -10,7 +10,6 @@ import (
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/database"
-	"redcrest/server/internal/notification"
 	"redcrest/server/internal/push"
 	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/sports"
@@ -104,8 +103,8 @@ func announceChange(db *gorm.DB, change gameChange, now time.Time) error {
 	alert := push.Alert{
 		AlertText:   describeGame(game),
 		CollapseKey: "score:" + game.ID,
-		Topic:       notification.TopicScores,
-		Path:        "games/" + game.ID,
+		Topic:       apitypes.NotificationTopicScores,
+		Path:        game.GetPath(),
 		ExpiresAt:   game.UpdatedAt.Add(scoreAlertLifetime),
 	}
 	isUniversityFinal := game.Status == apitypes.GameStatusFinal && game.InvolvesUniversity()
@@ -125,8 +124,7 @@ func announceChange(db *gorm.DB, change gameChange, now time.Time) error {
 }
 
 func describeGame(game sports.Game) push.AlertText {
-	matchup := game.Away.Name + " at " + game.Home.Name
-	score := fmt.Sprintf("%s %d, %s %d", game.Away.Name, game.AwayScore, game.Home.Name, game.HomeScore)
+	matchup, score := game.FormatMatchup(), game.FormatScore()
 	switch {
 	case game.Status == apitypes.GameStatusScheduled:
 		return push.AlertText{Title: matchup, Body: "This game is back on the schedule."}

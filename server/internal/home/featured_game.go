@@ -2,13 +2,11 @@ package home
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/calendar"
-	"redcrest/server/internal/database"
 	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/sports"
 )
@@ -46,12 +44,10 @@ func (s *Service) loadGameCandidates(ctx context.Context, today calendar.Date) (
 		return nil, err
 	}
 
-	var forecasts []sports.Forecast
-	gameIDs := sliceutil.Map(games, func(game sports.Game) string { return game.ID })
-	if err := db.Where("game_id = ANY(?)", database.Array(gameIDs)).Find(&forecasts).Error; err != nil {
-		return nil, fmt.Errorf("read forecasts of games %v: %w", gameIDs, err)
+	forecastsByGameID, err := sports.FindForecasts(db, games...)
+	if err != nil {
+		return nil, err
 	}
-	forecastsByGameID := sliceutil.IndexBy(forecasts, func(forecast sports.Forecast) string { return forecast.GameID })
 	return sliceutil.Map(games, func(game sports.Game) gameCandidate {
 		candidate := gameCandidate{game: game.ToAPI()}
 		if forecast, ok := forecastsByGameID[game.ID]; ok {

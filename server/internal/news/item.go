@@ -11,6 +11,7 @@ import (
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/textutil"
 )
 
 const (
@@ -62,8 +63,9 @@ func (i *insiderItem) applyInput(input apitypes.InsiderItemInput) error {
 	if !isPlayable && (input.MediaURL != nil || input.DurationSec != nil) {
 		return problem.Invalid("invalid_request", "kind %s takes no mediaUrl or durationSec", i.Kind)
 	}
-	words := strings.Fields(lineMarkerPattern.ReplaceAllString(input.Body, ""))
-	i.Title, i.Body, i.Excerpt, i.WordCount = input.Title, input.Body, buildExcerpt(words), len(words)
+	plainText := lineMarkerPattern.ReplaceAllString(input.Body, "")
+	i.Title, i.Body = input.Title, input.Body
+	i.Excerpt, i.WordCount = textutil.BuildExcerpt(plainText, maxExcerptLength), len(strings.Fields(plainText))
 	i.SportID, i.Tag, i.Premium = input.SportID, input.Tag, input.Premium
 	i.CoverMediaID, i.MediaURL, i.DurationSec = input.CoverMediaID, input.MediaURL, input.DurationSec
 	return nil
@@ -107,20 +109,4 @@ func buildTeaser(item apitypes.InsiderItem) apitypes.InsiderItem {
 		Published: item.Published, PublishedAt: item.PublishedAt, CoverScene: item.CoverScene,
 		Premium: true, Locked: true,
 	}
-}
-
-func buildExcerpt(words []string) string {
-	characters := []rune(strings.Join(words, " "))
-	if len(characters) <= maxExcerptLength {
-		return string(characters)
-	}
-	return string(characters[:maxExcerptLength-1]) + "…"
-}
-
-// listOptionalID returns a list of zero or one IDs.
-func listOptionalID(id *uuid.UUID) []uuid.UUID {
-	if id == nil {
-		return nil
-	}
-	return []uuid.UUID{*id}
 }

@@ -17,6 +17,7 @@ import (
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
+	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/textfilter"
 )
 
@@ -68,7 +69,7 @@ func (s *Service) CreateItem(ctx context.Context, author profile.Profile, input 
 		}
 		return notification.Enqueue(tx, notification.Notification{
 			EventKey: "insider-item:" + row.ID.String(),
-			Topic:    notification.TopicInsider,
+			Topic:    apitypes.NotificationTopicInsider,
 			Title:    notificationTitles[row.Kind],
 			Body:     row.Title,
 			Path:     GetItemPath(row.ID),
@@ -86,7 +87,7 @@ func (s *Service) UpdateItem(ctx context.Context, author profile.Profile, itemID
 		if !row.isAuthor(author) {
 			return problem.Forbidden("forbidden", "user %s is not the author of insider item %s", author.ID, itemID)
 		}
-		if err := media.Release(tx, listOptionalID(row.CoverMediaID)); err != nil {
+		if err := media.Release(tx, sliceutil.OmitNil(row.CoverMediaID)); err != nil {
 			return err
 		}
 		if err := s.applyCheckedInput(tx, author, row, input); err != nil {

@@ -46,8 +46,8 @@ func NewService(db *gorm.DB, clock *calendar.Calendar, uploads *media.Service, l
 func (s *Service) loadUnlockedViews(db *gorm.DB, rows []insiderItem) ([]apitypes.InsiderItem, error) {
 	var authorIDs, coverIDs []uuid.UUID
 	for _, row := range rows {
-		authorIDs = append(authorIDs, listOptionalID(row.AuthorID)...)
-		coverIDs = append(coverIDs, listOptionalID(row.CoverMediaID)...)
+		authorIDs = append(authorIDs, sliceutil.OmitNil(row.AuthorID)...)
+		coverIDs = append(coverIDs, sliceutil.OmitNil(row.CoverMediaID)...)
 	}
 	authors, err := profile.LoadSummaries(db, authorIDs, s.clock.Now())
 	if err != nil {
@@ -60,7 +60,7 @@ func (s *Service) loadUnlockedViews(db *gorm.DB, rows []insiderItem) ([]apitypes
 	return sliceutil.Map(rows, func(row insiderItem) apitypes.InsiderItem {
 		item := row.toAPI()
 		item.Author = authors.Find(row.AuthorID)
-		if found := covers.List(listOptionalID(row.CoverMediaID)); len(found) > 0 {
+		if found := covers.List(sliceutil.OmitNil(row.CoverMediaID)); len(found) > 0 {
 			item.Cover = &found[0]
 		}
 		return item

@@ -8,23 +8,11 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/database"
 )
 
 const insertBatchSize = 1000
-
-// Topic is the toggle in the app's settings that controls a notification.
-type Topic string
-
-// The topics.
-const (
-	TopicScores  Topic = "scores"
-	TopicInsider Topic = "insider"
-	TopicShows   Topic = "shows"
-	TopicReplies Topic = "replies"
-	TopicArcade  Topic = "arcade"
-	TopicRewards Topic = "rewards"
-)
 
 // Notification is a row of notifications.
 type Notification struct {
@@ -33,9 +21,10 @@ type Notification struct {
 	EventKey string
 	// UserID is nil for a broadcast. A broadcast reaches free fans, so its text is at most a teaser.
 	UserID *uuid.UUID
-	Topic  Topic
-	Title  string
-	Body   string
+	// Topic is the toggle in the app's settings that controls the notification.
+	Topic apitypes.NotificationTopic
+	Title string
+	Body  string
 	// Path is the deep link that a tap opens, such as "arcade/showdown".
 	Path         string
 	CreatedAt    time.Time

@@ -8,8 +8,8 @@ import (
 
 	"gorm.io/gorm"
 
+	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/database"
-	"redcrest/server/internal/notification"
 	"redcrest/server/internal/sliceutil"
 )
 
@@ -26,9 +26,9 @@ type alertPayload struct {
 }
 
 type alertAPS struct {
-	Alert    AlertText          `json:"alert"`
-	Sound    string             `json:"sound"`
-	ThreadID notification.Topic `json:"thread-id"`
+	Alert    AlertText                  `json:"alert"`
+	Sound    string                     `json:"sound"`
+	ThreadID apitypes.NotificationTopic `json:"thread-id"`
 }
 
 func (d alertDelivery) buildMessage() Message {

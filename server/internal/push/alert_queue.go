@@ -7,6 +7,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/notification"
 )
 
@@ -22,7 +23,7 @@ type Alert struct {
 	AlertText
 	// CollapseKey is shared by the alerts that supersede each other.
 	CollapseKey string
-	Topic       notification.Topic
+	Topic       apitypes.NotificationTopic
 	// Path is the deep link that a tap opens.
 	Path      string
 	ExpiresAt time.Time

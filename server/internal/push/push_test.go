@@ -46,7 +46,7 @@ func (f fixture) createFanWithStreak(token, lastPlayDate string) {
 // enqueueReply enqueues a broadcast when userID is nil.
 func (f fixture) enqueueReply(userID *uuid.UUID) {
 	require.NoError(f.t, notification.Enqueue(f.DB, notification.Notification{
-		EventKey: rand.Text(), UserID: userID, Topic: notification.TopicReplies, Title: "sam replied", Body: "Agreed", Path: "threads/1",
+		EventKey: rand.Text(), UserID: userID, Topic: apitypes.NotificationTopicReplies, Title: "sam replied", Body: "Agreed", Path: "threads/1",
 	}))
 }
 
@@ -209,7 +209,7 @@ func TestLongTextIsTruncatedToFitThePayload(t *testing.T) {
 	f := newFixture(t)
 	f.createFanWithDevice("aa")
 	text := strings.Repeat("<", 5000)
-	require.NoError(t, notification.Enqueue(f.DB, notification.Notification{Topic: notification.TopicShows, Title: text, Body: text}))
+	require.NoError(t, notification.Enqueue(f.DB, notification.Notification{Topic: apitypes.NotificationTopicShows, Title: text, Body: text}))
 
 	pushes := f.deliverPushes()
 

@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 
+	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/notification"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/sliceutil"
@@ -36,7 +37,7 @@ func (s *Service) EnqueueStreakReminders(ctx context.Context) error {
 		return notification.Notification{
 			EventKey: eventKey,
 			UserID:   new(fan.ID),
-			Topic:    notification.TopicArcade,
+			Topic:    apitypes.NotificationTopicArcade,
 			Title:    fmt.Sprintf("Your %d-day streak ends tonight", fan.StreakDays),
 			Body:     "One quick game keeps it going.",
 			Path:     "arcade",

@@ -108,7 +108,7 @@ func recordReview(tx *gorm.DB, moderatorID uuid.UUID, redemption Redemption) err
 	return notification.Enqueue(tx, notification.Notification{
 		EventKey: fmt.Sprintf("redemption:%s:%s", redemption.ID, redemption.State),
 		UserID:   redemption.UserID,
-		Topic:    notification.TopicRewards,
+		Topic:    apitypes.NotificationTopicRewards,
 		Title:    outcome.title,
 		Body:     fmt.Sprintf(outcome.bodyFormat, redemption.RewardName),
 		Path:     "redemptions/" + redemption.ID.String(),

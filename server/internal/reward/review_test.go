@@ -123,7 +123,7 @@ func TestEachReviewNotifiesTheFanWithADeepLink(t *testing.T) {
 	f.rejectRedemption(path).RequireSuccess()
 
 	var titles []string
-	filter := notification.Notification{UserID: &f.fan.UserID, Topic: notification.TopicRewards, Path: strings.TrimPrefix(path, "/")}
+	filter := notification.Notification{UserID: &f.fan.UserID, Topic: apitypes.NotificationTopicRewards, Path: strings.TrimPrefix(path, "/")}
 	require.NoError(t, f.server.DB.Model(&filter).Where(&filter).Order("id").Pluck("title", &titles).Error)
 	assert.Equal(t, []string{"Reward approved", "Reward request rejected"}, titles)
 }

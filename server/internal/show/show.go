@@ -78,13 +78,7 @@ func (s *Service) loadHosts(db *gorm.DB, rows []Show) (profile.Summaries, error)
 }
 
 func (s *Service) loadUsers(db *gorm.DB, nullableIDs []*uuid.UUID) (profile.Summaries, error) {
-	var userIDs []uuid.UUID
-	for _, userID := range nullableIDs {
-		if userID != nil {
-			userIDs = append(userIDs, *userID)
-		}
-	}
-	return profile.LoadSummaries(db, userIDs, s.clock.Now())
+	return profile.LoadSummaries(db, sliceutil.OmitNil(nullableIDs...), s.clock.Now())
 }
 
 func (row Show) isHostedBy(user profile.Profile) bool {

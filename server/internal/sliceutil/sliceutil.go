@@ -18,3 +18,14 @@ func IndexBy[Item any, Key comparable](items []Item, getKey func(Item) Key) map[
 	}
 	return itemsByKey
 }
+
+// OmitNil returns the values of the pointers that are not nil.
+func OmitNil[Value any](pointers ...*Value) []Value {
+	values := make([]Value, 0, len(pointers))
+	for _, pointer := range pointers {
+		if pointer != nil {
+			values = append(values, *pointer)
+		}
+	}
+	return values
+}

@@ -8,6 +8,8 @@ import (
 	"gorm.io/gorm/clause"
 
 	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/database"
+	"redcrest/server/internal/sliceutil"
 )
 
 const (
@@ -52,6 +54,16 @@ func (f Forecast) ToAPI() apitypes.GameForecast {
 		HumidityPercent:      f.HumidityPercent,
 		UpdatedAt:            f.UpdatedAt,
 	}
+}
+
+// FindForecasts returns the forecasts of the games that have one, by game ID.
+func FindForecasts(db *gorm.DB, games ...Game) (map[string]Forecast, error) {
+	var forecasts []Forecast
+	gameIDs := sliceutil.Map(games, func(game Game) string { return game.ID })
+	if err := db.Where("game_id = ANY(?)", database.Array(gameIDs)).Find(&forecasts).Error; err != nil {
+		return nil, fmt.Errorf("read forecasts of %d games: %w", len(games), err)
+	}
+	return sliceutil.IndexBy(forecasts, func(forecast Forecast) string { return forecast.GameID }), nil
 }
 
 // SaveForecasts inserts the forecasts, or replaces those of the same games.

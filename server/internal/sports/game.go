@@ -71,6 +71,21 @@ func (g Game) InvolvesUniversity() bool {
 	return g.Home.IsUniversity || g.Away.IsUniversity
 }
 
+// FormatMatchup returns "Lakeview at Cardinals".
+func (g Game) FormatMatchup() string {
+	return g.Away.Name + " at " + g.Home.Name
+}
+
+// FormatScore returns "Lakeview 17, Cardinals 24".
+func (g Game) FormatScore() string {
+	return fmt.Sprintf("%s %d, %s %d", g.Away.Name, g.AwayScore, g.Home.Name, g.HomeScore)
+}
+
+// GetPath returns the deep link of the game.
+func (g Game) GetPath() string {
+	return "games/" + g.ID
+}
+
 // ToAPI converts a game that was loaded with its teams.
 func (g Game) ToAPI() apitypes.Game {
 	game := apitypes.Game{

@@ -2,7 +2,6 @@ package sports
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"gorm.io/gorm"
@@ -118,13 +117,13 @@ func (s *GameService) GetPreview(ctx context.Context, gameID string) (apitypes.G
 	if err != nil {
 		return apitypes.GamePreview{}, err
 	}
-	var forecasts []Forecast
-	if err := db.Where("game_id = ?", gameID).Find(&forecasts).Error; err != nil {
-		return apitypes.GamePreview{}, fmt.Errorf("read forecast of game %s: %w", gameID, err)
+	forecastsByGameID, err := FindForecasts(db, game)
+	if err != nil {
+		return apitypes.GamePreview{}, err
 	}
 	preview := apitypes.GamePreview{Standings: sliceutil.Map(standings, Standing.ToAPI)}
-	if len(forecasts) > 0 {
-		preview.Forecast = new(forecasts[0].ToAPI())
+	if forecast, exists := forecastsByGameID[gameID]; exists {
+		preview.Forecast = new(forecast.ToAPI())
 	}
 	return preview, nil
 }

@@ -95,7 +95,7 @@ func NotifyPickPayments(tx *gorm.DB, path string, payments []ledger.Txn) error {
 			title = fmt.Sprintf("Result corrected: −%d coins", -payment.Amount)
 		}
 		return notification.Notification{
-			EventKey: payment.RefID, UserID: &payment.UserID, Topic: notification.TopicArcade, Title: title, Body: payment.Description, Path: path,
+			EventKey: payment.RefID, UserID: &payment.UserID, Topic: apitypes.NotificationTopicArcade, Title: title, Body: payment.Description, Path: path,
 		}
 	})...)
 }

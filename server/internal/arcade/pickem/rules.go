@@ -53,7 +53,7 @@ func newMatchup(clock *calendar.Calendar, game sports.Game) matchup {
 	return matchup{game: game, stored: arcadeGame{
 		ID:       entry.BuildDailyGameID(apitypes.ArcadeGameKindPickem, weekStart) + "-" + game.ID,
 		Kind:     apitypes.ArcadeGameKindPickem,
-		Title:    formatTitle(game),
+		Title:    game.FormatMatchup(),
 		CountsOn: game.StartDate,
 		OpensAt:  clock.StartOf(weekStart),
 		LocksAt:  getWeekEnd(clock, weekStart),
@@ -63,10 +63,6 @@ func newMatchup(clock *calendar.Calendar, game sports.Game) matchup {
 
 func getWeekEnd(clock *calendar.Calendar, weekStart calendar.Date) time.Time {
 	return clock.StartOf(weekStart.AddDays(daysPerWeek))
-}
-
-func formatTitle(game sports.Game) string {
-	return game.Away.Name + " at " + game.Home.Name
 }
 
 func (m matchup) getID() string { return m.stored.ID }

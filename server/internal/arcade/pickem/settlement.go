@@ -53,7 +53,7 @@ func (s *Service) reviseResult(tx *gorm.DB, stored *arcadeGame) (bool, error) {
 	if derived.isDecided() && !stored.Answer.WasDecided {
 		stored.Answer.WasDecided, stored.CountsOn = true, game.StartDate
 	}
-	stored.Title, stored.Payload.GameRevision = formatTitle(game), game.Revision
+	stored.Title, stored.Payload.GameRevision = game.FormatMatchup(), game.Revision
 	if err := tx.Select("title", "payload").Updates(stored).Error; err != nil {
 		return false, fmt.Errorf("update matchup %s: %w", stored.ID, err)
 	}

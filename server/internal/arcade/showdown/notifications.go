@@ -20,7 +20,7 @@ var resultTitles = map[apitypes.ShowdownOutcome]string{
 
 func buildChallengeNotification(gameID string, challenger profile.Profile, challengedID uuid.UUID) notification.Notification {
 	return notification.Notification{
-		EventKey: fmt.Sprintf("%s/challenge/%s", gameID, challenger.ID), UserID: &challengedID, Topic: notification.TopicArcade, Path: lobbyPath,
+		EventKey: fmt.Sprintf("%s/challenge/%s", gameID, challenger.ID), UserID: &challengedID, Topic: apitypes.NotificationTopicArcade, Path: lobbyPath,
 		Title: *challenger.Handle + " challenged you", Body: "Five questions, 20 seconds each. Play your Showdown before midnight.",
 	}
 }
@@ -32,7 +32,7 @@ func buildResultNotification(decided participant) notification.Notification {
 		body = fmt.Sprintf("It finished %d–%d. See how each question went.", result.OwnScore.CorrectCount, computeScore(result.OpponentAnswers).CorrectCount)
 	}
 	return notification.Notification{
-		EventKey: decided.GameID + "/result", UserID: &decided.UserID, Topic: notification.TopicArcade, Path: lobbyPath,
+		EventKey: decided.GameID + "/result", UserID: &decided.UserID, Topic: apitypes.NotificationTopicArcade, Path: lobbyPath,
 		Title: resultTitles[result.Outcome], Body: body,
 	}
 }

@@ -59,7 +59,7 @@ func buildGameEvent(game sports.Game, sportName string) event {
 		verb = behindVerb
 	}
 	return event{
-		kind: apitypes.CatchUpBulletKindGame, sourceLabel: label, path: "games/" + game.ID, sportID: game.SportID,
+		kind: apitypes.CatchUpBulletKindGame, sourceLabel: label, path: game.GetPath(), sportID: game.SportID,
 		headline: fmt.Sprintf("%s %s %s %d–%d", sportName, verb, opponent.Name, max(ownScore, opponentScore), min(ownScore, opponentScore)),
 	}
 }

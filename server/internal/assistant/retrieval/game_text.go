@@ -42,12 +42,8 @@ func (b *sportRecordBuilder) buildGameLabel(game sports.Game) string {
 	case game.Away.IsUniversity:
 		return b.sport.Name + " at " + game.Home.Name
 	default:
-		return game.Away.Name + " at " + game.Home.Name
+		return game.FormatMatchup()
 	}
-}
-
-func describeScore(game sports.Game) string {
-	return fmt.Sprintf("%s %d, %s %d", game.Away.Name, game.AwayScore, game.Home.Name, game.HomeScore)
 }
 
 func describeState(game sports.Game) string {
@@ -55,9 +51,9 @@ func describeState(game sports.Game) string {
 	case apitypes.GameStatusScheduled:
 		return ""
 	case apitypes.GameStatusLive:
-		return "Score: " + joinNonEmpty(", ", describeScore(game), joinWords(game.Period, game.Clock)) + "."
+		return "Score: " + joinNonEmpty(", ", game.FormatScore(), joinWords(game.Period, game.Clock)) + "."
 	case apitypes.GameStatusFinal:
-		return "Final score: " + describeScore(game) + "."
+		return "Final score: " + game.FormatScore() + "."
 	default:
 		return fmt.Sprintf("The game is %s.", game.Status)
 	}

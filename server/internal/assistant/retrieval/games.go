@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"redcrest/server/internal/apitypes"
-	"redcrest/server/internal/database"
 	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/sports"
 )
@@ -45,12 +44,10 @@ func (b *sportRecordBuilder) addGames() error {
 	if err != nil {
 		return err
 	}
-	var forecasts []sports.Forecast
-	gameIDs := sliceutil.Map(universityGames, func(game sports.Game) string { return game.ID })
-	if err := b.db.Where("game_id = ANY(?)", database.Array(gameIDs)).Find(&forecasts).Error; err != nil {
-		return fmt.Errorf("read forecasts: %w", err)
+	forecastsByGameID, err := sports.FindForecasts(b.db, universityGames...)
+	if err != nil {
+		return err
 	}
-	forecastsByGameID := sliceutil.IndexBy(forecasts, func(forecast sports.Forecast) string { return forecast.GameID })
 
 	roles := b.assignRoles(universityGames)
 	for _, game := range slices.Concat(universityGames, otherGames[:min(len(otherGames), maxOtherGameCount)]) {
@@ -118,7 +115,7 @@ func (b *sportRecordBuilder) addGame(game sports.Game, role gameRole) {
 	text := joinWords(fmt.Sprintf("%s game: %s.", title, joinNonEmpty(", ", facts...)), describeState(game))
 	record := Record{
 		Text:     text,
-		Source:   b.buildSource(apitypes.AssistantSourceKindSchedule, b.buildGameLabel(game), "games/"+game.ID, game.UpdatedAt),
+		Source:   b.buildSource(apitypes.AssistantSourceKindSchedule, b.buildGameLabel(game), game.GetPath(), game.UpdatedAt),
 		keywords: describeOpponents(game),
 		details:  text,
 		isPinned: role.isPinned && b.isCurrent(game),
@@ -135,7 +132,7 @@ func (b *sportRecordBuilder) addForecast(game sports.Game, role gameRole, foreca
 		strings.ToLower(b.sport.Name), describeOpponents(game), b.describeStart(game), describeWeather(forecast.Weather))
 	b.addRecord(Record{
 		Text:     text,
-		Source:   b.buildSource(apitypes.AssistantSourceKindWeather, "Forecast", "games/"+game.ID+"?segment=Weather", forecast.UpdatedAt),
+		Source:   b.buildSource(apitypes.AssistantSourceKindWeather, "Forecast", game.GetPath()+"?segment=Weather", forecast.UpdatedAt),
 		subject:  "weather forecast rain snow wind windy sunny cold hot warm temperature umbrella jacket coat",
 		keywords: joinWords("game", describeOpponents(game), role.label, b.listDayKeywords(game)),
 		details:  text,
@@ -158,9 +155,9 @@ func (b *sportRecordBuilder) addGameList(title, keywords string, games []sports.
 	lines := sliceutil.Map(games, func(game sports.Game) string {
 		day := game.StartAt.In(b.clock.Location()).Format("Jan 2")
 		if game.Status == apitypes.GameStatusFinal {
-			return day + ", " + describeScore(game)
+			return day + ", " + game.FormatScore()
 		}
-		return fmt.Sprintf("%s, %s at %s", day, game.Away.Name, game.Home.Name)
+		return day + ", " + game.FormatMatchup()
 	})
 	b.addRecord(Record{
 		Text:     fmt.Sprintf("%s: %s.", heading, strings.Join(lines, "; ")),

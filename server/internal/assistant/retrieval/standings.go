@@ -22,7 +22,7 @@ func (b *sportRecordBuilder) addStandings() error {
 	// The app shows standings on the game page.
 	path := gameDayPath
 	if b.nearestGame != nil {
-		path = "games/" + b.nearestGame.ID + "?segment=Standings"
+		path = b.nearestGame.GetPath() + "?segment=Standings"
 	}
 	for _, rows := range groupBy(standings, func(row sports.Standing) string { return row.Conference }) {
 		record := Record{
