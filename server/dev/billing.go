@@ -8,8 +8,8 @@ import (
 	"github.com/google/uuid"
 
 	"redcrest/server/dev/fake"
-	"redcrest/server/internal/adapter/appstore"
 	"redcrest/server/internal/app"
+	"redcrest/server/internal/billing"
 	"redcrest/server/internal/calendar"
 )
 
@@ -17,7 +17,7 @@ import (
 type previewAppStore struct {
 	signer         *fake.AppStore
 	clock          calendar.Clock
-	latestPurchase atomic.Pointer[appstore.Transaction]
+	latestPurchase atomic.Pointer[billing.Transaction]
 }
 
 func (s *devServer) configureBilling(deps *app.Dependencies) error {
@@ -55,6 +55,6 @@ func (p *previewAppStore) expireEntitlement(*gin.Context) (any, error) {
 	if transaction == nil {
 		return nil, errors.New("there is no purchase to expire")
 	}
-	notification := appstore.Notification{Type: "EXPIRED", SignedDate: appstore.NewTimestamp(p.clock.Now()), Transaction: transaction}
+	notification := billing.Notification{Type: "EXPIRED", SignedDate: billing.NewTimestamp(p.clock.Now()), Transaction: transaction}
 	return gin.H{"signedPayload": p.signer.SignNotification(notification)}, nil
 }

@@ -23,7 +23,7 @@ var (
 	AppStoreLeafOID         = asn1.ObjectIdentifier{1, 2, 840, 113635, 100, 6, 11, 1}
 )
 
-var sandboxApp = appstore.AppIdentity{BundleID: "app.redcrest", Environment: "Sandbox"}
+var sandboxApp = billing.AppIdentity{BundleID: "app.redcrest", Environment: "Sandbox"}
 
 // AppStore signs payloads as the App Store does, with a certificate chain of its own.
 type AppStore struct {
@@ -50,19 +50,19 @@ func NewAppStoreWithExtensions(intermediateOID, leafOID asn1.ObjectIdentifier) *
 }
 
 // BuildStoreTransaction returns the first transaction of a new subscription.
-func BuildStoreTransaction(productID string, userID uuid.UUID, now time.Time) appstore.Transaction {
+func BuildStoreTransaction(productID string, userID uuid.UUID, now time.Time) billing.Transaction {
 	expiresAt := now.AddDate(0, 1, 0)
 	if productID == billing.YearlyProductID {
 		expiresAt = now.AddDate(1, 0, 0)
 	}
-	return appstore.Transaction{
+	return billing.Transaction{
 		AppIdentity:           sandboxApp,
 		OriginalTransactionID: rand.Text(),
 		ProductID:             productID,
 		AppAccountToken:       userID,
-		PurchaseDate:          appstore.NewTimestamp(now),
-		ExpiresDate:           appstore.NewTimestamp(expiresAt),
-		SignedDate:            appstore.NewTimestamp(now),
+		PurchaseDate:          billing.NewTimestamp(now),
+		ExpiresDate:           billing.NewTimestamp(expiresAt),
+		SignedDate:            billing.NewTimestamp(now),
 	}
 }
 
@@ -82,7 +82,7 @@ func (s *AppStore) SignPayload(payload any) string {
 }
 
 // SignNotification returns a signedPayload whose parts all have the notification's SignedDate.
-func (s *AppStore) SignNotification(notification appstore.Notification) string {
+func (s *AppStore) SignNotification(notification billing.Notification) string {
 	data := map[string]any{"bundleId": sandboxApp.BundleID, "environment": sandboxApp.Environment}
 	if notification.Transaction != nil {
 		transaction := *notification.Transaction

@@ -4,7 +4,6 @@ import (
 	"time"
 
 	"redcrest/server/internal/accountdeletion"
-	"redcrest/server/internal/adapter/appstore"
 	"redcrest/server/internal/api"
 	"redcrest/server/internal/billing"
 	"redcrest/server/internal/jobs"
@@ -12,7 +11,7 @@ import (
 
 // BillingDependencies configures App Store verification and the contact address. Each is nil when not configured.
 type BillingDependencies struct {
-	AppStoreVerifier *appstore.Verifier
+	AppStoreVerifier billing.Verifier
 	ContactEmail     *string
 }
 

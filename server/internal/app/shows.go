@@ -5,8 +5,8 @@ import (
 
 	"redcrest/server/internal/api"
 	"redcrest/server/internal/chat"
-	"redcrest/server/internal/chat/relay"
 	"redcrest/server/internal/show"
+	"redcrest/server/internal/show/relay"
 )
 
 type showServices struct {

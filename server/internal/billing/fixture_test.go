@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"redcrest/server/dev/fake"
-	"redcrest/server/internal/adapter/appstore"
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/app"
 	"redcrest/server/internal/billing"
@@ -18,7 +17,7 @@ var store = fake.NewAppStore()
 type fixture struct {
 	*servertest.Server
 	fan      *servertest.Client
-	purchase appstore.Transaction
+	purchase billing.Transaction
 }
 
 func newFixture(t *testing.T) fixture {
@@ -33,7 +32,7 @@ func newSubscribedFixture(t *testing.T) fixture {
 	return f
 }
 
-func submitTransaction(client *servertest.Client, transaction appstore.Transaction) *servertest.Response {
+func submitTransaction(client *servertest.Client, transaction billing.Transaction) *servertest.Response {
 	return client.Post("/billing/transactions", servertest.Body{"signedTransaction": store.SignPayload(transaction)})
 }
 
@@ -42,16 +41,16 @@ func (f fixture) advanceToExpiry() {
 }
 
 // buildRenewal returns a transaction of the same subscription that starts now.
-func (f fixture) buildRenewal() appstore.Transaction {
+func (f fixture) buildRenewal() billing.Transaction {
 	renewal := fake.BuildStoreTransaction(billing.MonthlyProductID, f.fan.UserID, f.Clock.Now())
 	renewal.OriginalTransactionID = f.purchase.OriginalTransactionID
 	return renewal
 }
 
 // signNotification advances the clock by a second, so that each notification is later than the previous one.
-func (f fixture) signNotification(notification appstore.Notification) string {
+func (f fixture) signNotification(notification billing.Notification) string {
 	f.FakeClock.Advance(time.Second)
-	notification.SignedDate = appstore.NewTimestamp(f.Clock.Now())
+	notification.SignedDate = billing.NewTimestamp(f.Clock.Now())
 	return store.SignNotification(notification)
 }
 
@@ -59,7 +58,7 @@ func (f fixture) postNotification(signedPayload string) *servertest.Response {
 	return f.Anonymous.Post("/billing/app-store-notifications", servertest.Body{"signedPayload": signedPayload})
 }
 
-func (f fixture) sendNotification(notification appstore.Notification) {
+func (f fixture) sendNotification(notification billing.Notification) {
 	f.postNotification(f.signNotification(notification)).RequireSuccess()
 }
 

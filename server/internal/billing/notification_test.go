@@ -7,21 +7,20 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"redcrest/server/dev/fake"
-	"redcrest/server/internal/adapter/appstore"
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/billing"
 )
 
-func (f fixture) buildFailedRenewal(subtype string) appstore.Notification {
-	renewalInfo := appstore.RenewalInfo{AutoRenewStatus: 1, GracePeriodExpiresDate: appstore.NewTimestamp(f.Clock.Now().AddDate(0, 0, 16))}
-	return appstore.Notification{Type: "DID_FAIL_TO_RENEW", Subtype: subtype, Transaction: &f.purchase, RenewalInfo: &renewalInfo}
+func (f fixture) buildFailedRenewal(subtype string) billing.Notification {
+	renewalInfo := billing.RenewalInfo{AutoRenewStatus: 1, GracePeriodExpiresDate: billing.NewTimestamp(f.Clock.Now().AddDate(0, 0, 16))}
+	return billing.Notification{Type: "DID_FAIL_TO_RENEW", Subtype: subtype, Transaction: &f.purchase, RenewalInfo: &renewalInfo}
 }
 
 func TestNotificationGrantsPremiumBeforeTheAppReportsThePurchase(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	f.sendNotification(appstore.Notification{Type: "SUBSCRIBED", Transaction: &f.purchase})
+	f.sendNotification(billing.Notification{Type: "SUBSCRIBED", Transaction: &f.purchase})
 
 	assert.True(t, f.fan.GetProfile().IsPremium)
 }
@@ -29,7 +28,7 @@ func TestNotificationGrantsPremiumBeforeTheAppReportsThePurchase(t *testing.T) {
 func TestForgedNotificationIsRefused(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	forged := fake.NewAppStore().SignNotification(appstore.Notification{Type: "SUBSCRIBED", SignedDate: f.purchase.SignedDate, Transaction: &f.purchase})
+	forged := fake.NewAppStore().SignNotification(billing.Notification{Type: "SUBSCRIBED", SignedDate: f.purchase.SignedDate, Transaction: &f.purchase})
 
 	f.postNotification(forged).RequireProblem(http.StatusBadRequest, "transaction_invalid")
 
@@ -40,7 +39,7 @@ func TestNotificationWithoutATransactionIsAcknowledged(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 
-	assert.Equal(t, http.StatusNoContent, f.postNotification(f.signNotification(appstore.Notification{Type: "TEST"})).Code)
+	assert.Equal(t, http.StatusNoContent, f.postNotification(f.signNotification(billing.Notification{Type: "TEST"})).Code)
 }
 
 func TestRenewalExtendsPremium(t *testing.T) {
@@ -49,7 +48,7 @@ func TestRenewalExtendsPremium(t *testing.T) {
 	f.advanceToExpiry()
 	renewal := f.buildRenewal()
 
-	f.sendNotification(appstore.Notification{Type: "DID_RENEW", Transaction: &renewal})
+	f.sendNotification(billing.Notification{Type: "DID_RENEW", Transaction: &renewal})
 
 	assert.Equal(t, new(renewal.ExpiresDate.ToTime()), f.fan.GetProfile().PremiumUntil)
 }
@@ -58,7 +57,7 @@ func TestTurningOffRenewalKeepsPremium(t *testing.T) {
 	t.Parallel()
 	f := newSubscribedFixture(t)
 
-	f.sendNotification(appstore.Notification{Type: "DID_CHANGE_RENEWAL_STATUS", Transaction: &f.purchase, RenewalInfo: &appstore.RenewalInfo{}})
+	f.sendNotification(billing.Notification{Type: "DID_CHANGE_RENEWAL_STATUS", Transaction: &f.purchase, RenewalInfo: &billing.RenewalInfo{}})
 
 	assert.True(t, f.fan.GetProfile().IsPremium)
 	assert.Equal(t, apitypes.SubscriptionStateExpiring, f.getState())
@@ -92,9 +91,9 @@ func TestRemovedPremiumSurvivesAReplayOfThePurchase(t *testing.T) {
 		t.Run(notificationType, func(t *testing.T) {
 			t.Parallel()
 			f := newSubscribedFixture(t)
-			subscribed := f.signNotification(appstore.Notification{Type: "SUBSCRIBED", Transaction: &f.purchase})
+			subscribed := f.signNotification(billing.Notification{Type: "SUBSCRIBED", Transaction: &f.purchase})
 
-			f.sendNotification(appstore.Notification{Type: notificationType, Transaction: &f.purchase})
+			f.sendNotification(billing.Notification{Type: notificationType, Transaction: &f.purchase})
 			f.postNotification(subscribed).RequireSuccess()
 			submitTransaction(f.fan, f.purchase).RequireSuccess()
 
@@ -106,9 +105,9 @@ func TestRemovedPremiumSurvivesAReplayOfThePurchase(t *testing.T) {
 func TestReversedRefundRestoresPremium(t *testing.T) {
 	t.Parallel()
 	f := newSubscribedFixture(t)
-	f.sendNotification(appstore.Notification{Type: "REFUND", Transaction: &f.purchase})
+	f.sendNotification(billing.Notification{Type: "REFUND", Transaction: &f.purchase})
 
-	f.sendNotification(appstore.Notification{Type: "REFUND_REVERSED", Transaction: &f.purchase})
+	f.sendNotification(billing.Notification{Type: "REFUND_REVERSED", Transaction: &f.purchase})
 
 	assert.True(t, f.fan.GetProfile().IsPremium)
 }
@@ -117,9 +116,9 @@ func TestRefundOfAnEarlierPeriodKeepsTheCurrentOne(t *testing.T) {
 	t.Parallel()
 	f := newSubscribedFixture(t)
 	f.advanceToExpiry()
-	f.sendNotification(appstore.Notification{Type: "DID_RENEW", Transaction: new(f.buildRenewal())})
+	f.sendNotification(billing.Notification{Type: "DID_RENEW", Transaction: new(f.buildRenewal())})
 
-	f.sendNotification(appstore.Notification{Type: "REFUND", Transaction: &f.purchase})
+	f.sendNotification(billing.Notification{Type: "REFUND", Transaction: &f.purchase})
 
 	assert.True(t, f.fan.GetProfile().IsPremium)
 }
@@ -132,9 +131,9 @@ func TestEveryDeliveryOrderLeavesTheSameEntitlement(t *testing.T) {
 		f.purchase = fake.BuildStoreTransaction(billing.MonthlyProductID, f.fan.UserID, f.Clock.Now())
 		f.advanceToExpiry()
 		failed := f.signNotification(f.buildFailedRenewal("GRACE_PERIOD"))
-		lapsed := f.signNotification(appstore.Notification{Type: "GRACE_PERIOD_EXPIRED", Transaction: &f.purchase, RenewalInfo: &appstore.RenewalInfo{}})
+		lapsed := f.signNotification(billing.Notification{Type: "GRACE_PERIOD_EXPIRED", Transaction: &f.purchase, RenewalInfo: &billing.RenewalInfo{}})
 		renewal := f.buildRenewal()
-		renewed := f.signNotification(appstore.Notification{Type: "DID_RENEW", Transaction: &renewal, RenewalInfo: &appstore.RenewalInfo{AutoRenewStatus: 1}})
+		renewed := f.signNotification(billing.Notification{Type: "DID_RENEW", Transaction: &renewal, RenewalInfo: &billing.RenewalInfo{AutoRenewStatus: 1}})
 
 		for _, index := range deliveryOrder {
 			f.postNotification([]string{failed, lapsed, renewed}[index]).RequireSuccess()

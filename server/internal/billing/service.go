@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"redcrest/server/internal/adapter/appstore"
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/database"
@@ -18,15 +17,21 @@ import (
 
 var errNotConfigured = problem.Unavailable("service_unavailable", "App Store verification", errors.New("no root certificate is configured"))
 
+// Verifier checks the App Store's signatures and decodes its payloads.
+type Verifier interface {
+	VerifyTransaction(signedTransaction string) (*Transaction, error)
+	VerifyNotification(signedPayload string) (Notification, error)
+}
+
 // Service records transactions and notifications.
 type Service struct {
 	db       *gorm.DB
 	clock    *calendar.Calendar
-	verifier *appstore.Verifier
+	verifier Verifier
 }
 
 // NewService returns a Service. With a nil verifier, it refuses transactions and notifications as unavailable.
-func NewService(db *gorm.DB, clock *calendar.Calendar, verifier *appstore.Verifier) *Service {
+func NewService(db *gorm.DB, clock *calendar.Calendar, verifier Verifier) *Service {
 	return &Service{db: db, clock: clock, verifier: verifier}
 }
 

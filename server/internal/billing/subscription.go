@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"redcrest/server/internal/adapter/appstore"
 	"redcrest/server/internal/apitypes"
 )
 
@@ -40,24 +39,24 @@ type subscription struct {
 }
 
 // isSupersededBy reports whether the transaction is a later purchase, or a later version of the stored one.
-func (s *subscription) isSupersededBy(transaction appstore.Transaction) bool {
+func (s *subscription) isSupersededBy(transaction Transaction) bool {
 	return cmp.Or(
 		transaction.PurchaseDate.ToTime().Compare(s.PurchasedAt),
 		transaction.SignedDate.ToTime().Compare(s.TransactionSignedAt),
 	) > 0
 }
 
-func (s *subscription) applyTransaction(transaction appstore.Transaction) {
+func (s *subscription) applyTransaction(transaction Transaction) {
 	s.Period = periodsByProductID[transaction.ProductID]
 	s.PurchasedAt = transaction.PurchaseDate.ToTime()
 	s.ExpiresAt = transaction.ExpiresDate.ToTime()
 	s.IsRevoked = transaction.RevocationDate != 0
 	s.TransactionSignedAt = transaction.SignedDate.ToTime()
 	// A payment shows that auto-renewal was on at that time. A renewal can be signed before its purchase date.
-	s.applyRenewalInfo(appstore.RenewalInfo{AutoRenewStatus: 1, SignedDate: min(transaction.PurchaseDate, transaction.SignedDate)})
+	s.applyRenewalInfo(RenewalInfo{AutoRenewStatus: 1, SignedDate: min(transaction.PurchaseDate, transaction.SignedDate)})
 }
 
-func (s *subscription) applyRenewalInfo(info appstore.RenewalInfo) {
+func (s *subscription) applyRenewalInfo(info RenewalInfo) {
 	if !info.SignedDate.ToTime().After(s.RenewalSignedAt) {
 		return
 	}

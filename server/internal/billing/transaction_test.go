@@ -9,7 +9,6 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"redcrest/server/dev/fake"
-	"redcrest/server/internal/adapter/appstore"
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/billing"
 	"redcrest/server/internal/servertest"
@@ -43,15 +42,15 @@ func TestUnusableTransactionGrantsNothing(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	testCases := map[string]struct {
-		modify         func(*appstore.Transaction)
+		modify         func(*billing.Transaction)
 		expectedStatus int
 	}{
-		"expired":         {func(purchase *appstore.Transaction) { purchase.ExpiresDate = purchase.SignedDate }, http.StatusOK},
-		"refunded":        {func(purchase *appstore.Transaction) { purchase.RevocationDate = purchase.SignedDate }, http.StatusOK},
-		"wrong bundle":    {func(purchase *appstore.Transaction) { purchase.BundleID = "app.other" }, http.StatusBadRequest},
-		"wrong product":   {func(purchase *appstore.Transaction) { purchase.ProductID = "app.redcrest.other" }, http.StatusBadRequest},
-		"Xcode":           {func(purchase *appstore.Transaction) { purchase.Environment = "Xcode" }, http.StatusBadRequest},
-		"another account": {func(purchase *appstore.Transaction) { purchase.AppAccountToken = f.fan.UserID }, http.StatusConflict},
+		"expired":         {func(purchase *billing.Transaction) { purchase.ExpiresDate = purchase.SignedDate }, http.StatusOK},
+		"refunded":        {func(purchase *billing.Transaction) { purchase.RevocationDate = purchase.SignedDate }, http.StatusOK},
+		"wrong bundle":    {func(purchase *billing.Transaction) { purchase.BundleID = "app.other" }, http.StatusBadRequest},
+		"wrong product":   {func(purchase *billing.Transaction) { purchase.ProductID = "app.redcrest.other" }, http.StatusBadRequest},
+		"Xcode":           {func(purchase *billing.Transaction) { purchase.Environment = "Xcode" }, http.StatusBadRequest},
+		"another account": {func(purchase *billing.Transaction) { purchase.AppAccountToken = f.fan.UserID }, http.StatusConflict},
 	}
 	for name, testCase := range testCases {
 		fan := f.CreateFan()
@@ -145,5 +144,5 @@ func TestRenewalKeepsTheAppearance(t *testing.T) {
 func TestBillingIsUnavailableWithoutARootCertificate(t *testing.T) {
 	t.Parallel()
 
-	submitTransaction(servertest.New(t).CreateFan(), appstore.Transaction{}).RequireProblem(http.StatusServiceUnavailable, "service_unavailable")
+	submitTransaction(servertest.New(t).CreateFan(), billing.Transaction{}).RequireProblem(http.StatusServiceUnavailable, "service_unavailable")
 }

@@ -10,7 +10,6 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"redcrest/server/internal/adapter/appstore"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/sliceutil"
@@ -18,15 +17,15 @@ import (
 
 // subscriptionUpdate is verified data about one subscription.
 type subscriptionUpdate struct {
-	transaction appstore.Transaction
-	renewalInfo *appstore.RenewalInfo
+	transaction Transaction
+	renewalInfo *RenewalInfo
 	// submitterID is the user who sent the transaction, or nil for a notification.
 	submitterID *uuid.UUID
 }
 
 // convertNotification returns the update for a notification that has a transaction.
 // A type that removes access takes effect whatever the dates in its payload.
-func convertNotification(notification appstore.Notification) subscriptionUpdate {
+func convertNotification(notification Notification) subscriptionUpdate {
 	update := subscriptionUpdate{transaction: *notification.Transaction, renewalInfo: notification.RenewalInfo}
 	allowsGracePeriod := true
 	switch notification.Type {

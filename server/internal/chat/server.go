@@ -15,8 +15,8 @@ import (
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/auth"
-	"redcrest/server/internal/chat/relay"
 	"redcrest/server/internal/show"
+	"redcrest/server/internal/show/relay"
 	"redcrest/server/internal/sliceutil"
 )
 

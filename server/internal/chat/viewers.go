@@ -7,7 +7,7 @@ import (
 
 	"github.com/google/uuid"
 
-	"redcrest/server/internal/chat/relay"
+	"redcrest/server/internal/show/relay"
 )
 
 // heartbeatLifetime is how long the viewers of an instance that stopped reporting still count.

@@ -9,11 +9,11 @@ import (
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/apitypes"
-	"redcrest/server/internal/chat/relay"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
+	"redcrest/server/internal/show/relay"
 	"redcrest/server/internal/textfilter"
 )
 

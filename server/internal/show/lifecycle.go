@@ -10,13 +10,13 @@ import (
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/apitypes"
-	"redcrest/server/internal/chat/relay"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/moderatorlog"
 	"redcrest/server/internal/notification"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
+	"redcrest/server/internal/show/relay"
 	"redcrest/server/internal/textfilter"
 )
 

@@ -11,12 +11,12 @@ import (
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/cache"
 	"redcrest/server/internal/calendar"
-	"redcrest/server/internal/chat/relay"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
 	"redcrest/server/internal/sharedpage"
+	"redcrest/server/internal/show/relay"
 	"redcrest/server/internal/sliceutil"
 )
 

@@ -13,6 +13,8 @@ import (
 	"slices"
 
 	"github.com/golang-jwt/jwt/v5"
+
+	"redcrest/server/internal/billing"
 )
 
 const chainLength = 3
@@ -32,7 +34,7 @@ type Options struct {
 	AcceptsSandbox bool
 }
 
-// Verifier checks signed payloads against the pinned root.
+// Verifier implements billing.Verifier. It checks signed payloads against the pinned root.
 type Verifier struct {
 	options Options
 	roots   *x509.CertPool
@@ -60,8 +62,8 @@ func NewVerifier(options Options) (*Verifier, error) {
 }
 
 // VerifyTransaction checks the signature, bundle ID and environment of a transaction.
-func (v *Verifier) VerifyTransaction(signedTransaction string) (*Transaction, error) {
-	var transaction Transaction
+func (v *Verifier) VerifyTransaction(signedTransaction string) (*billing.Transaction, error) {
+	var transaction billing.Transaction
 	if err := v.decodePayload(signedTransaction, &transaction); err != nil {
 		return nil, fmt.Errorf("verify transaction: %w", err)
 	}
@@ -72,39 +74,39 @@ func (v *Verifier) VerifyTransaction(signedTransaction string) (*Transaction, er
 }
 
 // VerifyNotification checks a notification, and the transaction and renewal information inside it.
-func (v *Verifier) VerifyNotification(signedPayload string) (notification Notification, err error) {
+func (v *Verifier) VerifyNotification(signedPayload string) (notification billing.Notification, err error) {
 	var envelope struct {
-		NotificationType string    `json:"notificationType"`
-		Subtype          string    `json:"subtype"`
-		SignedDate       Timestamp `json:"signedDate"`
+		NotificationType string            `json:"notificationType"`
+		Subtype          string            `json:"subtype"`
+		SignedDate       billing.Timestamp `json:"signedDate"`
 		Data             struct {
-			AppIdentity
+			billing.AppIdentity
 			SignedTransactionInfo string `json:"signedTransactionInfo"`
 			SignedRenewalInfo     string `json:"signedRenewalInfo"`
 		} `json:"data"`
 	}
 	if err := v.decodePayload(signedPayload, &envelope); err != nil {
-		return Notification{}, fmt.Errorf("verify notification: %w", err)
+		return billing.Notification{}, fmt.Errorf("verify notification: %w", err)
 	}
-	notification = Notification{Type: envelope.NotificationType, Subtype: envelope.Subtype, SignedDate: envelope.SignedDate}
+	notification = billing.Notification{Type: envelope.NotificationType, Subtype: envelope.Subtype, SignedDate: envelope.SignedDate}
 	if envelope.Data.SignedTransactionInfo == "" {
 		return notification, nil
 	}
 	if err := v.checkAppIdentity(envelope.Data.AppIdentity); err != nil {
-		return Notification{}, err
+		return billing.Notification{}, err
 	}
 	if notification.Transaction, err = v.VerifyTransaction(envelope.Data.SignedTransactionInfo); err != nil {
-		return Notification{}, err
+		return billing.Notification{}, err
 	}
 	if envelope.Data.SignedRenewalInfo != "" {
 		if err := v.decodePayload(envelope.Data.SignedRenewalInfo, &notification.RenewalInfo); err != nil {
-			return Notification{}, fmt.Errorf("verify renewal information: %w", err)
+			return billing.Notification{}, fmt.Errorf("verify renewal information: %w", err)
 		}
 	}
 	return notification, nil
 }
 
-func (v *Verifier) checkAppIdentity(identity AppIdentity) error {
+func (v *Verifier) checkAppIdentity(identity billing.AppIdentity) error {
 	if identity.BundleID != v.options.BundleID {
 		return fmt.Errorf("bundleId %q is not %q", identity.BundleID, v.options.BundleID)
 	}
@@ -118,7 +120,7 @@ func (v *Verifier) decodePayload(signedPayload string, payload any) error {
 	var claims signedClaims
 	getKey := func(token *jwt.Token) (any, error) {
 		var dated struct {
-			SignedDate Timestamp `json:"signedDate"`
+			SignedDate billing.Timestamp `json:"signedDate"`
 		}
 		if err := json.Unmarshal(claims.RawMessage, &dated); err != nil {
 			return nil, err
@@ -133,7 +135,7 @@ func (v *Verifier) decodePayload(signedPayload string, payload any) error {
 }
 
 // verifyChain returns the leaf's public key. The root in the x5c header is ignored in favor of the pinned one.
-func (v *Verifier) verifyChain(x5cHeader any, signedDate Timestamp) (any, error) {
+func (v *Verifier) verifyChain(x5cHeader any, signedDate billing.Timestamp) (any, error) {
 	encodedChain, _ := x5cHeader.([]any)
 	if len(encodedChain) != chainLength {
 		return nil, fmt.Errorf("x5c has %d certificates, expected %d", len(encodedChain), chainLength)

@@ -69,7 +69,7 @@ func TestChainWithoutAppStoreExtensionsIsRefused(t *testing.T) {
 func TestChainMustBeValidAtTheSignedDate(t *testing.T) {
 	t.Parallel()
 	late := transaction
-	late.SignedDate = appstore.NewTimestamp(time.Date(2101, 1, 1, 0, 0, 0, 0, time.UTC))
+	late.SignedDate = billing.NewTimestamp(time.Date(2101, 1, 1, 0, 0, 0, 0, time.UTC))
 
 	_, err := store.NewVerifier().VerifyTransaction(store.SignPayload(late))
 

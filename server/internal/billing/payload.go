@@ -1,4 +1,4 @@
-package appstore
+package billing
 
 import (
 	"time"
