@@ -3,6 +3,7 @@ package sports
 import (
 	"cmp"
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"strings"
@@ -39,37 +40,34 @@ type FeedGame struct {
 	Possession apitypes.GameSide   `json:"possession,omitempty"`
 
 	// These replace the stored values only when present.
-	StartAt   time.Time    `json:"startAt,omitzero"`
-	Broadcast string       `json:"broadcast,omitempty"`
-	Weather   *FeedWeather `json:"weather,omitempty"`
+	StartAt   time.Time `json:"startAt,omitzero"`
+	Broadcast string    `json:"broadcast,omitempty"`
+	// Weather is decoded separately, so that a value of the wrong type does not invalidate the entry.
+	Weather *json.RawMessage `json:"weather,omitempty"`
 
 	// With StartAt, these add a game that is not on the schedule.
 	SportID    string `json:"sportId,omitempty"`
 	HomeTeamID string `json:"homeTeamId,omitempty"`
 	AwayTeamID string `json:"awayTeamId,omitempty"`
-}
 
-// FeedWeather is Weather in which a missing temperature differs from 0 °F.
-type FeedWeather struct {
-	Weather
-	TemperatureF *int `json:"temperatureF"`
-}
-
-func (f FeedWeather) toWeather() Weather {
-	f.Weather.TemperatureF = getValueOrZero(f.TemperatureF)
-	return f.Weather
+	// DecodeError is set when the entry could not be decoded. The other fields are then incomplete.
+	DecodeError error `json:"-"`
 }
 
 var (
 	errGameOverridden  = errors.New("staff keep the score")
 	errOutOfDateEntry  = errors.New("the entry is out of date")
 	errUnknownFeedGame = errors.New("the game is not on the schedule")
+	errInvalidEntry    = errors.New("the entry is invalid")
+	errInvalidWeather  = errors.New("only the weather is skipped")
 )
 
 // validateFields checks what SaveGame cannot.
 func (f FeedGame) validateFields(now time.Time) error {
 	hasScore := f.Status == apitypes.GameStatusLive || f.Status == apitypes.GameStatusFinal
 	switch {
+	case f.DecodeError != nil:
+		return f.DecodeError
 	case f.ID == "" || f.UpdatedAt.IsZero():
 		return errors.New("id and updatedAt are required")
 	case strings.ContainsRune(f.ID+f.Clock+f.Period+f.Broadcast+f.SportID+f.HomeTeamID+f.AwayTeamID, 0):
@@ -80,8 +78,6 @@ func (f FeedGame) validateFields(now time.Time) error {
 		return fmt.Errorf("homeScore and awayScore are required with status %s", f.Status)
 	case len([]rune(f.Broadcast)) > maxBroadcastLength:
 		return fmt.Errorf("broadcast has more than %d characters", maxBroadcastLength)
-	case f.Weather != nil && (f.Weather.TemperatureF == nil || !f.Weather.toWeather().isValid()):
-		return errors.New("weather has no temperatureF, an unknown condition or a number out of range")
 	}
 	return nil
 }
@@ -96,6 +92,9 @@ func (f FeedGame) applyToGame(game *Game, clock *calendar.Calendar) error {
 		return errUnknownFeedGame
 	case game.Revision == 0:
 		game.SportID, game.HomeTeamID, game.AwayTeamID = f.SportID, f.HomeTeamID, f.AwayTeamID
+	case !f.matchesSchedule(game.GameSchedule):
+		// Scores are stored by side, so swapped teams would reverse the result.
+		return fmt.Errorf("%w: the schedule has sportId %q, homeTeamId %q and awayTeamId %q", errInvalidEntry, game.SportID, game.HomeTeamID, game.AwayTeamID)
 	}
 	previous := *game
 	if !f.StartAt.IsZero() {
@@ -111,6 +110,29 @@ func (f FeedGame) applyToGame(game *Game, clock *calendar.Calendar) error {
 		game.ReportedAt = &f.UpdatedAt
 	}
 	return nil
+}
+
+// matchesSchedule reports whether each sport or team ID that the entry has equals the stored one.
+func (f FeedGame) matchesSchedule(stored GameSchedule) bool {
+	return (f.SportID == "" || f.SportID == stored.SportID) &&
+		(f.HomeTeamID == "" || f.HomeTeamID == stored.HomeTeamID) &&
+		(f.AwayTeamID == "" || f.AwayTeamID == stored.AwayTeamID)
+}
+
+func decodeWeather(encoded json.RawMessage) (Weather, error) {
+	var decoded struct {
+		Weather
+		// A missing temperature differs from 0 °F.
+		TemperatureF *int `json:"temperatureF"`
+	}
+	if err := json.Unmarshal(encoded, &decoded); err != nil {
+		return Weather{}, err
+	}
+	decoded.Weather.TemperatureF = getValueOrZero(decoded.TemperatureF)
+	if decoded.TemperatureF == nil || !decoded.isValid() {
+		return Weather{}, errors.New("weather has no temperatureF, an unknown condition or a number out of range")
+	}
+	return decoded.Weather, nil
 }
 
 // isPlaceholderStart reports whether startAt is midnight in the home time zone, which sources write for "time TBA".

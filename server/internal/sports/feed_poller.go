@@ -12,6 +12,7 @@ import (
 
 	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/database"
+	"redcrest/server/internal/problem"
 )
 
 // FeedPoller applies the feed to the stored games.
@@ -39,8 +40,8 @@ func (p *FeedPoller) PollFeedIfActive(ctx context.Context) error {
 	return p.PollFeed(ctx)
 }
 
-// PollFeed fetches the feed and applies it in one transaction, so a malformed response changes nothing.
-// It skips and logs the entries that are out of date or name an unknown game or team.
+// PollFeed fetches the feed and applies it in one transaction. A response that fails as a whole changes nothing.
+// It skips and logs the entries that are invalid, out of date or name an unknown game or team.
 func (p *FeedPoller) PollFeed(ctx context.Context) error {
 	entries, err := p.feed.FetchGames(ctx)
 	if err != nil {
@@ -56,7 +57,7 @@ func (p *FeedPoller) PollFeed(ctx context.Context) error {
 		}
 		for _, entry := range entries {
 			switch err := p.applyEntry(tx, entry); {
-			case errors.Is(err, errOutOfDateEntry), errors.Is(err, errUnknownFeedGame):
+			case isEntryError(err):
 				skipReasons[entry.ID] = err.Error()
 			case err != nil && !errors.Is(err, errGameOverridden):
 				return fmt.Errorf("apply game feed entry %.120q: %w", entry.ID, err)
@@ -70,9 +71,15 @@ func (p *FeedPoller) PollFeed(ctx context.Context) error {
 	return err
 }
 
+// isEntryError reports whether err comes from the content of one entry, and so leaves the transaction usable.
+func isEntryError(err error) bool {
+	return errors.Is(err, errOutOfDateEntry) || errors.Is(err, errUnknownFeedGame) ||
+		errors.Is(err, errInvalidEntry) || errors.Is(err, errInvalidWeather) || problem.HasCode(err, "invalid_request")
+}
+
 func (p *FeedPoller) applyEntry(tx *gorm.DB, entry FeedGame) error {
 	if err := entry.validateFields(p.clock.Now()); err != nil {
-		return err
+		return fmt.Errorf("%w: %w", errInvalidEntry, err)
 	}
 	err := SaveGame(tx, p.clock, entry.ID, func(game *Game) error {
 		if err := entry.applyToGame(game, p.clock); err != nil || game.Revision > 0 {
@@ -83,7 +90,11 @@ func (p *FeedPoller) applyEntry(tx *gorm.DB, entry FeedGame) error {
 	if err != nil || entry.Weather == nil {
 		return err
 	}
-	return SaveForecasts(tx, Forecast{GameID: entry.ID, Weather: entry.Weather.toWeather()})
+	weather, err := decodeWeather(*entry.Weather)
+	if err != nil {
+		return fmt.Errorf("%w: %w", errInvalidWeather, err)
+	}
+	return SaveForecasts(tx, Forecast{GameID: entry.ID, Weather: weather})
 }
 
 // requireSportAndTeams checks before the insert, because a foreign key violation would abort the transaction.

@@ -102,28 +102,62 @@ func TestFeedPlaceholderMidnightMeansTimeTBA(t *testing.T) {
 func TestBadFeedResponseFailsAndChangesNothing(t *testing.T) {
 	t.Parallel()
 	fixture := newFeedFixture(t)
-	sportstest.CreateGame(t, fixture.Server, sportstest.GameOptions{ID: "second"})
 	expectedGame := fetchGame(fixture.insider, "game")
-	withBadEntry := func(field string) string {
-		return buildFeedBody(fixture.buildEntry("game", 7), fixture.buildEntry("second", 0, field))
-	}
+	truncatedBody := strings.TrimSuffix(buildFeedBody(fixture.buildEntry("game", 7)), "]}")
 
 	for body, expectedError := range map[string]string{
-		"":                                "malformed",
-		"<html>":                          "malformed",
-		"{}":                              "no games",
-		buildFeedBody():                   "no games",
-		withBadEntry(`"homeScore":"7"`):   "malformed",
-		withBadEntry(`"homeScore":-1`):    "must be from 0",
-		withBadEntry(`"homeScore":null`):  "required with status live",
-		withBadEntry(`"status":"paused"`): `status "paused"`,
-		withBadEntry(`"down":5`):          "down 5",
-		withBadEntry(`"weather":{"condition":"rain"}`):     "weather",
-		withBadEntry(`"updatedAt":"2099-01-01T00:00:00Z"`): "in the future",
+		"":              "malformed",
+		"<html>":        "malformed",
+		truncatedBody:   "malformed",
+		`{"games":{}}`:  "malformed",
+		"{}":            "no games",
+		buildFeedBody(): "no games",
 	} {
 		fixture.body.Store(body)
 		assert.ErrorContains(t, fixture.FeedPoller.PollFeed(t.Context()), expectedError, body)
 		assert.Equal(t, expectedGame, fetchGame(fixture.insider, "game"), body)
+	}
+}
+
+func TestInvalidFeedEntryIsLoggedAndSkippedAlone(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+	expectedGame := sportstest.CreateGame(t, fixture.Server, sportstest.GameOptions{ID: "first"}).ToAPI()
+
+	for index, test := range []struct{ fields, expectedReason string }{
+		{`"homeScore":"7"`, "cannot unmarshal"},
+		{`"homeScore":-1`, "must be from 0"},
+		{`"homeScore":null`, "required with status live"},
+		{`"status":"delayed"`, "delayed"},
+		{`"period":"End of 3rd Quarter"`, "at most 12 characters"},
+		{`"down":5`, "down 5"},
+		{`"updatedAt":"2099-01-01T00:00:00Z"`, "in the future"},
+		{`"homeTeamId":"lakeview","awayTeamId":"cardinals"`, "the schedule has"},
+		{`"awayTeamId":"mesa"`, "the schedule has"},
+		{`"sportId":"baseball"`, "the schedule has"},
+	} {
+		fixture.log.Reset()
+
+		fixture.publishEntries(fixture.buildEntry("first", 31, test.fields), fixture.buildEntry("game", index+1, `"homeTeamId":"cardinals"`))
+
+		assert.Equal(t, expectedGame, fetchGame(fixture.insider, "first"), test.fields)
+		assert.Equal(t, index+1, fetchGame(fixture.insider, "game").HomeScore, test.fields)
+		assert.Contains(t, fixture.log.String(), test.expectedReason)
+	}
+}
+
+func TestInvalidFeedWeatherIsDroppedAndTheScoreApplies(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+
+	for index, weather := range []string{`{"condition":"drizzle","temperatureF":50}`, `{"condition":"rain"}`, `{"temperatureF":50.5}`} {
+		fixture.log.Reset()
+
+		fixture.publishEntries(fixture.buildEntry("game", index+1, `"weather":`+weather))
+
+		assert.Equal(t, index+1, fetchGame(fixture.insider, "game").HomeScore, weather)
+		assert.Nil(t, servertest.Decode[apitypes.GamePreview](fixture.insider.Get("/games/game/preview")).Forecast, weather)
+		assert.Contains(t, fixture.log.String(), "only the weather is skipped", weather)
 	}
 }
 

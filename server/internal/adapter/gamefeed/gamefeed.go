@@ -11,6 +11,7 @@ import (
 	"net/url"
 	"time"
 
+	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/sports"
 )
 
@@ -49,7 +50,7 @@ func (c *Client) FetchGames(ctx context.Context) ([]sports.FeedGame, error) {
 		return nil, err
 	}
 	var document struct {
-		Games []sports.FeedGame `json:"games"`
+		Games []json.RawMessage `json:"games"`
 	}
 	if err := json.Unmarshal(body, &document); err != nil {
 		return nil, fmt.Errorf("response is malformed: %w", err)
@@ -57,7 +58,12 @@ func (c *Client) FetchGames(ctx context.Context) ([]sports.FeedGame, error) {
 	if len(document.Games) == 0 {
 		return nil, errors.New("response has no games")
 	}
-	return document.Games, nil
+	return sliceutil.Map(document.Games, decodeEntry), nil
+}
+
+func decodeEntry(encoded json.RawMessage) (entry sports.FeedGame) {
+	entry.DecodeError = json.Unmarshal(encoded, &entry)
+	return entry
 }
 
 func (c *Client) fetchBody(ctx context.Context) ([]byte, error) {
