@@ -64,7 +64,6 @@ var (
 
 // validateFields checks what SaveGame cannot.
 func (f FeedGame) validateFields(now time.Time) error {
-	hasScore := f.Status == apitypes.GameStatusLive || f.Status == apitypes.GameStatusFinal
 	switch {
 	case f.DecodeError != nil:
 		return f.DecodeError
@@ -74,7 +73,7 @@ func (f FeedGame) validateFields(now time.Time) error {
 		return errors.New("a text field contains a NUL character")
 	case f.UpdatedAt.After(now.Add(maxFeedClockSkew)):
 		return fmt.Errorf("updatedAt %s is in the future", f.UpdatedAt.Format(time.RFC3339))
-	case hasScore && (f.HomeScore == nil || f.AwayScore == nil):
+	case hasScore(f.Status) && (f.HomeScore == nil || f.AwayScore == nil):
 		return fmt.Errorf("homeScore and awayScore are required with status %s", f.Status)
 	case len([]rune(f.Broadcast)) > maxBroadcastLength:
 		return fmt.Errorf("broadcast has more than %d characters", maxBroadcastLength)

@@ -41,6 +41,10 @@ type GameState struct {
 	Possession apitypes.GameSide
 }
 
+func hasScore(status apitypes.GameStatus) bool {
+	return status == apitypes.GameStatusLive || status == apitypes.GameStatusFinal
+}
+
 // Game is a row of games. Only SaveGame writes it.
 type Game struct {
 	ID string

@@ -133,6 +133,12 @@ func (r scheduleRow) applySchedule(game *Game, table *csvimport.Table) {
 	if !table.HasColumn("time") && r.ReadDate("date") == game.StartDate {
 		schedule.StartAt, schedule.IsTimeTBA = stored.StartAt, stored.IsTimeTBA
 	}
+	if r.shouldKeepStart(*game) {
+		if r.ReadDate("date") != game.StartDate || (!schedule.IsTimeTBA && !schedule.StartAt.Equal(stored.StartAt)) {
+			table.AddNote("Row %d: game %s keeps its date and time, because it is %s.", r.Number, game.ID, game.Status)
+		}
+		schedule.StartAt, schedule.IsTimeTBA = stored.StartAt, stored.IsTimeTBA
+	}
 	if !table.HasColumn("venue") {
 		schedule.VenueName = stored.VenueName
 	}
@@ -143,6 +149,11 @@ func (r scheduleRow) applySchedule(game *Game, table *csvimport.Table) {
 		schedule.Broadcast = stored.Broadcast
 	}
 	game.GameSchedule = schedule
+}
+
+// shouldKeepStart protects paid picks from an old file, whose date could move a played game to another week.
+func (r scheduleRow) shouldKeepStart(game Game) bool {
+	return hasScore(game.Status) && r.state.Status != apitypes.GameStatusFinal
 }
 
 func (r scheduleRow) differsFromState(stored GameState) bool {

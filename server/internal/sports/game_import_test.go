@@ -71,6 +71,19 @@ func TestReimportedScheduleKeepsScores(t *testing.T) {
 	}
 }
 
+func TestReimportedScheduleKeepsTheDateOfAPlayedGame(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	sportstest.CreateGame(t, server, sportstest.GameOptions{ID: "game"})
+	expectedGame := sportstest.FinishGame(t, server, "game", 24, 17).ToAPI()
+
+	result, err := server.Importers.Import(t.Context(), "schedule", strings.NewReader(scheduleHeader+"game,football,2026-10-11,TBA,Lakeview,Cardinals"))
+
+	require.NoError(t, err)
+	assert.Equal(t, expectedGame, fetchGame(server.CreateFan(), "game"))
+	assert.Equal(t, []string{"Row 2: game game keeps its date and time, because it is final."}, result.Notes)
+}
+
 func TestScheduleImportCorrectsAFinalScore(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
