@@ -59,7 +59,7 @@ type Game struct {
 	StartDate calendar.Date
 	// Revision starts at 1 and rises with every change of the schedule, state or override.
 	Revision int
-	// StartedAt is when the game first became live or final. It is nil while the game is scheduled.
+	// StartedAt is when the game first became live or final. A scheduled game has it only after a suspension.
 	StartedAt *time.Time
 	// FinalizedAt is when the game became final. It is nil in every other status.
 	FinalizedAt *time.Time

@@ -41,6 +41,10 @@ func SaveGame(tx *gorm.DB, clock *calendar.Calendar, gameID string, change func(
 	if err := change(&game); err != nil {
 		return err
 	}
+	// This undoes a start by mistake. A game that was suspended and rescheduled keeps StartedAt, and so its pick lock.
+	if game.Status == apitypes.GameStatusScheduled && hasScore(stored.Status) {
+		game.StartedAt = nil
+	}
 	game.deriveFields(clock)
 	if err := game.validateFields(); err != nil {
 		return problem.Invalid("invalid_request", "game %s: %v", gameID, err)
@@ -72,7 +76,7 @@ func (g *Game) deriveFields(clock *calendar.Calendar) {
 
 	isLive, isFinal := g.Status == apitypes.GameStatusLive, g.Status == apitypes.GameStatusFinal
 	if g.Status == apitypes.GameStatusScheduled {
-		g.GameState, g.StartedAt = GameState{Status: g.Status}, nil
+		g.GameState = GameState{Status: g.Status}
 	}
 	if !isLive {
 		g.Clock = ""

@@ -53,6 +53,28 @@ func TestPickLocksAtAnEarlyStartDespiteTheCache(t *testing.T) {
 	putPick(f.fan, matchupID, homeTeamID).RequireProblem(http.StatusConflict, "game_locked")
 }
 
+func TestSuspendedGameStaysLockedWhenRescheduled(t *testing.T) {
+	t.Parallel()
+	f := createPickedFixture(t)
+	f.setStatus(apitypes.GameStatusLive)
+	f.setStatus(apitypes.GameStatusPostponed)
+
+	for _, localTime := range []string{"2026-10-18 13:00", "2026-10-18 16:00"} {
+		f.rescheduleGame(localTime)
+		putPick(f.fan, matchupID, awayTeamID).RequireProblem(http.StatusConflict, "game_locked")
+	}
+}
+
+func TestUndoingAMistakenStartReopensPicks(t *testing.T) {
+	t.Parallel()
+	f := createPickedFixture(t)
+	f.setStatus(apitypes.GameStatusLive)
+
+	f.setStatus(apitypes.GameStatusScheduled)
+
+	putPick(f.fan, matchupID, awayTeamID).RequireSuccess()
+}
+
 func TestRepeatedPickAfterTheLockReturnsTheStoredResult(t *testing.T) {
 	t.Parallel()
 	f := createPickedFixture(t)
