@@ -30,12 +30,12 @@ func (h GamesHandler) GetGamePreview(ctx context.Context, request GetGamePreview
 }
 
 func (h GamesHandler) OverrideGame(ctx context.Context, request OverrideGameRequestObject) (OverrideGameResponseObject, error) {
-	game, err := h.Games.OverrideGame(ctx, request.GameID, *request.Body)
+	game, err := h.Games.OverrideGame(ctx, getViewerID(ctx), request.GameID, *request.Body)
 	return OverrideGame200JSONResponse(game), err
 }
 
 func (h GamesHandler) ReleaseGame(ctx context.Context, request ReleaseGameRequestObject) (ReleaseGameResponseObject, error) {
-	game, err := h.Games.ReleaseGame(ctx, request.GameID)
+	game, err := h.Games.ReleaseGame(ctx, getViewerID(ctx), request.GameID)
 	return ReleaseGame200JSONResponse(game), err
 }
 
