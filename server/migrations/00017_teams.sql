@@ -50,6 +50,7 @@ CREATE TABLE prospects (
     notes text NOT NULL,
     creator_id uuid REFERENCES profiles ON DELETE SET NULL,
     idempotency_key text,
+    status_changed_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL,
     UNIQUE (creator_id, idempotency_key)
 );

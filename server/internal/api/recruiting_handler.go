@@ -32,5 +32,5 @@ func (h RecruitingHandler) UpdateProspect(ctx context.Context, request UpdatePro
 }
 
 func (h RecruitingHandler) DeleteProspect(ctx context.Context, request DeleteProspectRequestObject) (DeleteProspectResponseObject, error) {
-	return DeleteProspect204Response{}, h.Recruiting.DeleteProspect(ctx, request.ProspectID)
+	return DeleteProspect204Response{}, h.Recruiting.DeleteProspect(ctx, getViewerID(ctx), request.ProspectID)
 }

@@ -3,6 +3,7 @@ package recruiting
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -51,6 +52,17 @@ func (s *Service) ListProspects(ctx context.Context, viewer profile.Profile, par
 		return apitypes.ProspectPage{}, fmt.Errorf("summarize prospects: %w", err)
 	}
 	return page, nil
+}
+
+// ListCommitmentsSince returns the prospects who committed or signed after since, by stars.
+func (s *Service) ListCommitmentsSince(ctx context.Context, viewer profile.Profile, since time.Time, limit int) ([]apitypes.Prospect, error) {
+	var prospects []Prospect
+	err := s.db.WithContext(ctx).Where("status IN ('committed', 'signed') AND status_changed_at > ?", since).
+		Order("stars DESC, id DESC").Limit(limit).Find(&prospects).Error
+	if err != nil {
+		return nil, fmt.Errorf("list commitments since %s: %w", since, err)
+	}
+	return sliceutil.Map(prospects, func(prospect Prospect) apitypes.Prospect { return s.presentProspect(viewer, prospect) }), nil
 }
 
 // GetProspect returns one prospect.

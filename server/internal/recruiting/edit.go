@@ -7,9 +7,11 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/database"
+	"redcrest/server/internal/moderatorlog"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
 )
@@ -17,7 +19,7 @@ import (
 // CreateProspect adds a prospect. A repeated idempotencyKey returns the prospect that it first added.
 func (s *Service) CreateProspect(ctx context.Context, editor profile.Profile, input apitypes.ProspectInput, idempotencyKey *string) (apitypes.Prospect, error) {
 	db := s.db.WithContext(ctx)
-	prospect := Prospect{ID: database.NewID(), ProspectInput: input, CreatorID: &editor.ID, IdempotencyKey: idempotencyKey}
+	prospect := Prospect{ID: database.NewID(), ProspectInput: input, CreatorID: &editor.ID, IdempotencyKey: idempotencyKey, StatusChangedAt: s.clock.Now()}
 	result := db.Clauses(database.IgnoreConflict).Create(&prospect)
 	if result.Error != nil {
 		return apitypes.Prospect{}, translateWriteError(result.Error, prospect)
@@ -31,21 +33,38 @@ func (s *Service) CreateProspect(ctx context.Context, editor profile.Profile, in
 
 // UpdateProspect replaces every editable field.
 func (s *Service) UpdateProspect(ctx context.Context, editor profile.Profile, prospectID uuid.UUID, input apitypes.ProspectInput) (apitypes.Prospect, error) {
-	prospect := Prospect{ID: prospectID, ProspectInput: input}
-	// Without Select("*"), GORM would skip zero values such as zero stars and empty notes.
-	err := s.db.WithContext(ctx).Where("id = ?", prospectID).Select("*").Omit("id", "creator_id", "idempotency_key").Updates(&prospect).Error
-	if err != nil {
-		return apitypes.Prospect{}, translateWriteError(err, prospect)
-	}
-	return s.GetProspect(ctx, editor, prospectID)
+	return database.RunTransaction(ctx, s.db, func(tx *gorm.DB) (apitypes.Prospect, error) {
+		prospect, err := database.TakeRow[Prospect](tx.Clauses(database.ForUpdate).Where("id = ?", prospectID), "prospect", prospectID)
+		if err != nil {
+			return apitypes.Prospect{}, err
+		}
+		if input.Status != prospect.Status {
+			prospect.StatusChangedAt = s.clock.Now()
+		}
+		prospect.ProspectInput = input
+		if err := tx.Save(&prospect).Error; err != nil {
+			return apitypes.Prospect{}, translateWriteError(err, prospect)
+		}
+		return s.presentProspect(editor, prospect), recordAction(tx, editor.ID, "editProspect", prospect)
+	})
 }
 
 // DeleteProspect removes a prospect. Deleting one that does not exist succeeds, so that a retry does.
-func (s *Service) DeleteProspect(ctx context.Context, prospectID uuid.UUID) error {
-	if err := s.db.WithContext(ctx).Where("id = ?", prospectID).Delete(&Prospect{}).Error; err != nil {
-		return fmt.Errorf("delete prospect %s: %w", prospectID, err)
-	}
-	return nil
+func (s *Service) DeleteProspect(ctx context.Context, editorID, prospectID uuid.UUID) error {
+	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		var deleted []Prospect
+		if err := tx.Clauses(clause.Returning{}).Where("id = ?", prospectID).Delete(&deleted).Error; err != nil {
+			return fmt.Errorf("delete prospect %s: %w", prospectID, err)
+		}
+		if len(deleted) == 0 {
+			return nil
+		}
+		return recordAction(tx, editorID, "deleteProspect", deleted[0])
+	})
+}
+
+func recordAction(tx *gorm.DB, editorID uuid.UUID, kind string, prospect Prospect) error {
+	return moderatorlog.RecordAction(tx, editorID, moderatorlog.Action{Kind: kind, TargetID: prospect.ID.String(), Detail: prospect.Name})
 }
 
 func translateWriteError(err error, prospect Prospect) error {

@@ -15,6 +15,7 @@ type Prospect struct {
 	apitypes.ProspectInput `gorm:"embedded"`
 	CreatorID              *uuid.UUID
 	IdempotencyKey         *string
+	StatusChangedAt        time.Time
 	UpdatedAt              time.Time
 }
 

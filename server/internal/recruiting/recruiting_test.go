@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"redcrest/server/internal/apitypes"
+	"redcrest/server/internal/moderatorlog"
 	"redcrest/server/internal/servertest"
 	"redcrest/server/internal/sliceutil"
 )
@@ -179,4 +180,19 @@ func TestUpdatingAnUnknownProspectIsNotFound(t *testing.T) {
 	insider := servertest.New(t).CreateInsider()
 
 	insider.Put("/prospects/"+uuid.NewString(), buildInput(nil)).RequireProblem(http.StatusNotFound, "not_found")
+}
+
+func TestEditAndDeletionAreLoggedOnce(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	insider := server.CreateInsider()
+	path := createProspect(insider, nil)
+
+	insider.Put(path, buildInput(servertest.Body{"stars": 5})).RequireSuccess()
+	insider.Delete(path).RequireSuccess()
+	insider.Delete(path).RequireSuccess()
+
+	var actions []moderatorlog.Action
+	require.NoError(t, server.DB.Select("kind", "detail").Find(&actions, "moderator_id = ?", insider.UserID).Error)
+	assert.ElementsMatch(t, []moderatorlog.Action{{Kind: "editProspect", Detail: "Sam Smith"}, {Kind: "deleteProspect", Detail: "Sam Smith"}}, actions)
 }

@@ -149,3 +149,20 @@ func TestCatchUpCostsNoQuestion(t *testing.T) {
 
 	assert.Equal(t, 10, servertest.Decode[apitypes.AssistantStatus](fan.Get("/assistant")).RemainingCount)
 }
+
+func TestCommitmentIsAnnouncedOnlyWhenItsStatusChanges(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	input := apitypes.ProspectInput{SportID: "football", Name: "Sam Smith", Position: "QB", Status: "committed", ClassYear: 2027}
+	path := "/prospects/" + servertest.Decode[apitypes.Prospect](server.CreateInsider().Post("/prospects", input)).ID.String()
+	server.SetTime("2026-11-14 12:00")
+	insider := server.CreateInsider()
+
+	input.Notes = "Enrolls early"
+	insider.Put(path, input).RequireSuccess()
+	assert.Empty(t, requestCatchUp(server.CreateFan()).Bullets)
+
+	input.Status = "signed"
+	insider.Put(path, input).RequireSuccess()
+	assert.Equal(t, []string{"Sam Smith (QB) has signed with the Cardinals"}, listTexts(requestCatchUp(server.CreateFan())))
+}

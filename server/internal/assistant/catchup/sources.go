@@ -17,9 +17,8 @@ import (
 )
 
 const (
-	candidateCount         = 50
-	prospectCandidateCount = 200
-	maxGameDuration        = 24 * time.Hour
+	candidateCount  = 50
+	maxGameDuration = 24 * time.Hour
 )
 
 var newsLabels = map[apitypes.InsiderItemKind]string{
@@ -79,18 +78,14 @@ func (s *Service) listNews(ctx context.Context, viewer profile.Profile, since ti
 }
 
 func (s *Service) listCommitments(ctx context.Context, viewer profile.Profile, since time.Time) ([]event, error) {
-	page, err := s.Recruiting.ListProspects(ctx, viewer, apitypes.ListProspectsParams{Limit: new(prospectCandidateCount)})
+	prospects, err := s.Recruiting.ListCommitmentsSince(ctx, viewer, since, candidateCount)
 	phrases := map[apitypes.ProspectStatus]string{apitypes.ProspectStatusCommitted: "is committed to", apitypes.ProspectStatusSigned: "has signed with"}
-	var events []event
-	for _, prospect := range page.Items {
-		if phrase, isCommitted := phrases[prospect.Status]; isCommitted && prospect.UpdatedAt.After(since) {
-			events = append(events, event{
-				kind: apitypes.CatchUpBulletKindRecruiting, sourceLabel: "Recruiting board", path: "recruiting", sportID: prospect.SportID,
-				headline: fmt.Sprintf("%s (%s) %s the Cardinals", prospect.Name, prospect.Position, phrase),
-			})
+	return sliceutil.Map(prospects, func(prospect apitypes.Prospect) event {
+		return event{
+			kind: apitypes.CatchUpBulletKindRecruiting, sourceLabel: "Recruiting board", path: "recruiting", sportID: prospect.SportID,
+			headline: fmt.Sprintf("%s (%s) %s the Cardinals", prospect.Name, prospect.Position, phrases[prospect.Status]),
 		}
-	}
-	return events, err
+	}), err
 }
 
 func (s *Service) listThreads(ctx context.Context, viewer profile.Profile, since time.Time) ([]event, error) {
