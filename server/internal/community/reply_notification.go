@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/notification"
@@ -15,7 +16,9 @@ import (
 // enqueueReplyNotifications notifies the authors of the thread and of the quoted reply, if they can read the reply.
 func enqueueReplyNotifications(tx *gorm.DB, author profile.Profile, parent thread, created reply, quotedAuthorID *uuid.UUID) error {
 	var recipients []profile.Profile
-	err := tx.Where("id IN (?, ?) AND id <> ?", parent.AuthorID, quotedAuthorID, author.ID).
+	// A recipient who is being deleted waits for the thread that tx has locked, so waiting for them would deadlock.
+	err := tx.Clauses(clause.Locking{Strength: "KEY SHARE", Options: clause.LockingOptionsSkipLocked}).
+		Where("id IN (?, ?) AND id <> ?", parent.AuthorID, quotedAuthorID, author.ID).
 		Where(profile.NotBlocking(author.ID, "profiles.id")).Find(&recipients).Error
 	if err != nil {
 		return fmt.Errorf("read recipients of reply %s: %w", created.ID, err)

@@ -152,6 +152,21 @@ func TestAReplyNotifiesTheThreadAuthorAndTheQuotedAuthor(t *testing.T) {
 	assert.Equal(t, []notification.Notification{expected}, listNotifications(t, server, quotedAuthor))
 }
 
+func TestAReplySkipsARecipientWhoIsBeingDeleted(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	author := server.CreateFan()
+	thread := createThread(author, freeBoardID, "Parking")
+	deletion := server.DB.Begin()
+	defer deletion.Rollback()
+	// DELETE holds this lock while its foreign key action waits for the thread.
+	require.NoError(t, deletion.Exec("SELECT FROM profiles WHERE id = ? FOR UPDATE", author.UserID).Error)
+
+	createReply(server.CreateFan(), thread, "Lot C")
+
+	assert.Empty(t, listNotifications(t, server, author))
+}
+
 func TestAPremiumReplyNotificationHoldsNoPostText(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
