@@ -2,6 +2,7 @@ package media
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -27,14 +28,16 @@ func (s *Service) DeleteUnusedUploads(ctx context.Context) error {
 		return fmt.Errorf("mark unused uploads: %w", err)
 	}
 	var batch []record
-	return db.Where("owner_id IS NULL").FindInBatches(&batch, deletionBatchSize, func(*gorm.DB, int) error {
+	var failures []error
+	err = db.Where("owner_id IS NULL").FindInBatches(&batch, deletionBatchSize, func(*gorm.DB, int) error {
 		for _, unused := range batch {
 			if err := s.deleteUpload(ctx, unused); err != nil {
-				return fmt.Errorf("delete media %s: %w", unused.ID, err)
+				failures = append(failures, fmt.Errorf("delete media %s: %w", unused.ID, err))
 			}
 		}
 		return nil
 	}).Error
+	return errors.Join(append(failures, err)...)
 }
 
 func (s *Service) deleteUpload(ctx context.Context, unused record) error {

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"os"
+	"strings"
 	"testing"
 	"time"
 
@@ -44,9 +45,22 @@ func (f cleanupFixture) countFilesAfterJobs(t *testing.T) int {
 	return len(entries)
 }
 
-type failingStore struct{ media.Store }
+// failingStore cannot delete the files of one upload.
+type failingStore struct {
+	media.Store
+	lockedID uuid.UUID
+}
 
-func (failingStore) Delete(context.Context, string) error { return errors.New("store is unreachable") }
+func (s failingStore) Delete(ctx context.Context, key string) error {
+	if strings.Contains(key, s.lockedID.String()) {
+		return errors.New("object is locked")
+	}
+	return s.Store.Delete(ctx, key)
+}
+
+func (f cleanupFixture) startFailingInstance() *servertest.Server {
+	return f.server.StartInstance(func(deps *app.Dependencies) { deps.MediaStore = failingStore{deps.MediaStore, f.photoID} })
+}
 
 func TestUnattachedUploadIsDeletedAfterADay(t *testing.T) {
 	t.Parallel()
@@ -92,9 +106,21 @@ func TestFailedDeletionResumesOnTheNextRun(t *testing.T) {
 	t.Parallel()
 	f := newCleanupFixture(t)
 	require.NoError(t, f.server.DB.Delete(&profile.Profile{ID: f.owner.UserID}).Error)
-	failingInstance := f.server.StartInstance(func(deps *app.Dependencies) { deps.MediaStore = failingStore{deps.MediaStore} })
 
-	require.Error(t, failingInstance.Media.DeleteUnusedUploads(t.Context()))
+	require.Error(t, f.startFailingInstance().Media.DeleteUnusedUploads(t.Context()))
 
 	assert.Zero(t, f.countFilesAfterJobs(t))
+}
+
+func TestFailedDeletionDoesNotBlockLaterUploads(t *testing.T) {
+	t.Parallel()
+	f := newCleanupFixture(t)
+	mediatest.UploadPhoto(f.owner)
+	require.NoError(t, f.server.DB.Delete(&profile.Profile{ID: f.owner.UserID}).Error)
+
+	require.Error(t, f.startFailingInstance().Media.DeleteUnusedUploads(t.Context()))
+
+	entries, err := os.ReadDir(f.directory)
+	require.NoError(t, err)
+	assert.Len(t, entries, filesPerPhoto)
 }
