@@ -64,6 +64,7 @@ CREATE TABLE notifications (
     id uuid PRIMARY KEY,
     event_key text NOT NULL,
     user_id uuid REFERENCES profiles ON DELETE CASCADE,
+    author_id uuid REFERENCES profiles ON DELETE CASCADE,
     topic text NOT NULL CHECK (topic IN ('scores', 'insider', 'shows', 'replies', 'arcade', 'rewards')),
     title text NOT NULL,
     body text NOT NULL,
@@ -72,4 +73,6 @@ CREATE TABLE notifications (
     dispatched_at timestamptz,
     UNIQUE NULLS NOT DISTINCT (user_id, event_key)
 );
+CREATE INDEX ON notifications (created_at);
 CREATE INDEX ON notifications (created_at) WHERE dispatched_at IS NULL;
+CREATE INDEX ON notifications (author_id) WHERE author_id IS NOT NULL;

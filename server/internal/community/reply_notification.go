@@ -38,6 +38,7 @@ func enqueueReplyNotifications(tx *gorm.DB, author profile.Profile, parent threa
 			notifications = append(notifications, notification.Notification{
 				EventKey: "reply:" + created.ID.String(),
 				UserID:   &recipient.ID,
+				AuthorID: &author.ID,
 				Topic:    apitypes.NotificationTopicReplies,
 				Title:    *author.Handle + " replied to you",
 				Body:     body,

@@ -167,6 +167,17 @@ func TestAReplySkipsARecipientWhoIsBeingDeleted(t *testing.T) {
 	assert.Empty(t, listNotifications(t, server, author))
 }
 
+func TestAReplyNotificationIsDeletedWithItsAuthor(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	author, replier := server.CreateFan(), server.CreateFan()
+	createReply(replier, createThread(author, freeBoardID, "Parking"), "Lot C")
+
+	replier.Delete("/me?deletePosts=false").RequireSuccess()
+
+	assert.Empty(t, listNotifications(t, server, author))
+}
+
 func TestAPremiumReplyNotificationHoldsNoPostText(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)

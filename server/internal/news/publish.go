@@ -69,6 +69,7 @@ func (s *Service) CreateItem(ctx context.Context, author profile.Profile, input 
 		}
 		return notification.Enqueue(tx, notification.Notification{
 			EventKey: "insider-item:" + row.ID.String(),
+			AuthorID: row.AuthorID,
 			Topic:    apitypes.NotificationTopicInsider,
 			Title:    notificationTitles[row.Kind],
 			Body:     row.Title,

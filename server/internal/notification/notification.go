@@ -21,6 +21,9 @@ type Notification struct {
 	EventKey string
 	// UserID is nil for a broadcast. A broadcast reaches free fans, so its text is at most a teaser.
 	UserID *uuid.UUID
+	// AuthorID is the user whose handle or text the notification holds, if any.
+	// It is not sent to those who blocked them, and is deleted with their account.
+	AuthorID *uuid.UUID
 	// Topic is the toggle in the app's settings that controls the notification.
 	Topic apitypes.NotificationTopic
 	Title string

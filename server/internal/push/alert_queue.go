@@ -62,7 +62,8 @@ WITH due AS (
 INSERT INTO alert_deliveries (session_id, collapse_key, topic, title, body, path, expires_at)
 SELECT session_id, event_key, topic, left(title, 150), left(body, 400), path, expires_at FROM addressed
 WHERE expires_at > @now
-	AND NOT EXISTS (SELECT FROM disabled_topics WHERE user_id = addressed.recipient_id AND topic = addressed.topic)`
+	AND NOT EXISTS (SELECT FROM disabled_topics WHERE user_id = addressed.recipient_id AND topic = addressed.topic)
+	AND NOT EXISTS (SELECT FROM user_blocks WHERE blocker_id = addressed.recipient_id AND blocked_id = addressed.author_id)`
 
 // dispatchOutbox turns each new notification into one delivery per device, atomically.
 func dispatchOutbox(db *gorm.DB, now time.Time) error {

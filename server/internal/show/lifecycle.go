@@ -84,6 +84,7 @@ func (s *Service) StartShow(ctx context.Context, viewer profile.Profile, showID 
 		}
 		return notification.Enqueue(tx, notification.Notification{
 			EventKey: "show-live:" + row.ID.String(),
+			AuthorID: row.HostID,
 			Topic:    apitypes.NotificationTopicShows,
 			Title:    "Live now: " + row.Title,
 			Body:     cmp.Or(row.Description, "Watch and join the chat."),

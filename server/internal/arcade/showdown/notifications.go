@@ -20,7 +20,8 @@ var resultTitles = map[apitypes.ShowdownOutcome]string{
 
 func buildChallengeNotification(gameID string, challenger profile.Profile, challengedID uuid.UUID) notification.Notification {
 	return notification.Notification{
-		EventKey: fmt.Sprintf("%s/challenge/%s", gameID, challenger.ID), UserID: &challengedID, Topic: apitypes.NotificationTopicArcade, Path: lobbyPath,
+		EventKey: fmt.Sprintf("%s/challenge/%s", gameID, challenger.ID), UserID: &challengedID, AuthorID: &challenger.ID,
+		Topic: apitypes.NotificationTopicArcade, Path: lobbyPath,
 		Title: *challenger.Handle + " challenged you", Body: "Five questions, 20 seconds each. Play your Showdown before midnight.",
 	}
 }

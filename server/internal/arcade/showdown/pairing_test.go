@@ -205,3 +205,13 @@ func TestOpponentsDeletionReturnsTheFanToQuickMatch(t *testing.T) {
 
 	assert.Equal(t, otherFan.Handle, f.getOpponentHandle(f.fan))
 }
+
+func TestChallengeNotificationIsDeletedWithTheChallenger(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	f.postChallenge(f.fan, f.opponent).RequireSuccess()
+
+	f.fan.Delete("/me?deletePosts=false").RequireSuccess()
+
+	assert.Empty(t, f.listNotificationTitles(f.opponent))
+}

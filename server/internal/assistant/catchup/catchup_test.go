@@ -166,3 +166,16 @@ func TestCommitmentIsAnnouncedOnlyWhenItsStatusChanges(t *testing.T) {
 	insider.Put(path, input).RequireSuccess()
 	assert.Equal(t, []string{"Sam Smith (QB) has signed with the Cardinals"}, listTexts(requestCatchUp(server.CreateFan())))
 }
+
+func TestShowOfABlockedHostIsOmitted(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	host, blocker := server.CreateInsider(), server.CreateFan()
+	input := servertest.Body{"title": "Walkthrough", "description": "", "startAt": "2026-10-16T19:00:00Z", "streamUrl": "https://video.example.com/live.m3u8"}
+	host.Post("/shows/"+servertest.Decode[apitypes.Show](host.Post("/shows", input)).ID.String()+"/start", nil).RequireSuccess()
+
+	blocker.Put("/me/blocked-users/"+host.UserID.String(), nil).RequireSuccess()
+
+	assert.Empty(t, requestCatchUp(blocker).Bullets)
+	assert.Equal(t, []string{"Walkthrough"}, listTexts(requestCatchUp(server.CreateFan())))
+}

@@ -99,11 +99,15 @@ func (s *Service) listThreads(ctx context.Context, viewer profile.Profile, since
 	}), err
 }
 
-func (s *Service) listShows(ctx context.Context, _ profile.Profile, since time.Time) ([]event, error) {
+func (s *Service) listShows(ctx context.Context, viewer profile.Profile, since time.Time) ([]event, error) {
+	blockedIDs, err := profile.ListBlockedIDs(s.DB.WithContext(ctx), viewer.ID)
+	if err != nil {
+		return nil, err
+	}
 	listing, err := s.Shows.ListShows(ctx, pagination.Request{})
 	var events []event
 	for _, listed := range slices.Concat(listing.LiveShows, listing.Items) {
-		if !listed.StartAt.After(since) {
+		if !listed.StartAt.After(since) || (listed.Host != nil && slices.Contains(blockedIDs, listed.Host.ID)) {
 			continue
 		}
 		label := "Show replay"
