@@ -16,6 +16,9 @@ import (
 
 const publicThreadCondition = "NOT threads.removed AND NOT threads.hidden"
 
+// timeTBAAllowance extends the noon start_at of a game without a time to the end of its day.
+const timeTBAAllowance = 12 * time.Hour
+
 var forThreadUpdate = clause.Locking{Strength: database.ForUpdate.Strength, Table: clause.Table{Name: "threads"}}
 
 // selectThreads selects threads with their board's columns.
@@ -39,7 +42,8 @@ func selectAvailableListings(db *gorm.DB, viewerID uuid.UUID, now time.Time) *go
 
 // isUpcomingGame is a WHERE condition on games. A listing expires when its game stops meeting it.
 func isUpcomingGame(now time.Time) clause.Expr {
-	return gorm.Expr("(games.status IN ('scheduled', 'postponed') AND games.start_at > ?)", now)
+	return gorm.Expr("(games.status IN ('scheduled', 'postponed') AND (games.start_at > ? OR (games.is_time_tba AND games.start_at > ?)))",
+		now, now.Add(-timeTBAAllowance))
 }
 
 // hasUnexpiredListing is a WHERE condition on threads. A listing also expires with its seller's account.

@@ -211,3 +211,15 @@ func TestARetryReturnsTheSameListing(t *testing.T) {
 	assert.Equal(t, f.thread, servertest.Decode[apitypes.Thread](f.postWithFirstKey(2)))
 	f.postWithFirstKey(3).RequireProblem(http.StatusConflict, "already_posted")
 }
+
+func TestAListingForAGameWithoutATimeExpiresAtMidnight(t *testing.T) {
+	t.Parallel()
+	f := createApprovedListing(t)
+	sportstest.UpdateGame(t, f.server, f.game.ID, func(game *sports.Game) { game.IsTimeTBA = true })
+
+	f.server.SetTime("2026-10-15 23:59")
+	f.assertState(t, "approved")
+
+	f.server.SetTime("2026-10-16 00:00")
+	f.assertState(t, "expired")
+}
