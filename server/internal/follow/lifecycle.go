@@ -13,6 +13,8 @@ const (
 	// resultDisplayDuration is how long a result stays on the lock screen.
 	resultDisplayDuration = 15 * time.Minute
 	endedFollowRetention  = 24 * time.Hour
+	// resultTimeout is how long after its start and its last update a game can still be expected to get a result.
+	resultTimeout = 48 * time.Hour
 )
 
 const createActivitiesQuery = `
@@ -28,6 +30,7 @@ ON CONFLICT DO NOTHING`
 const endFollowsQuery = `
 WITH finished AS (
 	SELECT id FROM games WHERE (status = 'canceled' AND updated_at <= ?) OR finalized_at <= ?
+		OR (status IN ('scheduled', 'live') AND greatest(start_at, updated_at) <= ?)
 ), unwatched AS (
 	DELETE FROM watched_games WHERE game_id IN (SELECT id FROM finished)
 )
@@ -63,7 +66,7 @@ func applyGameChanges(db *gorm.DB, now time.Time) error {
 }
 
 func endFinishedFollows(db *gorm.DB, now time.Time) error {
-	if err := db.Exec(endFollowsQuery, now, now.Add(-resultDisplayDuration), now).Error; err != nil {
+	if err := db.Exec(endFollowsQuery, now, now.Add(-resultDisplayDuration), now.Add(-resultTimeout), now).Error; err != nil {
 		return fmt.Errorf("end follows: %w", err)
 	}
 	if err := db.Exec(endActivitiesQuery).Error; err != nil {

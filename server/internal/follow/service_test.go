@@ -44,6 +44,20 @@ func TestFollowIsPendingThenActiveThenEnded(t *testing.T) {
 	assert.Equal(t, []apitypes.FollowState{"ended"}, f.listStates())
 }
 
+func TestFollowOfAGameWithoutAResultEndsTwoDaysAfterItsStart(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.fan.Put(followPath, nil).RequireSuccess()
+
+	f.SetTime("2026-10-17 11:59")
+	f.RunJobs()
+	assert.Equal(t, []apitypes.FollowState{"pending"}, f.listStates())
+
+	f.SetTime("2026-10-17 12:00")
+	f.RunJobs()
+	assert.Equal(t, []apitypes.FollowState{"ended"}, f.listStates())
+}
+
 func TestConcurrentFollowsCannotExceedFive(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
