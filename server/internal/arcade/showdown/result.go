@@ -39,13 +39,18 @@ func computeScore(answers []apitypes.ShowdownAnswer) (score apitypes.ShowdownSco
 	return score
 }
 
+func hasChosenOption(answers []apitypes.ShowdownAnswer) bool {
+	return slices.ContainsFunc(answers, func(answer apitypes.ShowdownAnswer) bool { return answer.OptionIndex != nil })
+}
+
 func judgeMatch(own participant, opponentAttempts attempts) matchResult {
-	result := matchResult{
-		Outcome: apitypes.ShowdownOutcomeLost, OwnScore: computeScore(own.Attempts.listFinalAnswers()), WasPaired: own.OpponentID != nil,
-	}
-	opponentAnswers := opponentAttempts.listFinalAnswers()
-	if slices.ContainsFunc(opponentAnswers, func(answer apitypes.ShowdownAnswer) bool { return answer.OptionIndex != nil }) {
-		result.Outcome, result.OpponentAnswers = compareScores(result.OwnScore, computeScore(opponentAnswers)), opponentAnswers
+	ownAnswers, opponentAnswers := own.Attempts.listFinalAnswers(), opponentAttempts.listFinalAnswers()
+	result := matchResult{Outcome: apitypes.ShowdownOutcomeLost, OwnScore: computeScore(ownAnswers), WasPaired: own.OpponentID != nil}
+	if hasChosenOption(opponentAnswers) {
+		result.OpponentAnswers = opponentAnswers
+		if hasChosenOption(ownAnswers) {
+			result.Outcome = compareScores(result.OwnScore, computeScore(opponentAnswers))
+		}
 	} else if result.OwnScore.CorrectCount >= soloWinCorrectCount {
 		result.Outcome = apitypes.ShowdownOutcomeWon
 	}

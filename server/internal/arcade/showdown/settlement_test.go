@@ -65,6 +65,17 @@ func TestMidnightDecidesUnfinishedMatches(t *testing.T) {
 	}
 }
 
+func TestAbsentFanDoesNotTieAnOpponentWithNoCorrectAnswer(t *testing.T) {
+	t.Parallel()
+	f := createPairedFixture(t)
+	f.finishRound(f.opponent, 0)
+
+	f.SetTime(nextMidnight)
+	f.RunJobs()
+
+	assert.Equal(t, apitypes.ShowdownRecord{LostCount: 1}, getLobby(f.fan).Record)
+}
+
 func TestConcurrentJobsAfterDowntimePayAnUnpairedWinnerOnce(t *testing.T) {
 	t.Parallel()
 	f := createFixture(t)
