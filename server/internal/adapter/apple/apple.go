@@ -76,6 +76,9 @@ func (c *Client) VerifyIdentityToken(ctx context.Context, identityToken, nonce s
 	_, err := jwt.ParseWithClaims(identityToken, &claims, c.publicKeys.KeyfuncCtx(ctx),
 		jwt.WithValidMethods([]string{jwt.SigningMethodRS256.Name}),
 		jwt.WithIssuer(Issuer), jwt.WithAudience(c.options.BundleID), jwt.WithExpirationRequired())
+	if err != nil && !c.hasPublicKeys(ctx) {
+		return "", fmt.Errorf("no public key has been fetched from /auth/keys: %w", err)
+	}
 	if err != nil {
 		return "", fmt.Errorf("%w: %w", auth.ErrAppleCredentialInvalid, err)
 	}
@@ -84,6 +87,11 @@ func (c *Client) VerifyIdentityToken(ctx context.Context, identityToken, nonce s
 		return "", fmt.Errorf("%w: nonce does not match or subject is empty", auth.ErrAppleCredentialInvalid)
 	}
 	return claims.Subject, nil
+}
+
+func (c *Client) hasPublicKeys(ctx context.Context) bool {
+	keys, err := c.publicKeys.Storage().KeyReadAll(ctx)
+	return err == nil && len(keys) > 0
 }
 
 // ExchangeCode redeems a single-use authorization code for a refresh token.

@@ -62,17 +62,22 @@ func createFixture(t *testing.T) *fixture {
 		assert.NoError(t, request.ParseForm())
 		f.forms.Add(request.PostForm)
 	})
-	server := httptest.NewServer(mux)
+	f.client = createClient(t, mux, clientKey)
+	return f
+}
+
+func createClient(t *testing.T, handler http.Handler, clientKey *ecdsa.PrivateKey) *apple.Client {
+	server := httptest.NewServer(handler)
 	t.Cleanup(server.Close)
 
 	keyBytes, err := x509.MarshalPKCS8PrivateKey(clientKey)
 	require.NoError(t, err)
-	f.client, err = apple.NewClient(t.Context(), apple.Options{
+	client, err := apple.NewClient(t.Context(), apple.Options{
 		BaseURL: server.URL, BundleID: bundleID, TeamID: "TEAM", KeyID: "KEY",
 		PrivateKeyPEM: string(pem.EncodeToMemory(&pem.Block{Type: "PRIVATE KEY", Bytes: keyBytes})),
 	})
 	require.NoError(t, err)
-	return f
+	return client
 }
 
 func signIdentityToken(t *testing.T, key *rsa.PrivateKey, overrides jwt.MapClaims) string {
@@ -112,6 +117,17 @@ func TestInvalidIdentityTokenIsRefused(t *testing.T) {
 		_, err := f.client.VerifyIdentityToken(t.Context(), token, rawNonce)
 		assert.ErrorIs(t, err, auth.ErrAppleCredentialInvalid, name)
 	}
+}
+
+func TestKeyOutageIsNotAnInvalidCredential(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+	client := createClient(t, http.NotFoundHandler(), f.clientKey)
+
+	_, err := client.VerifyIdentityToken(t.Context(), signIdentityToken(t, f.signingKey, nil), rawNonce)
+
+	require.Error(t, err)
+	assert.NotErrorIs(t, err, auth.ErrAppleCredentialInvalid)
 }
 
 func TestCodeIsExchangedForARefreshToken(t *testing.T) {
