@@ -17,6 +17,7 @@ CREATE TABLE insider_items (
     duration_sec integer CHECK (duration_sec > 0),
     idempotency_key text,
     published boolean NOT NULL,
+    unpublished_by_moderator boolean NOT NULL DEFAULT false,
     published_at timestamptz NOT NULL,
     edited_at timestamptz,
     UNIQUE (author_id, idempotency_key)

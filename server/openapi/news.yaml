@@ -1,3 +1,4 @@
+x-problem-codes: [unpublished_by_moderator]
 paths:
   /insider-items:
     get:

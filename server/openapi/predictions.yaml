@@ -1,4 +1,4 @@
-x-problem-codes: [prediction_changed, prediction_not_editable]
+x-problem-codes: [own_prediction, prediction_changed, prediction_not_editable]
 paths:
   /arcade/predictions:
     get:

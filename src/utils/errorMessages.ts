@@ -42,6 +42,7 @@ export const errorMessages: Record<ErrorCode, string> = {
   opponent_unavailable: "That fan isn't available today. Try someone else.",
   options_duplicate: 'Two of the options are the same.',
   out_of_stock: 'The last one just went. No coins were taken.',
+  own_prediction: 'You answered this question, so another staff member has to resolve it.',
   own_redemption: 'Another moderator has to handle your own request.',
   payload_too_large: "That's too large to send.",
   photo_too_large: 'That photo is too large. Pick one under 15 MB and 50 megapixels.',
@@ -69,5 +70,6 @@ export const errorMessages: Record<ErrorCode, string> = {
   transaction_invalid: "We couldn't verify that purchase with the App Store.",
   unauthenticated: 'Sign in again to continue.',
   unknown_word: 'Not in our dictionary',
+  unpublished_by_moderator: 'A moderator took this down, so only a moderator can republish it.',
   void_window_closed: 'Only questions from the last seven days can be voided.',
 };

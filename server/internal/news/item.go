@@ -41,6 +41,8 @@ type insiderItem struct {
 	Published      bool
 	PublishedAt    time.Time
 	EditedAt       *time.Time
+	// UnpublishedByModerator keeps the author from republishing.
+	UnpublishedByModerator bool
 }
 
 // GetItemPath returns the deep link of an item.

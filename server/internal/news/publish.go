@@ -108,6 +108,10 @@ func (s *Service) SetPublished(ctx context.Context, user profile.Profile, itemID
 		if row.Published == isPublished {
 			return nil
 		}
+		isModerator := user.Role == apitypes.RoleModerator
+		if row.UnpublishedByModerator && !isModerator {
+			return problem.Forbidden("unpublished_by_moderator", "only a moderator can republish insider item %s", itemID)
+		}
 		actionKind := "unpublishInsiderItem"
 		if isPublished {
 			if err := user.RequireUnmuted(s.clock.Now()); err != nil {
@@ -115,8 +119,8 @@ func (s *Service) SetPublished(ctx context.Context, user profile.Profile, itemID
 			}
 			actionKind = "republishInsiderItem"
 		}
-		row.Published = isPublished
-		if user.Role != apitypes.RoleModerator {
+		row.Published, row.UnpublishedByModerator = isPublished, isModerator && !isPublished
+		if !isModerator {
 			return nil
 		}
 		return moderatorlog.RecordAction(tx, user.ID, moderatorlog.Action{

@@ -185,6 +185,31 @@ func TestModeratorsUnpublishingIsRecorded(t *testing.T) {
 	assert.Equal(t, "unpublishInsiderItem", action.Kind)
 }
 
+func TestAuthorCannotRepublishWhatAModeratorUnpublished(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	insider := server.CreateInsider()
+	path := getItemURL(publishItem(insider, nil)) + "/publication"
+
+	server.CreateModerator().Delete(path).RequireSuccess()
+
+	insider.Delete(path).RequireSuccess()
+	insider.Put(path, nil).RequireProblem(http.StatusForbidden, "unpublished_by_moderator")
+}
+
+func TestAuthorManagesAnItemAgainAfterAModeratorRepublishesIt(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	insider, moderator := server.CreateInsider(), server.CreateModerator()
+	path := getItemURL(publishItem(insider, nil)) + "/publication"
+	moderator.Delete(path).RequireSuccess()
+
+	moderator.Put(path, nil).RequireSuccess()
+
+	insider.Delete(path).RequireSuccess()
+	insider.Put(path, nil).RequireSuccess()
+}
+
 func TestDeleteItemsOfKeepsOtherAuthorsItems(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)

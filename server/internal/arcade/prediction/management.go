@@ -15,6 +15,7 @@ import (
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/moderatorlog"
 	"redcrest/server/internal/problem"
+	"redcrest/server/internal/profile"
 	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/sports"
 )
@@ -108,6 +109,9 @@ func (s *Service) DeletePrediction(ctx context.Context, staffID uuid.UUID, gameI
 // Awards and corrections count on the day of the first resolution.
 func (s *Service) ResolvePrediction(ctx context.Context, staffID uuid.UUID, gameID string, input apitypes.PredictionOptionInput) error {
 	return s.store.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := requireNoOwnAnswer(tx, staffID, gameID); err != nil {
+			return err
+		}
 		return s.store.ReviseAnswer(tx, gameID, func(game *arcadeGame) (bool, error) {
 			if err := game.Payload.validateOption(input); err != nil || game.Answer.isCorrect(input.OptionIndex) {
 				return false, err
@@ -124,6 +128,21 @@ func (s *Service) ResolvePrediction(ctx context.Context, staffID uuid.UUID, game
 			return true, moderatorlog.RecordAction(tx, staffID, moderatorlog.Action{Kind: "resolvePrediction", TargetID: gameID, Detail: detail})
 		})
 	})
+}
+
+// requireNoOwnAnswer keeps staff from paying themselves. The profile lock serializes it with their moves.
+func requireNoOwnAnswer(tx *gorm.DB, staffID uuid.UUID, gameID string) error {
+	if _, err := profile.LockSignedIn(tx, staffID); err != nil {
+		return err
+	}
+	var answerCount int64
+	if err := tx.Table("arcade_entries").Where("game_id = ? AND user_id = ?", gameID, staffID).Count(&answerCount).Error; err != nil {
+		return fmt.Errorf("read answer of user %s to prediction %s: %w", staffID, gameID, err)
+	}
+	if answerCount > 0 {
+		return problem.Forbidden("own_prediction", "user %s answered prediction %s", staffID, gameID)
+	}
+	return nil
 }
 
 func (s *Service) lockEditableGame(tx *gorm.DB, gameID string) (arcadeGame, error) {

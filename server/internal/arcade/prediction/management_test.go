@@ -109,3 +109,13 @@ func TestAnsweredOrResolvedPredictionIsNotEditable(t *testing.T) {
 		})
 	}
 }
+
+func TestOnlyStaffWithoutAnAnswerResolveAPrediction(t *testing.T) {
+	t.Parallel()
+	f := createFixture(t)
+
+	f.putAnswer(f.staff, 0).RequireSuccess()
+
+	f.putResolution(f.staff, 0).RequireProblem(http.StatusForbidden, "own_prediction")
+	f.putResolution(f.CreateModerator(), 0).RequireSuccess()
+}
