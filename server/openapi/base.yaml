@@ -52,6 +52,7 @@ components:
       type: string
       enum:
         [
+          already_created,
           forbidden,
           internal_error,
           invalid_request,

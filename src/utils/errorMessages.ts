@@ -3,6 +3,7 @@ import type { ErrorCode } from '../api/ApiError';
 /** Each error code in a fan's words. */
 export const errorMessages: Record<ErrorCode, string> = {
   already_answered: 'You already answered that one.',
+  already_created: 'An earlier version of this already went through. Go back and edit that one.',
   already_in_showdown: 'You already have a showdown today.',
   already_posted: 'An earlier version of this already went through. Send again to post this one too.',
   already_reported: 'You reported this before, and a moderator has reviewed it.',

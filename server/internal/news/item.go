@@ -2,6 +2,7 @@
 package news
 
 import (
+	"reflect"
 	"regexp"
 	"strings"
 	"time"
@@ -71,6 +72,11 @@ func (i *insiderItem) applyInput(input apitypes.InsiderItemInput) error {
 	i.SportID, i.Tag, i.Premium = input.SportID, input.Tag, input.Premium
 	i.CoverMediaID, i.MediaURL, i.DurationSec = input.CoverMediaID, input.MediaURL, input.DurationSec
 	return nil
+}
+
+func (i *insiderItem) matchesInput(input apitypes.InsiderItemInput) bool {
+	repeated := *i
+	return repeated.applyInput(input) == nil && reflect.DeepEqual(&repeated, i)
 }
 
 func (i *insiderItem) isAuthor(user profile.Profile) bool {

@@ -34,7 +34,8 @@ var notificationTitles = map[apitypes.InsiderItemKind]string{
 	apitypes.InsiderItemKindVideo:   "New video",
 }
 
-// CreateItem publishes an item and notifies fans of its title. A repeated idempotencyKey returns the first item.
+// CreateItem publishes an item and notifies fans of its title.
+// A repeated idempotencyKey returns the first item, or a 409 problem if input differs.
 func (s *Service) CreateItem(ctx context.Context, author profile.Profile, input apitypes.InsiderItemInput, idempotencyKey *string) (apitypes.InsiderItem, error) {
 	if err := s.limiter.CountEvent(ctx, publishRule, author.ID.String()); err != nil {
 		return apitypes.InsiderItem{}, err
@@ -62,6 +63,9 @@ func (s *Service) CreateItem(ctx context.Context, author profile.Profile, input 
 		if result.RowsAffected == 0 {
 			query := tx.Where("author_id = ? AND idempotency_key = ?", author.ID, idempotencyKey)
 			row, err = database.TakeRow[insiderItem](query, "insider item", "of the idempotency key")
+			if err == nil && !row.matchesInput(input) {
+				return problem.AlreadyCreated("insider item", row.ID)
+			}
 			return err
 		}
 		if err := s.attachCover(tx, author.ID, row.CoverMediaID); err != nil {

@@ -70,6 +70,14 @@ func TestConcurrentRequestsWithOneIdempotencyKeyPublishOnce(t *testing.T) {
 	assert.Len(t, readPage(insider, "/insider-items").Items, 1)
 }
 
+func TestIdempotencyKeyWithOtherContentIsRefused(t *testing.T) {
+	t.Parallel()
+	insider := servertest.New(t).CreateInsider().WithHeader("Idempotency-Key", "key-1")
+	insider.Post("/insider-items", buildInput(nil)).RequireSuccess()
+
+	insider.Post("/insider-items", buildInput(servertest.Body{"premium": true})).RequireProblem(http.StatusConflict, "already_created")
+}
+
 func TestInvalidInputIsRefused(t *testing.T) {
 	t.Parallel()
 	insider := servertest.New(t, mediatest.WithStore(t)).CreateInsider()

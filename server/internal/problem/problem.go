@@ -48,6 +48,11 @@ func Conflict(code apitypes.ProblemCode, format string, args ...any) error {
 	return New(http.StatusConflict, code, format, args...)
 }
 
+// AlreadyCreated refuses an Idempotency-Key that created the resource with other content.
+func AlreadyCreated(resourceName string, id any) error {
+	return Conflict("already_created", "Idempotency-Key belongs to %s %v, whose content differs", resourceName, id)
+}
+
 // TooManyRequests returns a 429.
 func TooManyRequests(code apitypes.ProblemCode, format string, args ...any) error {
 	return New(http.StatusTooManyRequests, code, format, args...)

@@ -16,7 +16,7 @@ import (
 	"redcrest/server/internal/profile"
 )
 
-// CreateProspect adds a prospect. A repeated idempotencyKey returns the prospect that it first added.
+// CreateProspect adds a prospect. A repeated idempotencyKey returns the first prospect, or a 409 problem if input differs.
 func (s *Service) CreateProspect(ctx context.Context, editor profile.Profile, input apitypes.ProspectInput, idempotencyKey *string) (apitypes.Prospect, error) {
 	db := s.db.WithContext(ctx)
 	prospect := Prospect{ID: database.NewID(), ProspectInput: input, CreatorID: &editor.ID, IdempotencyKey: idempotencyKey, StatusChangedAt: s.clock.Now()}
@@ -26,6 +26,9 @@ func (s *Service) CreateProspect(ctx context.Context, editor profile.Profile, in
 	}
 	if result.RowsAffected == 0 {
 		first, err := database.TakeRow[Prospect](db.Where("creator_id = ? AND idempotency_key = ?", editor.ID, idempotencyKey), "prospect", input.Name)
+		if err == nil && first.ProspectInput != input {
+			err = problem.AlreadyCreated("prospect", first.ID)
+		}
 		return s.presentProspect(editor, first), err
 	}
 	return s.presentProspect(editor, prospect), nil

@@ -155,6 +155,14 @@ func TestRepeatedIdempotencyKeyAddsOneProspect(t *testing.T) {
 	assert.Len(t, getPage(insider, "").Items, 1)
 }
 
+func TestIdempotencyKeyWithOtherContentIsRefused(t *testing.T) {
+	t.Parallel()
+	insider := servertest.New(t).CreateInsider().WithHeader("Idempotency-Key", "key-1")
+	insider.Post("/prospects", buildInput(nil)).RequireSuccess()
+
+	insider.Post("/prospects", buildInput(servertest.Body{"stars": 5})).RequireProblem(http.StatusConflict, "already_created")
+}
+
 func TestDeletedProspectLeavesTheBoard(t *testing.T) {
 	t.Parallel()
 	insider := servertest.New(t).CreateInsider()

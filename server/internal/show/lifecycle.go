@@ -25,7 +25,7 @@ const pastStartAllowance = 15 * time.Minute
 
 var scheduleRule = ratelimit.Rule{Name: "show-schedule", Count: 60, Period: time.Hour}
 
-// ScheduleShow creates a show hosted by the viewer. A repeated idempotencyKey returns the first show.
+// ScheduleShow creates a show hosted by the viewer. A repeated idempotencyKey returns the first show, or a 409 problem if input differs.
 func (s *Service) ScheduleShow(ctx context.Context, viewer profile.Profile, input apitypes.ShowInput, idempotencyKey *string) (apitypes.Show, error) {
 	if err := s.limiter.CountEvent(ctx, scheduleRule, viewer.ID.String()); err != nil {
 		return apitypes.Show{}, err
@@ -44,6 +44,9 @@ func (s *Service) ScheduleShow(ctx context.Context, viewer profile.Profile, inpu
 		query := db.Where("host_id = ? AND idempotency_key = ?", viewer.ID, idempotencyKey)
 		if row, err = database.TakeRow[Show](query, "show of host", viewer.ID); err != nil {
 			return apitypes.Show{}, err
+		}
+		if !row.matchesInput(input) {
+			return apitypes.Show{}, problem.AlreadyCreated("show", row.ID)
 		}
 	}
 	return s.GetShow(ctx, viewer, row.ID)
@@ -152,4 +155,9 @@ func (s *Service) applyInput(db *gorm.DB, viewer profile.Profile, row *Show, inp
 	}
 	row.Title, row.Description, row.StreamURL = input.Title, input.Description, input.StreamURL
 	return textfilter.CheckText(db, input.Title, input.Description)
+}
+
+func (row Show) matchesInput(input apitypes.ShowInput) bool {
+	return row.Title == input.Title && row.Description == input.Description && row.StreamURL == input.StreamURL &&
+		row.StartAt.Equal(input.StartAt.Truncate(time.Microsecond))
 }

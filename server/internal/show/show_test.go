@@ -149,6 +149,14 @@ func TestSchedulingHonorsIdempotencyKey(t *testing.T) {
 	assert.Equal(t, first, second)
 }
 
+func TestIdempotencyKeyWithOtherContentIsRefused(t *testing.T) {
+	t.Parallel()
+	insider := servertest.New(t).CreateInsider().WithHeader("Idempotency-Key", "key-1")
+	insider.Post("/shows", buildShowInput(nil)).RequireSuccess()
+
+	insider.Post("/shows", buildShowInput(servertest.Body{"startAt": "2026-10-16T20:00:00Z"})).RequireProblem(http.StatusConflict, "already_created")
+}
+
 func TestFansAndOtherInsidersCannotChangeShow(t *testing.T) {
 	t.Parallel()
 	f := scheduleShow(servertest.New(t), nil)

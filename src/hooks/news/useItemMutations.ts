@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useState } from 'react';
 import type { InsiderItem, InsiderItemInput } from '../../api/schema';
 import { createIdempotencyKey } from '../../utils/createIdempotencyKey';
 import { getQueryKey, useApi, useInvalidateQueries } from '../api';
@@ -21,17 +21,10 @@ function useItemMutation<Variables>(mutationFn: (variables: Variables) => Promis
 /** `deleteDraft` runs after a success even when the composer has closed meanwhile. */
 export function usePublishItem(uploads: AttachmentUploads, deleteDraft: () => Promise<void>) {
   const api = useApi();
-  const lastAttempt = useRef({ json: '', idempotencyKey: '' });
+  const [idempotencyKey] = useState(createIdempotencyKey);
 
   function postItem(body: InsiderItemInput) {
-    // Only an unchanged retry repeats the key: the server would answer edited content with the first item.
-    const json = JSON.stringify(body);
-    if (json !== lastAttempt.current.json)
-      lastAttempt.current = { json, idempotencyKey: createIdempotencyKey() };
-    return api.post('/insider-items', {
-      body,
-      header: { 'Idempotency-Key': lastAttempt.current.idempotencyKey },
-    });
+    return api.post('/insider-items', { body, header: { 'Idempotency-Key': idempotencyKey } });
   }
 
   return useItemMutation(async (values: ItemFormValues) => {

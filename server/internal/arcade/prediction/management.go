@@ -3,6 +3,7 @@ package prediction
 import (
 	"context"
 	"fmt"
+	"reflect"
 	"slices"
 	"strings"
 	"time"
@@ -48,7 +49,7 @@ func (s *Service) ListManagedPredictions(ctx context.Context) (list apitypes.Man
 	return list, nil
 }
 
-// CreatePrediction opens a prediction. A repeated idempotency key returns the first one.
+// CreatePrediction opens a prediction. A repeated idempotency key returns the first one, or a 409 problem if input differs.
 func (s *Service) CreatePrediction(ctx context.Context, staffID uuid.UUID, idempotencyKey *string, input apitypes.PredictionInput) (apitypes.Prediction, error) {
 	id := database.NewID()
 	if idempotencyKey != nil {
@@ -60,7 +61,10 @@ func (s *Service) CreatePrediction(ctx context.Context, staffID uuid.UUID, idemp
 			return arcadeGame{}, err
 		}
 		if existing, err := s.store.GetGame(tx, gameID); !problem.HasCode(err, "not_found") {
-			return existing, err
+			if err != nil {
+				return existing, err
+			}
+			return existing, requireSameInput(tx, existing, input)
 		}
 		game := arcadeGame{ID: gameID, Kind: apitypes.ArcadeGameKindPrediction, CountsOn: s.store.Clock.DateOf(now), OpensAt: now}
 		if err := applyInput(tx, &game, input, now); err != nil {
@@ -155,6 +159,17 @@ func (s *Service) lockEditableGame(tx *gorm.DB, gameID string) (arcadeGame, erro
 		return game, problem.Conflict("prediction_not_editable", "prediction %s has answers or a result", gameID)
 	}
 	return game, err
+}
+
+func requireSameInput(tx *gorm.DB, stored arcadeGame, input apitypes.PredictionInput) error {
+	var repeated arcadeGame
+	if err := applyInput(tx, &repeated, input, stored.OpensAt); err != nil {
+		return err
+	}
+	if !reflect.DeepEqual(repeated.Payload, stored.Payload) || !stored.LocksAt.Equal(repeated.LocksAt.Truncate(time.Microsecond)) {
+		return problem.AlreadyCreated("prediction", stored.ID)
+	}
+	return nil
 }
 
 // applyInput validates input and makes it the game's next revision.

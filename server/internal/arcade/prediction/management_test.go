@@ -46,6 +46,18 @@ func TestRepeatedCreationWithOneKeyCreatesOnePrediction(t *testing.T) {
 	assert.Len(t, listManagedPredictions(staff), 1)
 }
 
+func TestIdempotencyKeyWithOtherContentIsRefused(t *testing.T) {
+	t.Parallel()
+	insider := servertest.New(t).CreateInsider().WithHeader("Idempotency-Key", "key-1")
+	insider.Post("/managed-predictions", buildInput()).RequireSuccess()
+
+	for _, changedFields := range []servertest.Body{{"options": buildOptions("Yes", "No")}, {"locksAt": "2026-10-18T16:00:00Z"}} {
+		input := buildInput()
+		maps.Copy(input, changedFields)
+		insider.Post("/managed-predictions", input).RequireProblem(http.StatusConflict, "already_created")
+	}
+}
+
 func TestInvalidPredictionIsRefused(t *testing.T) {
 	t.Parallel()
 	staff := servertest.New(t).CreateInsider()
