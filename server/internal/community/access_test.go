@@ -100,15 +100,14 @@ func TestABlockedUsersThreadIsAbsentForTheBlockerAlone(t *testing.T) {
 	assert.Equal(t, []string{"Hot take"}, listTitles(server.CreateFan(), freeBoardID))
 }
 
-func TestRestoringClearsHiddenAndRemoved(t *testing.T) {
+func TestUnhidingStoresHiddenAsFalse(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
 	fan := server.CreateFan()
 	thread := createThread(fan, freeBoardID, "Reported")
 	moderatePost(t, server, thread.ID, community.HidePost)
-	moderatePost(t, server, thread.ID, community.RemovePost)
 
-	moderatePost(t, server, thread.ID, community.RestorePost)
+	moderatePost(t, server, thread.ID, community.UnhidePost)
 
 	assert.Equal(t, []string{"Reported"}, listTitles(fan, freeBoardID))
 }

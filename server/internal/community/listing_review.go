@@ -16,8 +16,8 @@ import (
 	"redcrest/server/internal/profile"
 )
 
-// CountPendingListings returns the number of listings that await review.
-func CountPendingListings(db *gorm.DB, now time.Time) (int, error) {
+// countPendingListings returns the number of listings that await review.
+func countPendingListings(db *gorm.DB, now time.Time) (int, error) {
 	var pendingCount int64
 	if err := selectPendingListings(db, now).Count(&pendingCount).Error; err != nil {
 		return 0, fmt.Errorf("count pending listings: %w", err)
@@ -39,7 +39,7 @@ func (s *Service) ListPendingListings(ctx context.Context, moderator profile.Pro
 	if result.Items, err = s.buildThreadViews(db, moderator.ID, threads); err != nil {
 		return result, err
 	}
-	result.TotalCount, err = CountPendingListings(db, now)
+	result.TotalCount, err = countPendingListings(db, now)
 	return result, err
 }
 

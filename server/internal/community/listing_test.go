@@ -173,7 +173,7 @@ func TestTheExchangeOmitsBlockedHiddenAndOwnerlessListings(t *testing.T) {
 	moderatePost(t, f.server, f.thread.ID, community.HidePost)
 	assert.Empty(t, listThreads(f.moderator, "/ticket-listings"))
 
-	moderatePost(t, f.server, f.thread.ID, community.RestorePost)
+	moderatePost(t, f.server, f.thread.ID, community.UnhidePost)
 	deleteProfile(t, f.server, f.seller)
 	assert.Empty(t, listThreads(f.moderator, "/ticket-listings"))
 }

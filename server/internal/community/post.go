@@ -92,10 +92,15 @@ func HidePost(tx *gorm.DB, post Post) error {
 	return updateModeratedThread(tx, post, map[string]any{"hidden": true})
 }
 
+// UnhidePost undoes HidePost.
+func UnhidePost(tx *gorm.DB, post Post) error {
+	return updateModeratedThread(tx, post, map[string]any{"hidden": false})
+}
+
 // RemovePost takes the post away from everyone. Its attachments are deleted, so that their signed URLs stop working.
 func RemovePost(tx *gorm.DB, post Post) error {
 	if post.Kind == PostKindReply {
-		return setReplyRemoved(tx, reply{ID: post.ID, ThreadID: post.ThreadID}, true)
+		return markReplyRemoved(tx, reply{ID: post.ID, ThreadID: post.ThreadID})
 	}
 	// The author may have changed the attachments since post was read.
 	current, err := lockThread(tx, post.ID)
@@ -106,14 +111,6 @@ func RemovePost(tx *gorm.DB, post Post) error {
 		return err
 	}
 	return updateModeratedThread(tx, post, map[string]any{"removed": true, "media_ids": "[]"})
-}
-
-// RestorePost undoes HidePost and RemovePost, except for the deletion of attachments.
-func RestorePost(tx *gorm.DB, post Post) error {
-	if post.Kind == PostKindReply {
-		return setReplyRemoved(tx, reply{ID: post.ID, ThreadID: post.ThreadID}, false)
-	}
-	return updateModeratedThread(tx, post, map[string]any{"hidden": false, "removed": false})
 }
 
 func updateModeratedThread(tx *gorm.DB, post Post, columns map[string]any) error {

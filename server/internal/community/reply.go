@@ -147,7 +147,7 @@ func (s *Service) DeleteReply(ctx context.Context, author profile.Profile, reply
 		if err := requireAuthor(author, replyID, deleted.AuthorID); err != nil {
 			return err
 		}
-		if err := setReplyRemoved(tx, deleted, true); err != nil {
+		if err := markReplyRemoved(tx, deleted); err != nil {
 			return err
 		}
 		if err := tx.Delete(&deleted).Error; err != nil {
@@ -157,21 +157,17 @@ func (s *Service) DeleteReply(ctx context.Context, author profile.Profile, reply
 	})
 }
 
-// setReplyRemoved writes the flag, and adjusts the thread's reply count when the flag changed.
-func setReplyRemoved(tx *gorm.DB, target reply, isRemoved bool) error {
+// markReplyRemoved sets the flag, and lowers the thread's reply count when the flag changed.
+func markReplyRemoved(tx *gorm.DB, target reply) error {
 	parent, err := lockThread(tx, target.ThreadID)
 	if err != nil {
 		return err
 	}
-	update := tx.Model(&target).Where("removed <> ?", isRemoved).Update("removed", isRemoved)
+	update := tx.Model(&target).Where("NOT removed").Update("removed", true)
 	if update.Error != nil {
-		return fmt.Errorf("set removed of reply %s to %t: %w", target.ID, isRemoved, update.Error)
+		return fmt.Errorf("mark reply %s as removed: %w", target.ID, update.Error)
 	}
-	countChange := int(update.RowsAffected)
-	if isRemoved {
-		countChange = -countChange
-	}
-	if err := tx.Model(&parent).Update("reply_count", parent.ReplyCount+countChange).Error; err != nil {
+	if err := tx.Model(&parent).Update("reply_count", parent.ReplyCount-int(update.RowsAffected)).Error; err != nil {
 		return fmt.Errorf("update reply count of thread %s: %w", parent.ID, err)
 	}
 	return nil

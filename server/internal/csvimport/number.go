@@ -62,14 +62,6 @@ func (r *Row) ReadOptionalInteger(column string, minimum, maximum int) *int {
 	return new(r.ReadInteger(column, minimum, maximum))
 }
 
-// ReadOptionalDecimal is ReadDecimal with nil for a blank cell.
-func (r *Row) ReadOptionalDecimal(column string, minimum, maximum float64) *float64 {
-	if !r.Has(column) {
-		return nil
-	}
-	return new(r.ReadDecimal(column, minimum, maximum))
-}
-
 func parseNumber(text string, delimiter rune) (float64, error) {
 	text = strings.Replace(text, "\u2212", "-", 1)
 	hasDecimalPoint, hasDecimalComma := decimalPointPattern.MatchString(text), decimalCommaPattern.MatchString(text)

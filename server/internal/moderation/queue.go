@@ -76,7 +76,7 @@ func (s *Service) loadContentViews(db *gorm.DB, targetIDs []uuid.UUID) (map[uuid
 	}
 	authorIDs := sliceutil.Map(targets, func(found target) *uuid.UUID { return found.authorID })
 	var authors []profile.Profile
-	if err := db.Where("id = ANY(?)", database.Array(omitNullIDs(authorIDs))).Find(&authors).Error; err != nil {
+	if err := db.Where("id = ANY(?)", database.Array(sliceutil.OmitNil(authorIDs...))).Find(&authors).Error; err != nil {
 		return nil, fmt.Errorf("read authors of %d targets: %w", len(targets), err)
 	}
 	authorsByID := sliceutil.IndexBy(authors, func(author profile.Profile) uuid.UUID { return author.ID })

@@ -26,7 +26,7 @@ var removalActionKinds = map[apitypes.ReportTargetKind]string{
 func (s *Service) ApproveContent(ctx context.Context, moderatorID, targetID uuid.UUID) error {
 	return s.reviewTarget(ctx, targetID, func(tx *gorm.DB, approved target) error {
 		if approved.isHidden() {
-			if err := community.RestorePost(tx, *approved.post); err != nil {
+			if err := community.UnhidePost(tx, *approved.post); err != nil {
 				return err
 			}
 		}

@@ -11,6 +11,7 @@ import (
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
 	"redcrest/server/internal/show"
+	"redcrest/server/internal/sliceutil"
 )
 
 // Service takes reports from fans and serves the moderators' tools.
@@ -24,14 +25,5 @@ type Service struct {
 }
 
 func (s *Service) loadUsers(db *gorm.DB, nullableIDs []*uuid.UUID) (profile.Summaries, error) {
-	return profile.LoadSummaries(db, omitNullIDs(nullableIDs), s.Clock.Now())
-}
-
-func omitNullIDs(nullableIDs []*uuid.UUID) (ids []uuid.UUID) {
-	for _, id := range nullableIDs {
-		if id != nil {
-			ids = append(ids, *id)
-		}
-	}
-	return ids
+	return profile.LoadSummaries(db, sliceutil.OmitNil(nullableIDs...), s.Clock.Now())
 }
