@@ -22,6 +22,15 @@ CREATE INDEX ON reports (fan_photo_id) WHERE fan_photo_id IS NOT NULL;
 CREATE INDEX ON reports (reporter_id);
 CREATE INDEX ON reports (target_id, created_at) WHERE state = 'open';
 
+-- The text as it was reported. It is deleted with its author's account, and the report stays.
+CREATE TABLE report_snapshots (
+    report_id uuid PRIMARY KEY REFERENCES reports ON DELETE CASCADE,
+    author_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+    title text NOT NULL,
+    body text NOT NULL
+);
+CREATE INDEX ON report_snapshots (author_id);
+
 CREATE INDEX ON profiles (muted_until, id) WHERE muted_until IS NOT NULL;
 CREATE INDEX ON moderator_actions (moderator_id);
 CREATE INDEX ON moderator_actions (target_user_id);

@@ -84,12 +84,17 @@ func (s *Service) loadContentViews(db *gorm.DB, targetIDs []uuid.UUID) (map[uuid
 	if err != nil {
 		return nil, err
 	}
+	snapshots, err := loadSnapshots(db, targetIDs)
+	if err != nil {
+		return nil, err
+	}
 
 	views, now := make(map[uuid.UUID]apitypes.ReportedContent, len(targets)), s.Clock.Now()
 	for _, found := range targets {
+		title, body := formatReportedText(snapshots[found.id], found)
 		view := apitypes.ReportedContent{
-			TargetID: found.id, Kind: found.kind, Location: found.location, ShowID: found.showID, Title: found.title,
-			Body: found.body, Media: uploads.List(found.mediaIDs), IsHidden: found.isHidden(), CreatedAt: found.createdAt,
+			TargetID: found.id, Kind: found.kind, Location: found.location, ShowID: found.showID, Title: title,
+			Body: body, Media: uploads.List(found.mediaIDs), IsHidden: found.isHidden(), CreatedAt: found.createdAt,
 		}
 		if found.post != nil {
 			view.ThreadID = &found.post.ThreadID

@@ -76,7 +76,7 @@ func (s *Service) storeReport(tx *gorm.DB, reporter profile.Profile, input apity
 	if err != nil {
 		return report{}, fmt.Errorf("create report on %s: %w", input.TargetID, err)
 	}
-	return created, nil
+	return created, saveSnapshot(tx, created.ID, reported)
 }
 
 func (s *Service) getReportableTarget(db *gorm.DB, reporter profile.Profile, targetID uuid.UUID) (target, error) {
