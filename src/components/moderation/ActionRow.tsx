@@ -1,8 +1,10 @@
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { FootballIcon } from 'phosphor-react-native/src/icons/Football';
 import { GameControllerIcon } from 'phosphor-react-native/src/icons/GameController';
 import { GavelIcon } from 'phosphor-react-native/src/icons/Gavel';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { ShootingStarIcon } from 'phosphor-react-native/src/icons/ShootingStar';
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
@@ -30,6 +32,7 @@ const reward = { icon: GiftIcon, color: 'coin' } as const;
 const show = { icon: BroadcastIcon, color: 'blue' } as const;
 const arcade = { icon: GameControllerIcon, color: 'violet' } as const;
 const prediction = { icon: ShootingStarIcon, color: 'pink' } as const;
+const score = { icon: FootballIcon, color: 'orange' } as const;
 
 const descriptions: Record<string, ActionDescription> = {
   dismissReports: { ...approval, phrase: "dismissed the reports on {user}'s post" },
@@ -53,6 +56,10 @@ const descriptions: Record<string, ActionDescription> = {
   restoreReward: { ...reward, phrase: 'returned a reward to the catalog' },
   unpublishInsiderItem: { ...removal, phrase: "unpublished {user}'s story" },
   republishInsiderItem: { ...approval, phrase: "republished {user}'s story" },
+  overrideGame: { ...score, phrase: "set a game's score or status" },
+  releaseGame: { ...score, phrase: 'returned a game to the score feed' },
+  editProspect: { icon: PencilSimpleIcon, color: 'blue', phrase: 'edited a prospect' },
+  deleteProspect: { ...removal, phrase: 'deleted a prospect' },
   editShow: { ...show, phrase: "edited {user}'s show" },
   cancelShow: { ...show, phrase: "canceled {user}'s show" },
   startShow: { ...show, phrase: "started {user}'s show" },
