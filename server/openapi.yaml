@@ -3566,6 +3566,7 @@ components:
       type: string
       enum:
         - already_answered
+        - already_created
         - already_in_showdown
         - already_posted
         - already_reported
@@ -3604,6 +3605,7 @@ components:
         - opponent_unavailable
         - options_duplicate
         - out_of_stock
+        - own_prediction
         - own_redemption
         - payload_too_large
         - photo_too_large
@@ -3630,6 +3632,7 @@ components:
         - transaction_invalid
         - unauthenticated
         - unknown_word
+        - unpublished_by_moderator
         - void_window_closed
     ContactDetails:
       type: object

@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"redcrest/server/dev/fake"
-	"redcrest/server/internal/adapter/appstore"
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/billing"
 	"redcrest/server/internal/media/mediatest"
@@ -45,7 +44,7 @@ func (s *scenario) createAccountValue(name string) any {
 		purchase := fake.BuildStoreTransaction(billing.MonthlyProductID, s.owner.UserID, s.server.Clock.Now())
 		return s.appStore.SignPayload(purchase)
 	case "signedPayload":
-		return s.appStore.SignNotification(appstore.Notification{SignedDate: appstore.NewTimestamp(s.server.Clock.Now())})
+		return s.appStore.SignNotification(billing.Notification{SignedDate: billing.NewTimestamp(s.server.Clock.Now())})
 	default:
 		return nil
 	}
