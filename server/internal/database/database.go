@@ -10,6 +10,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgconn/ctxwatch"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
@@ -21,7 +23,11 @@ import (
 	"redcrest/server/internal/sliceutil"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// Interrupting a query closes its connection, so the query of an abandoned request gets this long to finish.
+	cancellationDelay = 100 * time.Millisecond
+)
 
 // ForUpdate locks the selected rows until the transaction ends, without blocking foreign key checks.
 var ForUpdate = clause.Locking{Strength: "NO KEY UPDATE"}
@@ -36,6 +42,9 @@ func Open(url string, poolSize int, getNow func() time.Time) (*gorm.DB, error) {
 		return nil, fmt.Errorf("parse database URL: %w", err)
 	}
 	config.ConnectTimeout = connectTimeout
+	config.BuildContextWatcherHandler = func(connection *pgconn.PgConn) ctxwatch.Handler {
+		return &pgconn.DeadlineContextWatcherHandler{Conn: connection.Conn(), DeadlineDelay: cancellationDelay}
+	}
 	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerCodecs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)

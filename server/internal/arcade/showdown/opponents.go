@@ -54,7 +54,9 @@ func (s *Service) SearchOpponents(ctx context.Context, userID uuid.UUID, prefix 
 		) past ON past.opponent_id = profiles.id`, userID).Order("last_played_on DESC")
 	} else {
 		// The underscore is the only LIKE wildcard that the parameter's pattern allows.
-		query = query.Where("lower(handle) LIKE ?", strings.ReplaceAll(strings.ToLower(*prefix), "_", `\_`)+"%").Order("lower(handle)")
+		query = query.Where("lower(handle) LIKE ?", strings.ReplaceAll(strings.ToLower(*prefix), "_", `\_`)+"%")
+		// ~<~ is the order of the handle index, so the scan stops at the limit.
+		query = query.Order("lower(handle) USING ~<~")
 	}
 	var candidates []candidate
 	if err := query.Limit(maxOpponentCount).Find(&candidates).Error; err != nil {
