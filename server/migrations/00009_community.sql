@@ -41,7 +41,7 @@ CREATE TABLE threads (
     CHECK ((game_id IS NOT NULL) = (board_id IN ('game-threads', 'ticket-exchange')))
 );
 CREATE INDEX ON threads (board_id, last_activity_at, id);
-CREATE INDEX ON threads (game_id);
+CREATE INDEX ON threads (game_id) WHERE game_id IS NOT NULL;
 CREATE UNIQUE INDEX threads_game_thread_key ON threads (game_id) WHERE board_id = 'game-threads';
 
 -- A reply is inserted under its thread's row lock, so sequence follows commit order within a thread.

@@ -48,8 +48,9 @@ func isUpcomingGame(now time.Time) clause.Expr {
 
 // hasUnexpiredListing is a WHERE condition on threads. A listing also expires with its seller's account.
 func hasUnexpiredListing(now time.Time, states ...apitypes.TicketListingState) clause.Expr {
-	return gorm.Expr(`(threads.author_id IS NOT NULL AND EXISTS (SELECT FROM ticket_listings, games
-		WHERE ticket_listings.thread_id = threads.id AND games.id = threads.game_id AND ticket_listings.state IN ? AND ?))`,
+	return gorm.Expr(`(threads.author_id IS NOT NULL
+		AND EXISTS (SELECT FROM ticket_listings WHERE ticket_listings.thread_id = threads.id AND ticket_listings.state IN ?)
+		AND EXISTS (SELECT FROM games WHERE games.id = threads.game_id AND ?))`,
 		states, isUpcomingGame(now))
 }
 

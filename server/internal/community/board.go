@@ -44,9 +44,9 @@ func (s *Service) ListBoards(ctx context.Context, viewer profile.Profile) (apity
 	if err != nil {
 		return apitypes.BoardList{}, fmt.Errorf("read boards: %w", err)
 	}
-	var listingCount int64
-	if err := selectAvailableListings(db, viewer.ID, now).Count(&listingCount).Error; err != nil {
-		return apitypes.BoardList{}, fmt.Errorf("count available listings: %w", err)
+	counts, err := s.countAvailableListings(ctx, viewer.ID)
+	if err != nil {
+		return apitypes.BoardList{}, err
 	}
 	return apitypes.BoardList{Items: sliceutil.Map(rows, func(row previewedBoard) apitypes.Board {
 		view := apitypes.Board{
@@ -59,7 +59,7 @@ func (s *Service) ListBoards(ctx context.Context, viewer profile.Profile) (apity
 			SportID:     row.Board.SportID,
 		}
 		if view.ID == ticketBoardID {
-			view.ListingCount = new(int(listingCount))
+			view.ListingCount = &counts.total
 		}
 		if row.Title != nil && !view.Locked {
 			view.LatestThread = &apitypes.BoardPreview{Title: *row.Title, LastActivityAt: *row.LastActivityAt}

@@ -12,6 +12,7 @@ import (
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/pagination"
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/sports"
 )
@@ -39,24 +40,43 @@ func (s *Service) ListOwnListings(ctx context.Context, seller profile.Profile, p
 
 // ListTicketGames returns the games that take listings, each with the number of listings available to the viewer.
 func (s *Service) ListTicketGames(ctx context.Context, viewer profile.Profile) (apitypes.TicketGameList, error) {
-	type gameCount struct {
-		GameID       string
-		ListingCount int
-	}
-	db, now := s.db.WithContext(ctx), s.clock.Now()
 	games, err := s.ticketGames.Get(ctx, struct{}{}, s.loadTicketGames)
 	if err != nil {
 		return apitypes.TicketGameList{}, err
 	}
-	var counts []gameCount
-	err = selectAvailableListings(db, viewer.ID, now).Select("game_id, count(*) AS listing_count").Group("game_id").Find(&counts).Error
-	if err != nil {
-		return apitypes.TicketGameList{}, fmt.Errorf("count listings by game: %w", err)
-	}
-	countsByGameID := sliceutil.IndexBy(counts, func(count gameCount) string { return count.GameID })
+	counts, err := s.countAvailableListings(ctx, viewer.ID)
 	return apitypes.TicketGameList{Items: sliceutil.Map(games, func(game apitypes.Game) apitypes.TicketGame {
-		return apitypes.TicketGame{Game: game, ListingCount: countsByGameID[game.ID].ListingCount}
-	})}, nil
+		return apitypes.TicketGame{Game: game, ListingCount: counts.byGameID[game.ID]}
+	})}, err
+}
+
+type listingCounts struct {
+	total    int
+	byGameID map[string]int
+}
+
+// countAvailableListings shares its result until a listing is approved, edited, sold or deleted.
+func (s *Service) countAvailableListings(ctx context.Context, viewerID uuid.UUID) (listingCounts, error) {
+	return s.listingCounts.GetPage(ctx, viewerID, sharedpage.Query[listingCounts]{
+		Rows: s.db.Raw("SELECT thread_id AS id, xmin AS version FROM ticket_listings WHERE state = 'approved'"),
+		Load: s.loadListingCounts,
+	})
+}
+
+func (s *Service) loadListingCounts(db *gorm.DB, viewerID uuid.UUID) (listingCounts, error) {
+	var rows []struct {
+		GameID string
+		Count  int
+	}
+	if err := selectAvailableListings(db, viewerID, s.clock.Now()).Select("game_id, count(*)").Group("game_id").Find(&rows).Error; err != nil {
+		return listingCounts{}, fmt.Errorf("count listings by game: %w", err)
+	}
+	counts := listingCounts{byGameID: map[string]int{}}
+	for _, row := range rows {
+		counts.total += row.Count
+		counts.byGameID[row.GameID] = row.Count
+	}
+	return counts, nil
 }
 
 func (s *Service) loadTicketGames(ctx context.Context, _ struct{}) ([]apitypes.Game, error) {

@@ -34,18 +34,20 @@ type Service struct {
 	media   *media.Service
 	limiter *ratelimit.Limiter
 
-	threadPages *sharedpage.Cache[apitypes.ThreadPage]
-	replyPages  *sharedpage.Cache[apitypes.ReplyPage]
-	ticketGames *cache.Cache[struct{}, []apitypes.Game]
+	threadPages   *sharedpage.Cache[apitypes.ThreadPage]
+	replyPages    *sharedpage.Cache[apitypes.ReplyPage]
+	listingCounts *sharedpage.Cache[listingCounts]
+	ticketGames   *cache.Cache[struct{}, []apitypes.Game]
 }
 
 // NewService returns a Service.
 func NewService(db *gorm.DB, clock *calendar.Calendar, mediaService *media.Service, limiter *ratelimit.Limiter, cacheLifetime time.Duration) *Service {
 	return &Service{
 		db: db, clock: clock, media: mediaService, limiter: limiter,
-		threadPages: sharedpage.NewCache[apitypes.ThreadPage](db, cacheLifetime),
-		replyPages:  sharedpage.NewCache[apitypes.ReplyPage](db, cacheLifetime),
-		ticketGames: cache.New[struct{}, []apitypes.Game](cacheLifetime),
+		threadPages:   sharedpage.NewCache[apitypes.ThreadPage](db, cacheLifetime),
+		replyPages:    sharedpage.NewCache[apitypes.ReplyPage](db, cacheLifetime),
+		listingCounts: sharedpage.NewCache[listingCounts](db, cacheLifetime),
+		ticketGames:   cache.New[struct{}, []apitypes.Game](cacheLifetime),
 	}
 }
 

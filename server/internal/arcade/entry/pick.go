@@ -8,7 +8,6 @@ import (
 	"gorm.io/gorm/clause"
 
 	"redcrest/server/internal/apitypes"
-	"redcrest/server/internal/database"
 	"redcrest/server/internal/ledger"
 	"redcrest/server/internal/notification"
 	"redcrest/server/internal/sliceutil"
@@ -65,7 +64,8 @@ func (s *Store[Payload, Answer, Response]) SelectGames(query *gorm.DB) ([]Game[P
 func (s *Store[Payload, Answer, Response]) FindPicks(db *gorm.DB, userID uuid.UUID, gameIDs []string) (map[string]Entry[Response], error) {
 	var entries []Entry[Response]
 	if len(gameIDs) > 0 {
-		if err := db.Where("user_id = ? AND game_id = ANY(?)", userID, database.Array(gameIDs)).Find(&entries).Error; err != nil {
+		// With an array parameter instead of IN, PostgreSQL would plan this query again for each call.
+		if err := db.Where("user_id = ? AND game_id IN ?", userID, gameIDs).Find(&entries).Error; err != nil {
 			return nil, fmt.Errorf("read %s entries of user %s: %w", s.kind, userID, err)
 		}
 	}

@@ -6,6 +6,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/apitypes"
@@ -110,4 +111,25 @@ func TestSettledCoinsAreAnnouncedUntilDismissed(t *testing.T) {
 	f.fan.Post("/arcade/announcements/dismissals", servertest.Body{"gameIds": []string{f.gameID}}).RequireSuccess()
 
 	assert.Empty(t, arcadetest.GetOverview(f.fan).Announcements)
+}
+
+func TestSettlementPaysEveryBatch(t *testing.T) {
+	t.Parallel()
+	const addedFanCount = 2500
+	f := createFixture(t)
+	f.store.SettlementConnections = semaphore.NewWeighted(2)
+	require.NoError(t, f.DB.Exec(`
+		WITH fans AS (
+			INSERT INTO profiles (id, auth_subject, created_at)
+			SELECT gen_random_uuid(), number, '2026-10-01' FROM generate_series(1, ?) AS number RETURNING id
+		)
+		INSERT INTO arcade_entries
+		SELECT copied.* FROM arcade_entries, fans, jsonb_populate_record(arcade_entries, jsonb_build_object('user_id', fans.id)) AS copied`,
+		addedFanCount).Error)
+
+	f.settleOwedCoins(15)
+
+	var paidCount int64
+	require.NoError(t, f.DB.Table("profiles").Where("coins = 15").Count(&paidCount).Error)
+	assert.EqualValues(t, addedFanCount+1, paidCount)
 }
