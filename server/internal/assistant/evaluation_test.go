@@ -91,7 +91,7 @@ func TestRetrievalOnSampleSeason(t *testing.T) {
 	t.Parallel()
 	server, model := assistanttest.NewServer(t, mediatest.WithStore(t))
 	setTime := func(instant time.Time) { server.FakeClock.Advance(server.FakeClock.Until(instant)) }
-	require.NoError(t, sample.LoadSeasonOnce(t.Context(), server.App, setTime))
+	require.NoError(t, sample.LoadSeasonOnce(t.Context(), servertest.GetApp(server), setTime))
 	cases := listEvaluationCases(t, server)
 
 	retrievedCount := 0

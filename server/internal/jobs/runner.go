@@ -73,7 +73,7 @@ func (r *Runner) Run(ctx context.Context) error {
 	client := asynq.NewClient(connection)
 	var schedulers sync.WaitGroup
 	for _, job := range r.jobs {
-		schedulers.Go(func() { r.scheduleJob(ctx, client, job) })
+		schedulers.Go(func() { scheduleJob(ctx, r, client, job) })
 	}
 	schedulers.Wait()
 	return client.Close()
@@ -81,7 +81,8 @@ func (r *Runner) Run(ctx context.Context) error {
 
 // scheduleJob enqueues the job at startup and on every tick. The next tick is the retry of a failed run.
 // Instances derive the same task ID within an interval, so only one of them enqueues it.
-func (r *Runner) scheduleJob(ctx context.Context, client *asynq.Client, job Job) {
+// It is not a method, because go-redis would become reachable from Runner and slow every importer's build.
+func scheduleJob(ctx context.Context, r *Runner, client *asynq.Client, job Job) {
 	ticker := time.NewTicker(job.Interval)
 	defer ticker.Stop()
 	for {

@@ -30,7 +30,7 @@ type Option func(*app.Dependencies)
 
 // Server is an app with a fake clock and fake sign-in services.
 type Server struct {
-	*app.App
+	services
 	FakeClock *clockwork.FakeClock
 	Mailer    *fake.Mailer
 	Apple     *fake.Apple
@@ -65,10 +65,10 @@ func (s *Server) StartInstance(options ...Option) *Server {
 	for _, applyOption := range options {
 		applyOption(&instance.deps)
 	}
-	var err error
-	instance.App, err = app.New(instance.deps)
+	built, err := app.New(instance.deps)
 	require.NoError(s.t, err)
-	s.t.Cleanup(func() { require.NoError(s.t, instance.Close()) })
+	s.t.Cleanup(func() { require.NoError(s.t, built.Close()) })
+	instance.services = selectServices(built)
 	instance.Anonymous = &Client{server: &instance}
 	return &instance
 }

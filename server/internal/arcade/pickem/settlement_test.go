@@ -20,7 +20,7 @@ func TestConcurrentJobsPayACorrectPickOnce(t *testing.T) {
 	f := createPickedFixture(t)
 	sportstest.FinishGame(t, f.Server, gameID, 24, 17)
 
-	failures := servertest.RunConcurrently(2, func(int) error { return f.Pickem.SettlePicks(t.Context()) })
+	failures := servertest.RunConcurrently(2, func(int) error { return servertest.GetApp(f.Server).Pickem.SettlePicks(t.Context()) })
 
 	require.NoError(t, errors.Join(failures...))
 	assert.Equal(t, []int{15}, arcadetest.ListAmounts(f.fan))

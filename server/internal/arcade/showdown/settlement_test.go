@@ -83,7 +83,7 @@ func TestConcurrentJobsAfterDowntimePayAnUnpairedWinnerOnce(t *testing.T) {
 	f.finishRound(f.fan, 4)
 	f.SetTime("2026-10-18 09:00")
 
-	failures := servertest.RunConcurrently(2, func(int) error { return f.Showdown.SettleDueMatches(t.Context()) })
+	failures := servertest.RunConcurrently(2, func(int) error { return servertest.GetApp(f.Server).Showdown.SettleDueMatches(t.Context()) })
 
 	require.NoError(t, errors.Join(failures...))
 	assert.Equal(t, []int{25}, arcadetest.ListAmounts(f.fan))
