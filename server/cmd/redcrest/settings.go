@@ -14,7 +14,7 @@ import (
 	"redcrest/server/internal/app"
 )
 
-const minDatabasePoolSize = 4
+const minDatabasePoolSize = 8
 
 // baseSettings is what every command needs.
 type baseSettings struct {
