@@ -29,7 +29,9 @@ func newGameState(input apitypes.GameStateInput) GameState {
 func (s *GameService) OverrideGame(ctx context.Context, staffID uuid.UUID, gameID string, input apitypes.GameStateInput) (apitypes.Game, error) {
 	return s.updateGame(ctx, staffID, gameID, "overrideGame", func(game *Game) {
 		// The original date could be in a week whose picks are already void.
-		if game.Status == apitypes.GameStatusPostponed && hasScore(input.Status) {
+		startsDaysLate := game.Status == apitypes.GameStatusScheduled && input.Status == apitypes.GameStatusLive &&
+			game.StartDate < s.clock.Today().AddDays(-1)
+		if startsDaysLate || (game.Status == apitypes.GameStatusPostponed && hasScore(input.Status)) {
 			game.StartAt, game.IsTimeTBA = s.clock.Now(), false
 		}
 		game.GameState, game.IsOverridden, game.ReportedAt = newGameState(input), true, new(s.clock.Now())

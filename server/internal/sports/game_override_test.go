@@ -53,3 +53,14 @@ func TestPostponedGameMovesToTheTimeAtWhichStaffScoreIt(t *testing.T) {
 		assert.False(t, game.IsTimeTBA, status)
 	}
 }
+
+func TestGameThatStaffStartDaysLateMovesToNow(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	insider := server.CreateInsider()
+	gameID := sportstest.CreateGame(t, server, sportstest.GameOptions{StartAt: server.ParseTime("2026-10-03 15:30")}).ID
+
+	overrideGame(insider, gameID, "live", 7)
+
+	assert.Equal(t, server.Clock.Now(), fetchGame(insider, gameID).StartAt)
+}
