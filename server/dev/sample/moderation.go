@@ -29,7 +29,7 @@ func (s *season) loadModeration(ctx context.Context) error {
 		s.users[handle] = user
 	}
 	for _, term := range sampleBlockedTerms {
-		if err := s.app.Moderation().AddBlockedTerm(ctx, s.users[moderatorHandle].ID, term); err != nil {
+		if err := s.app.Moderation.AddBlockedTerm(ctx, s.users[moderatorHandle].ID, term); err != nil {
 			return err
 		}
 	}
@@ -44,7 +44,7 @@ func (s *season) loadModeration(ctx context.Context) error {
 // loadRivalThread adds a dismissed report, a removed reply with a mute for its author, and a reply that awaits review.
 func (s *season) loadRivalThread(ctx context.Context) error {
 	s.setTime(s.now.Add(-7 * time.Hour))
-	moderation, moderator, rival := s.app.Moderation(), s.users[moderatorHandle], s.users[rivalHandle]
+	moderation, moderator, rival := s.app.Moderation, s.users[moderatorHandle], s.users[rivalHandle]
 	thread, err := s.app.Community.CreateThread(ctx, rival, "trash-talk", nil, apitypes.ThreadInput{
 		Title: "Lakeview fan here, ask me anything", Body: "Happy to explain what a trophy case is for.",
 	})
@@ -109,7 +109,7 @@ func (s *season) loadReportedPhoto(ctx context.Context) error {
 func (s *season) sendSampleReports(ctx context.Context, targetID uuid.UUID, lines ...string) error {
 	for _, line := range lines {
 		handle, reason, _ := strings.Cut(line, ": ")
-		if _, err := s.app.Moderation().CreateReport(ctx, s.users[handle], apitypes.ReportInput{TargetID: targetID, Reason: reason}); err != nil {
+		if _, err := s.app.Moderation.CreateReport(ctx, s.users[handle], apitypes.ReportInput{TargetID: targetID, Reason: reason}); err != nil {
 			return fmt.Errorf("report %s as %s: %w", targetID, handle, err)
 		}
 	}

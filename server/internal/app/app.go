@@ -59,6 +59,7 @@ type App struct {
 	communityServices
 	gameDayServices
 	mediaServices
+	moderationServices
 	newsServices
 	rewardServices
 	showServices

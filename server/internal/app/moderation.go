@@ -5,13 +5,13 @@ import (
 	"redcrest/server/internal/moderation"
 )
 
-// Moderation returns the moderation service.
-func (a *App) Moderation() *moderation.Service {
-	return a.handlers.Moderation
+type moderationServices struct {
+	Moderation *moderation.Service
 }
 
 func (a *App) wireModeration() {
-	a.handlers.ModerationHandler = api.ModerationHandler{Moderation: &moderation.Service{
+	a.Moderation = &moderation.Service{
 		DB: a.DB, Clock: a.Clock, Limiter: a.limiter, Media: a.Media, FanPhotos: a.FanPhotos, Shows: a.Shows,
-	}}
+	}
+	a.handlers.ModerationHandler = api.ModerationHandler{Moderation: a.Moderation}
 }
