@@ -1,13 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createApiClient } from './api/createApiClient';
-import { CACHE_LIFETIME_MS } from './api/createQueryClient';
-import { schemaHash } from './api/schema';
+import { createPersistOptions } from './api/createPersistOptions';
 import { ToastHost } from './components/ui';
 import { ApiContext } from './hooks/api';
 import { useSessionStatus } from './hooks/auth/useSession';
@@ -15,21 +12,6 @@ import { ProfileContext, useProfileQuery } from './hooks/profile/useProfile';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { PlatformContext, type Platform } from './platform';
 import { ThemeContext, themes } from './styles';
-import { isWithdrawn } from './utils/errors';
-
-function shouldPersistQuery({ state, meta }: Query): boolean {
-  return state.data !== undefined && !meta?.isTransient && !isWithdrawn(state.error);
-}
-
-function createPersistOptions() {
-  return {
-    persister: createAsyncStoragePersister({ storage: AsyncStorage }),
-    maxAge: CACHE_LIFETIME_MS,
-    // A release with different response types starts with an empty cache.
-    buster: schemaHash,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-  };
-}
 
 function ProfileProvider({ children }: { children: ReactNode }) {
   useAppLifecycle();

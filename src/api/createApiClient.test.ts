@@ -94,3 +94,15 @@ test('a refresh that completes after sign-out stores nothing', async () => {
 
   expect(await storage.getItem(REFRESH_TOKEN_KEY)).toBeNull();
 });
+
+test('a response that arrives after sign-out is dropped', async () => {
+  const { api, server } = await createRestoredClient();
+  server.setResponses({
+    'GET /me': () => {
+      void api.session.signOut();
+      return buildProfile();
+    },
+  });
+
+  await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
+});

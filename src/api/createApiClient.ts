@@ -48,7 +48,11 @@ export function createApiClient({ baseUrl, secureStorage }: ApiClientOptions): A
 
   const anonymous = createRequests(sendRequest);
   const session = new Session(secureStorage, anonymous);
-  session.status.subscribe(() => etagCache.clearEntries());
+  let sessionNumber = 0;
+  session.status.subscribe(() => {
+    sessionNumber += 1;
+    etagCache.clearEntries();
+  });
 
   async function sendAuthenticatedRequest(config: AxiosRequestConfig): Promise<unknown> {
     const accessToken = await session.getAccessToken();
@@ -60,5 +64,14 @@ export function createApiClient({ baseUrl, secureStorage }: ApiClientOptions): A
     }
   }
 
-  return { ...createRequests(sendAuthenticatedRequest), anonymous, session };
+  /** Drops a response that outlives its session, so that it cannot reach the next user's cache. */
+  async function sendSessionRequest(config: AxiosRequestConfig): Promise<unknown> {
+    const initialSessionNumber = sessionNumber;
+    const data = await sendAuthenticatedRequest(config);
+    if (sessionNumber !== initialSessionNumber)
+      throw new ApiError('unauthenticated', 401, 'the session has ended');
+    return data;
+  }
+
+  return { ...createRequests(sendSessionRequest), anonymous, session };
 }
