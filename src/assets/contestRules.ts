@@ -3,7 +3,8 @@ export const contestRules = {
     'Redcrest runs the arcade and provides its rewards. Apple is not a sponsor and is not involved in any way.',
   'No purchase necessary':
     "Playing is free. Premium doesn't change what you earn or your chance of a reward.",
-  'Who can play': 'Fans who are 13 or older, with one account each. Void where prohibited.',
+  'Who can play':
+    'Fans who are 13 or older, with one account each. Redcrest staff may play too, and never review their own rewards. Void where prohibited.',
   'Days, weeks and seasons':
     'A day ends at midnight, campus time. Weeks start on Monday, and seasons on August 1.',
   Leaderboards:
