@@ -40,11 +40,17 @@ export function AppProviders({ platform, queryClient, children }: AppProvidersPr
     createApiClient({ baseUrl: platform.apiBaseUrl, secureStorage: platform.secureStorage }),
   );
   const [persistOptions] = useState(createPersistOptions);
+  // The stored cache can lack the last changes before the app closed, however recent it looks.
+  const markCacheStale = () => queryClient.invalidateQueries({ refetchType: 'none' });
   return (
     <GestureHandlerRootView>
       <PlatformContext value={platform}>
         <ApiContext value={api}>
-          <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <PersistQueryClientProvider
+            client={queryClient}
+            persistOptions={persistOptions}
+            onSuccess={markCacheStale}
+          >
             <ProfileProvider>{children}</ProfileProvider>
           </PersistQueryClientProvider>
         </ApiContext>
