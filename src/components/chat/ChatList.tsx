@@ -1,6 +1,6 @@
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { useEffect, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type NativeScrollEvent } from 'react-native';
 import type { ChatMessage, Show } from '../../api/schema';
 import { useMessageMenu } from '../../hooks/chat/useMessageMenu';
 import { useMutedUntil } from '../../hooks/community/useMute';
@@ -49,6 +49,14 @@ export function ChatList({ show, room, onEditText }: ChatListProps) {
     );
   }
 
+  // onEndReached is unsuitable: it fires once per content length, possibly before the user has scrolled.
+  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+    const isAwayFromLatest = contentOffset.y > AUTOSCROLL_DISTANCE;
+    const isNearOldest = contentOffset.y + 2 * layoutMeasurement.height >= contentSize.height;
+    room.setIsScrolledUp(isAwayFromLatest);
+    if (isAwayFromLatest && isNearOldest && olderPageStatus === 'idle') void room.loadOlderMessages();
+  }
+
   const outgoingRows = outbox.map(message => (
     <OutgoingMessageRow
       key={message.idempotencyKey}
@@ -92,8 +100,7 @@ export function ChatList({ show, room, onEditText }: ChatListProps) {
             />
           ) : null
         }
-        onEndReached={() => isScrolledUp && olderPageStatus === 'idle' && room.loadOlderMessages()}
-        onScroll={event => room.setIsScrolledUp(event.nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)}
+        onScroll={event => handleScroll(event.nativeEvent)}
         scrollEventThrottle={100}
         maintainVisibleContentPosition={isScrolledUp ? { minIndexForVisible: 0 } : undefined}
         keyboardShouldPersistTaps="handled"
