@@ -32,7 +32,7 @@ func init() {
 }
 
 func importFile(command *cobra.Command, kind, path string, flags importFlags) error {
-	file, err := os.Open(path) //nolint:gosec // The operator names the file.
+	file, err := os.Open(path)
 	if err != nil {
 		return err
 	}
