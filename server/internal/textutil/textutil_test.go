@@ -10,7 +10,7 @@ import (
 
 func TestExcerptIsOneLineWithinTheMaximumLength(t *testing.T) {
 	t.Parallel()
-	for text, expected := range map[string]string{" a\n\nb ": "a b", "Tomás": "Tomás", "Beltrán": "Belt…"} {
+	for text, expected := range map[string]string{"\ta\n\nb\n": "a b", "Tomás": "Tomás", "Beltrán": "Belt…"} {
 		assert.Equal(t, expected, textutil.BuildExcerpt(text, 5))
 	}
 }
