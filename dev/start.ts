@@ -5,7 +5,7 @@ const previewPort = Number(process.env.PREVIEW_PORT ?? 5173);
 
 /** Runs the API and the preview until either stops. Returns the exit code. */
 async function runDevServers(): Promise<number> {
-  console.log('Building the server. The first build takes a few minutes.');
+  console.log('Starting. The first run builds the server and loads the sample season: allow a few minutes.');
   buildApiServer();
   const api = await startApiServer();
   if (!api) return 1;
