@@ -29,7 +29,7 @@ export function HeaderPill({ icon, text, label, onPress }: HeaderPillProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -37,6 +37,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: PILL_HEIGHT,
     paddingHorizontal: spacing.md,
     borderRadius: radii.round,
-    backgroundColor: colors.raised,
+    backgroundColor: isDark ? colors.raised : colors.surface,
   },
 }));

@@ -1,6 +1,6 @@
 import Animated from 'react-native-reanimated';
 import { View, type DimensionValue } from 'react-native';
-import { radii, spacing, useTheme } from '../../styles';
+import { applyOpacity, radii, spacing, useTheme } from '../../styles';
 import { RowGroup } from './Card';
 import { Column, Row } from './Layout';
 import { usePulse } from './usePulse';
@@ -12,12 +12,9 @@ interface SkeletonProps {
 }
 
 export function Skeleton({ height, width, radius = radii.card }: SkeletonProps) {
-  const { colors } = useTheme();
-  return (
-    <Animated.View
-      style={[{ height, width, borderRadius: radius, backgroundColor: colors.raised }, usePulse(0.5)]}
-    />
-  );
+  // A translucent fill stays visible on a tinted screen.
+  const backgroundColor = applyOpacity(useTheme().colors.text, 0.1);
+  return <Animated.View style={[{ height, width, borderRadius: radius, backgroundColor }, usePulse(0.5)]} />;
 }
 
 /** Stacked blocks of the given heights. A nested array is a row of equally wide blocks. */

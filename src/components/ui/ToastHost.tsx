@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useStore } from '../../hooks/useStore';
 import { currentToast } from '../../services/toast';
-import { createThemedStyles, durations, radii, spacing } from '../../styles';
+import { createThemedStyles, durations, mixColors, radii, spacing } from '../../styles';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: mixColors(colors.raised, colors.text, 0.25),
     backgroundColor: colors.raised,
     pointerEvents: 'none',
   },
