@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useTheme } from '../../styles';
+import { fixedColors, useTheme } from '../../styles';
 
 const PIECE_COUNT = 30;
 const BURST_DURATION_MS = 1100;
@@ -27,7 +27,7 @@ function Piece({ index, progress }: { index: number; progress: SharedValue<numbe
       { rotate: `${index * 47 * progress.get()}deg` },
     ],
   }));
-  const backgroundColor = [colors.coin, colors.accent, colors.text][index % 3];
+  const backgroundColor = [fixedColors.gold, colors.accent, fixedColors.silver][index % 3];
   return (
     <Animated.View style={[styles.piece, { backgroundColor, height: index % 2 ? 6 : 11 }, burstStyle]} />
   );

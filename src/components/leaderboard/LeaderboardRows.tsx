@@ -3,7 +3,7 @@ import { useProfile } from '../../hooks/profile/useProfile';
 import { createThemedStyles, mixColors, radii, spacing } from '../../styles';
 import { formatCount, formatNumber } from '../../utils/text';
 import { UserAvatar } from '../profile/UserAvatar';
-import { UserLabel } from '../profile/UserLabel';
+import { UserBadge } from '../profile/UserLabel';
 import { Avatar, CoinAmount, Column, Row, Text } from '../ui';
 
 export function LeaderboardRow({ entry }: { entry: LeaderboardEntry }) {
@@ -15,9 +15,12 @@ export function LeaderboardRow({ entry }: { entry: LeaderboardEntry }) {
         {formatNumber(entry.rank)}
       </Text>
       <UserAvatar user={entry.user} size={34} />
-      <Column fill>
-        <UserLabel user={entry.user} />
-      </Column>
+      <Row fill wrap style={styles.user}>
+        <Text variant="bodyStrong" numberOfLines={1} style={styles.handle}>
+          {entry.user.handle}
+        </Text>
+        <UserBadge user={entry.user} />
+      </Row>
       <CoinAmount amount={entry.coins} />
     </Row>
   );
@@ -58,6 +61,8 @@ export function OwnLeaderboardRow({ entry, isFinal }: { entry: OwnLeaderboardEnt
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { minHeight: 52, paddingVertical: spacing.sm },
   rank: { minWidth: 20 },
+  user: { columnGap: spacing.sm },
+  handle: { flexShrink: 1 },
   ownRow: {
     paddingHorizontal: spacing.lg - 1,
     paddingVertical: spacing.md,

@@ -23,7 +23,13 @@ export function Podium({ entries }: { entries: LeaderboardEntry[] }) {
           <Column key={rank} fill align="center" gap="sm">
             {rank === 1 && <Icon source={CrownIcon} size={24} color="coin" weight="fill" />}
             {entry && <UserAvatar user={entry.user} size={avatarSize} ringColor={medalColor} />}
-            <Text variant="captionStrong" color={entry ? 'text' : 'muted'} numberOfLines={1}>
+            <Text
+              variant="captionStrong"
+              color={entry ? 'text' : 'muted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.75}
+            >
               {entry?.user.handle ?? 'Up for grabs'}
             </Text>
             <Column align="center" style={[styles.step, { minHeight }]}>

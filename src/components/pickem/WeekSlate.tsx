@@ -23,7 +23,7 @@ export function WeekSlate({ week, pickQueue }: WeekSlateProps) {
         icon={FootballHelmetIcon}
         color="blue"
         title="No games to pick this week"
-        message="Matchups show up as soon as the Cardinals or a ranked team have a game."
+        message="Games with the Cardinals or a ranked team show up here."
       />
     );
   }

@@ -36,7 +36,7 @@ export function RedeemSheet({ reward, onRedeemed, onClose }: RedeemSheetProps) {
         </>
       }
     >
-      <RewardArt artId={reward.artId} height={128} style={styles.art} />
+      <RewardArt artId={reward.artId} height={112} style={styles.art} />
       <Column gap="xs">
         <Text variant="title" role="heading">
           {reward.name}
@@ -57,9 +57,14 @@ export function RedeemSheet({ reward, onRedeemed, onClose }: RedeemSheetProps) {
           />
         )}
       </RowGroup>
-      <Text variant="caption" color="muted">
-        You get a claim code once a moderator approves, and can cancel until then. {reward.instructions}
-      </Text>
+      <Column gap="xs">
+        <Text variant="caption" color="muted">
+          You get a claim code once a moderator approves, and can cancel until then.
+        </Text>
+        <Text variant="caption" color="muted">
+          <Text variant="captionStrong">With your code:</Text> {reward.instructions}
+        </Text>
+      </Column>
     </Sheet>
   );
 }

@@ -1,12 +1,15 @@
 import type { Reward } from '../../api/schema';
-import { formatCount } from '../../utils/text';
+import { formatCount, formatNumber } from '../../utils/text';
 
 /** Returns why the reward cannot be redeemed, in a fan's words, or undefined when it can. */
 export function findUnavailableReason(reward: Reward, balance: number): string | undefined {
   if (reward.stock === 0) return 'Out of stock';
   if (reward.isLimitReached) return 'Limit reached';
-  if (balance < reward.costCoins) return `Need ${formatCount(reward.costCoins - balance, 'more coin')}`;
-  return undefined;
+  const missingCoins = reward.costCoins - balance;
+  if (missingCoins <= 0) return undefined;
+  // From four digits, the unit would wrap the button's label on a 375-point screen.
+  if (missingCoins >= 1000) return `Need ${formatNumber(missingCoins)} more`;
+  return `Need ${formatCount(missingCoins, 'more coin')}`;
 }
 
 /** Returns the cheapest reward that only the balance makes unavailable. `catalog` is sorted by ascending cost. */

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
+import { StyleSheet, View } from 'react-native';
 import type { ShowdownMatch, ShowdownOutcome } from '../../api/schema';
 import { useAcknowledgeWin } from '../../hooks/showdown/useShowdownMatch';
 import type { PlaySession } from '../../hooks/arcade/usePlayMove';
@@ -7,7 +8,7 @@ import { spacing } from '../../styles';
 import { formatDate } from '../../utils/time';
 import { Confetti } from '../arcade/Confetti';
 import { NextGameCountdown, ResultSummary } from '../arcade/ResultSummary';
-import { Column, Text } from '../ui';
+import { Column, Icon, Text } from '../ui';
 import { QuestionComparison } from './QuestionComparison';
 import { explainResult } from './showdownText';
 import { VersusCard } from './VersusCard';
@@ -26,8 +27,13 @@ export function MatchResult({ match, outcome, session }: MatchResultProps) {
 
   return (
     <>
-      <Column align="center" style={outcome === 'won' && styles.celebration}>
-        {outcome === 'won' && <Confetti />}
+      <Column align="center">
+        {outcome === 'won' && (
+          <View style={styles.trophy}>
+            <Confetti />
+            <Icon source={TrophyIcon} size={72} color="coin" weight="fill" />
+          </View>
+        )}
         <Text variant="displayLarge" role="heading">
           You {outcome}
         </Text>
@@ -46,5 +52,5 @@ export function MatchResult({ match, outcome, session }: MatchResultProps) {
 }
 
 const styles = StyleSheet.create({
-  celebration: { paddingVertical: spacing.xxl },
+  trophy: { paddingTop: spacing.xl, paddingBottom: spacing.md },
 });

@@ -42,7 +42,7 @@ export function MatchWaiting({ match }: { match: ShowdownMatch }) {
           title="If nobody plays by midnight"
           subtitle={
             correctCount >= soloWinCorrectCount
-              ? `Your ${correctCount} right is enough to win.`
+              ? `Your score of ${correctCount} is enough to win.`
               : `It takes ${soloWinCorrectCount} right to win unopposed.`
           }
         />

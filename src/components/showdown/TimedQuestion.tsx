@@ -70,10 +70,14 @@ export function TimedQuestion({
       {result && (
         <Column role="alert" accessible onLayout={onFeedbackLayout}>
           <Card>
-            <Text variant="bodyStrong">{describeVerdict(result.ownAnswer)}</Text>
-            <Text variant="caption" color="muted">
-              {result.explanation}
-            </Text>
+            <Column gap="xs">
+              <Text variant="bodyStrong" color={result.ownAnswer.isCorrect ? 'success' : 'danger'}>
+                {describeVerdict(result.ownAnswer)}
+              </Text>
+              <Text variant="caption" color="muted">
+                {result.explanation}
+              </Text>
+            </Column>
           </Card>
         </Column>
       )}

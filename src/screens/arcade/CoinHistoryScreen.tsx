@@ -8,6 +8,11 @@ import type { ScreenProps } from '../../navigation/types';
 import { formatNumber, joinDetails } from '../../utils/text';
 import { formatDate } from '../../utils/time';
 
+/** Uses no-break spaces, so that the timestamp wraps as a unit. */
+function formatTimestamp(createdAt: string): string {
+  return formatDate(createdAt, 'monthDayTime').replace(/ /g, '\u00A0');
+}
+
 export function CoinHistoryScreen({ navigation }: ScreenProps<'CoinHistory'>) {
   const { coins } = useProfile();
   return (
@@ -28,7 +33,7 @@ export function CoinHistoryScreen({ navigation }: ScreenProps<'CoinHistory'>) {
           <CoinTxnRow
             reason={reason}
             amount={amount}
-            detail={joinDetails(description, formatDate(createdAt, 'monthDayTime'))}
+            detail={joinDetails(description, formatTimestamp(createdAt))}
           />
         )}
         empty={

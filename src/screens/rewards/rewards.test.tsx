@@ -49,6 +49,7 @@ test.each([
   ['Need 10 more coins', 40, {}],
   ['Need 1 more coin', 49, {}],
   ['Need 65 more coins', -15, {}],
+  ['Need 1,260 more', 40, { costCoins: 1300 }],
   ['Out of stock', 40, { stock: 0 }],
   ['Limit reached', 120, { isLimitReached: true }],
 ])('the Redeem button is disabled and says "%s"', async (label, coins, overrides) => {
