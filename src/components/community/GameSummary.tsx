@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { Game } from '../../api/schema';
 import { useSportName } from '../../hooks/sports/useSports';
 import { formatGameClock, formatGameDay, formatGameTime, gameStatusLabels } from '../../utils/gameFormat';
@@ -14,8 +15,14 @@ function formatGameStatus(game: Game): string {
   }[game.status];
 }
 
+interface GameSummaryProps {
+  game: Game;
+  /** Ends the sport's line, so that the matchup keeps the full width. */
+  badge?: ReactNode;
+}
+
 /** Both crests, the matchup, the sport and the time or score. It fills a `Row`. */
-export function GameSummary({ game }: { game: Game }) {
+export function GameSummary({ game, badge }: GameSummaryProps) {
   const sportName = useSportName(game.sportId);
   return (
     <Row fill gap="md">
@@ -24,9 +31,14 @@ export function GameSummary({ game }: { game: Game }) {
         <Crest team={game.home} size={30} />
       </Row>
       <Column fill>
-        <Text variant="overline" color="muted">
-          {sportName}
-        </Text>
+        <Row gap="sm">
+          <Column fill>
+            <Text variant="overline" color="muted">
+              {sportName}
+            </Text>
+          </Column>
+          {badge}
+        </Row>
         <Text variant="bodyStrong">
           {game.awayTeam} at {game.homeTeam}
         </Text>

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { inputRules } from '../../api/inputRules';
 import type { Thread } from '../../api/schema';
 import { useListingReview } from '../../hooks/tickets/useListingReview';
-import { spacing } from '../../styles';
 import { PostBody } from '../community/PostBody';
 import { PostByline } from '../community/PostByline';
 import { UserAvatar } from '../profile/UserAvatar';
@@ -38,7 +37,7 @@ export function PendingListing({ thread, revision }: { thread: Thread; revision:
           onSubmitEditing={() => rejectListing()}
         />
       )}
-      <Row gap="sm" style={styles.actions}>
+      <Row gap="sm">
         <Button
           label={isRejecting ? 'Cancel' : 'Reject'}
           variant={isRejecting ? 'secondary' : 'danger'}
@@ -61,6 +60,5 @@ export function PendingListing({ thread, revision }: { thread: Thread; revision:
 }
 
 const styles = StyleSheet.create({
-  actions: { marginTop: spacing.xs },
   action: { flex: 1 },
 });

@@ -50,9 +50,8 @@ export function TicketCard({ thread: { game, listing }, hidesState, children }: 
   const { label, color, icon } = listingStates[listing.state];
   return (
     <Card style={styles.card}>
-      <Row gap="sm" align="flex-start">
-        <GameSummary game={game} />
-        {!hidesState && <Badge label={label} color={color} icon={icon} />}
+      <Row>
+        <GameSummary game={game} badge={!hidesState && <Badge label={label} color={color} icon={icon} />} />
       </Row>
       <Perforation />
       <Row wrap align="flex-start" style={styles.facts}>
@@ -63,7 +62,7 @@ export function TicketCard({ thread: { game, listing }, hidesState, children }: 
           <Text variant="score">{listing.quantity}</Text>
         </SeatFact>
         <SeatFact label="Face value">
-          <Text variant="bodyStrong" style={styles.faceValue}>
+          <Text variant="headline" style={styles.faceValue}>
             {listing.faceValueNote}
           </Text>
         </SeatFact>
@@ -74,8 +73,8 @@ export function TicketCard({ thread: { game, listing }, hidesState, children }: 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: spacing.sm },
-  perforation: { marginHorizontal: -spacing.lg - NOTCH_SIZE / 2, marginVertical: -spacing.xs },
+  card: { gap: spacing.md },
+  perforation: { marginHorizontal: -spacing.lg - NOTCH_SIZE / 2, marginVertical: -spacing.sm },
   notch: {
     width: NOTCH_SIZE,
     height: NOTCH_SIZE,
@@ -84,5 +83,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   facts: { columnGap: spacing.xl, rowGap: spacing.sm },
   fact: { flexShrink: 1 },
-  faceValue: { marginTop: spacing.xs + spacing.xxs },
+  // The margin aligns this baseline with that of the `score` text beside it.
+  faceValue: { marginTop: spacing.sm + spacing.xxs },
 }));
