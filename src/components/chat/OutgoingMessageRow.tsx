@@ -25,7 +25,7 @@ export function OutgoingMessageRow({ message, canResend, onRetry, onEdit }: Outg
     <Column gap="xs" align="flex-end" style={styles.row}>
       <ChatBubble text={message.text} isOwn />
       {failure ? (
-        <Text variant="caption" color="danger" align="right">
+        <Text variant="caption" color="danger" align="right" style={styles.failure}>
           {failure}
         </Text>
       ) : (
@@ -48,4 +48,5 @@ export function OutgoingMessageRow({ message, canResend, onRetry, onEdit }: Outg
 
 const styles = StyleSheet.create({
   row: { paddingTop: spacing.sm },
+  failure: { maxWidth: '80%' },
 });

@@ -34,7 +34,7 @@ export function FanPhotoGallery() {
       icon={CameraIcon}
       color="pink"
       title="No photos yet, add one"
-      message="Show everyone game day from your seat."
+      message="Share the view from your seat."
     />
   );
 

@@ -4,7 +4,7 @@ import { Avatar, Gradient, Row, Text, Touchable } from '../ui';
 import { getPreviewAspectRatio } from './getPreviewAspectRatio';
 import { Photo } from './Photo';
 
-const CREDIT_GRADIENT = [0, 0.6, 0.8].map(opacity => applyOpacity(fixedColors.black, opacity));
+const CREDIT_GRADIENT = [0, 0.65, 0.85].map(opacity => applyOpacity(fixedColors.black, opacity));
 
 interface FanPhotoTileProps {
   photo: FanPhoto;
@@ -38,9 +38,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     justifyContent: 'flex-end',
     borderRadius: radii.card,
+    // Without a border, the credit's gradient merges with a dark background.
+    borderWidth: 1,
+    borderColor: colors.border,
     overflow: 'hidden',
     backgroundColor: colors.raised,
   },
-  credit: { padding: spacing.sm, paddingTop: spacing.lg },
+  credit: { padding: spacing.sm, paddingTop: spacing.xl },
   handle: { flex: 1 },
 }));

@@ -32,7 +32,7 @@ function ReportReasons({ content }: { content: ReportedContent }) {
       {content.reports.map(({ id, reason, reporter }) => (
         <Text key={id} variant="caption">
           {reason}
-          <Text variant="caption" color="muted">{` · ${getDisplayName(reporter)}`}</Text>
+          <Text variant="caption" color="muted">{` ·\u00A0${getDisplayName(reporter)}`}</Text>
         </Text>
       ))}
     </Card>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { InsiderItem } from '../../api/schema';
 import { useOpenItem } from '../../hooks/news/useOpenItem';
+import { spacing } from '../../styles';
 import { Column, Row, Text, Touchable } from '../ui';
 import { ItemCover } from './ItemCover';
 import { ItemOverline } from './ItemOverline';
@@ -11,7 +12,7 @@ export function ArticleRow({ item }: { item: InsiderItem }) {
   return (
     <Touchable onPress={() => openItem(item)}>
       <Row gap="sm">
-        <Column fill gap="xs">
+        <Column fill gap="xs" style={styles.summary}>
           <ItemOverline item={item} />
           <Text variant="button" numberOfLines={3}>
             {item.title}
@@ -25,5 +26,6 @@ export function ArticleRow({ item }: { item: InsiderItem }) {
 }
 
 const styles = StyleSheet.create({
+  summary: { paddingVertical: spacing.xs },
   cover: { width: 104, aspectRatio: 104 / 76 },
 });

@@ -78,7 +78,7 @@ export function ItemFields({ itemForm }: { itemForm: ItemForm }) {
       <RowGroup>
         <SwitchRow
           title="Premium"
-          subtitle="Only members can open it. Everyone sees the title, so keep the scoop out of it."
+          subtitle="Members only. Everyone sees the title, so keep the scoop out of it."
           value={premium}
           onChange={value => setField('premium', value)}
         />

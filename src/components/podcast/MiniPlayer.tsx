@@ -1,5 +1,5 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useEpisodePlayback } from '../../hooks/podcast/useEpisodePlayback';
 import { useStore } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -11,7 +11,7 @@ import { Column, IconButton, ProgressFill, Row, Text, Touchable } from '../ui';
 import { EpisodePlayButton } from './EpisodePlayButton';
 
 /** The current episode, in a bar above the tabs. */
-export function MiniPlayer() {
+export function MiniPlayer({ style }: { style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const navigation = useAppNavigation();
@@ -20,7 +20,7 @@ export function MiniPlayer() {
   const { hasFailed } = useEpisodePlayback(episode?.id);
   if (!episode) return null;
   return (
-    <Row gap="xs" style={styles.bar}>
+    <Row gap="xs" style={[styles.bar, style]}>
       <View style={styles.track}>
         <ProgressFill
           fraction={positionSeconds / Math.max(1, durationSeconds)}

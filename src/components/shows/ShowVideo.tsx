@@ -16,7 +16,10 @@ function OffAirOverlay({ show }: { show: Show }) {
     'Starting soon'
   ) : (
     <>
-      Live in <Countdown endsAt={show.startAt} />
+      Live in{' '}
+      <Text variant="display" tabular style={styles.countdown}>
+        <Countdown endsAt={show.startAt} />
+      </Text>
     </>
   );
   return (
@@ -25,7 +28,7 @@ function OffAirOverlay({ show }: { show: Show }) {
         {hasEnded ? "That's a wrap" : startLabel}
       </Text>
       <Text variant="caption" align="center">
-        {hasEnded ? "The replay will play here once it's posted." : 'The show will start here by itself.'}
+        {hasEnded ? "The replay will play here once it's posted." : 'The show starts here automatically.'}
       </Text>
     </VideoOverlay>
   );
@@ -64,5 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: applyOpacity(fixedColors.black, 0.25),
   },
+  // In uppercase, the duration "3d" reads as "3D".
+  countdown: { textTransform: 'none' },
   offlineBadge: { position: 'absolute', top: spacing.lg, right: spacing.gutter },
 });

@@ -34,7 +34,7 @@ function NewTermField() {
       name="term"
       label="Word or phrase"
       placeholder="Add a term"
-      hint="Refused in new handles, posts and chat. Whole words only, in any case."
+      hint="Blocked in new handles, posts and chat. Matches whole words, uppercase or lowercase."
       rule={inputRules.BlockedTermInput.term}
       error={addTerm.error ? describeTermError(addTerm.error) : undefined}
       autoCapitalize="none"

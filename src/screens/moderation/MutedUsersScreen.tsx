@@ -26,7 +26,7 @@ export function MutedUsersScreen() {
             icon={SpeakerHighIcon}
             color="success"
             title="Nobody is muted"
-            message="Mute a fan from a report or from their profile."
+            message="Mute a fan from a report or a profile."
           />
         }
       />

@@ -35,7 +35,7 @@ export function InsiderComposerScreen({ navigation }: ScreenProps<'InsiderCompos
   return (
     <Screen
       kind="cover"
-      title="Composer"
+      title="New post"
       headerRight={
         <IconButton icon={TrashIcon} label="Discard draft" weight="regular" onPress={discardDraft} />
       }

@@ -28,7 +28,7 @@ export function InsiderFeedScreen({ navigation }: ScreenProps<'InsiderFeed'>) {
       <EmptyState
         icon={itemKinds.post.icon}
         title="No insider posts yet"
-        message="Recruiting and portal news breaks here first."
+        message="Recruiting news breaks here first."
         action={{ label: 'Browse media', onPress: () => navigation.navigate('Media') }}
       />
     );

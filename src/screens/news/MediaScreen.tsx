@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FanPhotoGallery } from '../../components/media/FanPhotoGallery';
 import { MediaList } from '../../components/news/MediaList';
 import { MiniPlayer } from '../../components/podcast/MiniPlayer';
 import { Column, Screen, SegmentedControl } from '../../components/ui';
-import { radii } from '../../styles';
+import { radii, spacing } from '../../styles';
 
 const sections = [
   { value: 'article', label: 'Articles' },
@@ -22,14 +22,12 @@ export function MediaScreen() {
         <Column fill>
           {section === 'photo' ? <FanPhotoGallery /> : <MediaList key={section} kind={section} />}
         </Column>
-        <View style={styles.player}>
-          <MiniPlayer />
-        </View>
+        <MiniPlayer style={styles.player} />
       </Column>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  player: { borderRadius: radii.card, overflow: 'hidden' },
+  player: { marginVertical: spacing.sm, borderRadius: radii.card, overflow: 'hidden' },
 });

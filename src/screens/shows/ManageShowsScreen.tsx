@@ -23,6 +23,7 @@ export function ManageShowsScreen({ navigation }: ScreenProps<'ManageShows'>) {
   const isInsider = useProfile().role === 'insider';
   const [replayShow, setReplayShow] = useState<Show>();
   const { liveShows = [], upcomingShows = [], items = [] } = query.data?.pages[0] ?? {};
+  const hasCurrentShows = liveShows.length + upcomingShows.length > 0;
 
   const renderCard = (show: Show) => (
     <ManagedShowCard key={show.id} show={show} onEditReplay={() => setReplayShow(show)} />
@@ -61,8 +62,12 @@ export function ManageShowsScreen({ navigation }: ScreenProps<'ManageShows'>) {
           empty={
             <EmptyState
               icon={BroadcastIcon}
-              title="No past shows"
-              message="When a show ends, attach its replay here."
+              title={hasCurrentShows ? 'No past shows' : 'No shows yet'}
+              message={
+                hasCurrentShows
+                  ? 'Add a replay here after each show.'
+                  : 'Schedule one, then go live from here.'
+              }
             />
           }
         />

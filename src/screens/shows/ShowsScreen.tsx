@@ -61,11 +61,7 @@ export function ShowsScreen({ navigation }: ScreenProps<'Shows'>) {
         renderItem={show => <ShowRow show={show} />}
         skeleton={<SkeletonBlocks heights={[290, 84, 84, 84]} />}
         empty={
-          <EmptyState
-            icon={MonitorPlayIcon}
-            title="No replays"
-            message="Miss a show and you can catch it here afterward."
-          />
+          <EmptyState icon={MonitorPlayIcon} title="No replays" message="Missed a show? Catch it here." />
         }
       />
     </Screen>
