@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { RankingPollId } from '../../api/schema';
 import { PollList } from '../../components/gameDay/PollList';
 import { ScheduleList } from '../../components/gameDay/ScheduleList';
+import { ScheduleSkeleton } from '../../components/gameDay/ScheduleSkeleton';
 import { buildSportOptions } from '../../components/sports/sportOptions';
 import {
   ChipPicker,
@@ -11,7 +12,7 @@ import {
   QueryView,
   Screen,
   SegmentedControl,
-  SkeletonBlocks,
+  SkeletonRows,
 } from '../../components/ui';
 import { useGameDay } from '../../hooks/gameDay/useGameDay';
 import { useProfile } from '../../hooks/profile/useProfile';
@@ -54,7 +55,7 @@ export function GameDayScreen() {
       <QueryView
         key={`${sportId}:${segment}`}
         query={{ data, error, fetchStatus, refetch }}
-        skeleton={<SkeletonBlocks heights={[[24, 0, 0], 125, [24, 0, 0], 250]} />}
+        skeleton={segment === 'schedule' ? <ScheduleSkeleton /> : <SkeletonRows />}
       >
         {({ games, polls }) =>
           segment === 'schedule' ? (
