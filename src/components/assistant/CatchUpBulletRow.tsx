@@ -22,13 +22,18 @@ function getTile({ kind, sportId = '', locked }: CatchUpBullet): { icon: IconSou
   return kind === 'game' ? { icon: getSportAppearance(sportId).icon, color: 'green' } : tilesByKind[kind];
 }
 
+/** Inserts a word joiner (U+2060) after the dash of each score in `text`, so that "78–74" stays on one line. */
+function preventScoreLineBreaks(text: string): string {
+  return text.replace(/(\d–)(?=\d)/g, '$1\u2060');
+}
+
 export function CatchUpBulletRow({ bullet, onPress }: { bullet: CatchUpBullet; onPress(): void }) {
   return (
     <Touchable role="link" onPress={() => onPress()} style={styles.target}>
       <Row gap="md" align="flex-start">
         <IconTile {...getTile(bullet)} size={36} />
         <Column fill gap="xxs">
-          <Text>{bullet.text}</Text>
+          <Text>{preventScoreLineBreaks(bullet.text)}</Text>
           <Row gap="xs">
             <Text variant="caption" color="muted">
               {bullet.locked ? `${bullet.sourceLabel} · Premium` : bullet.sourceLabel}

@@ -25,7 +25,7 @@ export function Scoreboard({ game }: { game: Game }) {
         gap="xxs"
         accessible
         aria-label={describeGame(game)}
-        style={styles.center}
+        style={[styles.center, hasScore(game) && styles.scoreCenter]}
       >
         {hasScore(game) ? (
           <Score game={game} />
@@ -35,6 +35,7 @@ export function Scoreboard({ game }: { game: Game }) {
             color={game.status === 'scheduled' ? 'text' : 'muted'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            allowFontScaling={false}
           >
             {formatGameDay(game)}
           </Text>
@@ -100,5 +101,6 @@ function Status({ game }: { game: Game }) {
 }
 
 const styles = StyleSheet.create({
-  center: { width: '48%', minHeight: 104 },
+  center: { width: '42%', minHeight: 104 },
+  scoreCenter: { width: '48%' },
 });

@@ -49,6 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  position: { minWidth: 22 },
+  position: { minWidth: 26 },
   name: { flex: 1 },
 });

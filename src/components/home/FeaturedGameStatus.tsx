@@ -34,7 +34,8 @@ export function FeaturedGameStatus({ game, forecast }: { game: Game; forecast?: 
         variant={hasScore(game) ? 'displayLarge' : 'display'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        tabular
+        allowFontScaling={false}
+        tabular={hasScore(game)}
       >
         {hasScore(game) ? `${game.awayScore}–${game.homeScore}` : formatGameTime(game)}
       </Text>
