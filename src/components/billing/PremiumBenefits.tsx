@@ -5,14 +5,14 @@ import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import { Column, IconTile, Row, Text } from '../ui';
 
 const benefits = [
-  { icon: BinocularsIcon, title: 'The insider feed', detail: 'Recruiting and portal news from the source' },
+  { icon: BinocularsIcon, title: 'The insider feed', detail: 'Recruiting and portal news, firsthand' },
   {
     icon: ChatsCircleIcon,
     title: 'Five premium rooms',
     detail: 'Football, hoops, baseball and recruiting',
   },
   { icon: SparkleIcon, title: 'More Ask Redcrest', detail: '100 questions a day, up from 10' },
-  { icon: PaletteIcon, title: 'Make it yours', detail: 'Themes, profile frames and every app icon' },
+  { icon: PaletteIcon, title: 'Make it yours', detail: 'Themes, profile frames and app icons' },
 ];
 
 export function PremiumBenefits() {

@@ -38,7 +38,7 @@ export function PollList({ poll, onRefresh, onShowSchedule }: PollListProps) {
         <EmptyState
           icon={RankingIcon}
           title="No poll yet"
-          message="This Top 25 hasn't been released for this sport."
+          message="Check back when this Top 25 is out."
           action={{ label: 'See the schedule', onPress: onShowSchedule }}
         />
       )}

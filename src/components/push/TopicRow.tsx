@@ -20,7 +20,7 @@ interface TopicDetails {
 const topicDetails: Record<NotificationTopic, TopicDetails> = {
   scores: {
     title: 'Scores',
-    subtitle: 'Games you follow, and Cardinals finals in your favorite sports',
+    subtitle: 'Games you follow, and Cardinals finals in your sports',
     icon: FootballIcon,
     color: 'orange',
   },
@@ -34,7 +34,7 @@ const topicDetails: Record<NotificationTopic, TopicDetails> = {
   replies: { title: 'Replies', subtitle: 'When a fan answers you', icon: ChatsCircleIcon, color: 'cyan' },
   arcade: {
     title: 'Arcade',
-    subtitle: 'A streak about to end, challenges and results',
+    subtitle: 'Streak reminders, challenges and results',
     icon: GameControllerIcon,
     color: 'violet',
   },

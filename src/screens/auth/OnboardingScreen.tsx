@@ -89,7 +89,7 @@ export function OnboardingScreen() {
         <>
           <StepHeading
             title="Choose your flair"
-            message="It shows beside your handle. You can change it later."
+            message="It shows beside your handle when you post. You can change it any time."
           />
           <FlairPicker value={flairId} onChange={setFlairId} />
         </>

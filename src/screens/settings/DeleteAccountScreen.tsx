@@ -33,7 +33,7 @@ export function DeleteAccountScreen() {
       <StepHeading title="Delete account" message="This is permanent. Here's what goes with it." />
       <RowGroup>
         <SettingsRow icon={UserCircleIcon} title="Your profile and handle" />
-        <SettingsRow icon={CoinsIcon} title={`${formatCount(coins, 'coin')}, your streak and your ranks`} />
+        <SettingsRow icon={CoinsIcon} title={`${formatCount(coins, 'coin')}, your streak and ranks`} />
         <SettingsRow icon={GiftIcon} title="Rewards you haven't received yet" />
         <SettingsRow icon={ImagesIcon} title="Photos, clips and Ask Redcrest history" />
       </RowGroup>
@@ -46,7 +46,7 @@ export function DeleteAccountScreen() {
         />
       </RowGroup>
       <Notice action={isPremium ? { label: 'Manage', onPress: openStoreSubscriptions } : undefined}>
-        An App Store subscription is canceled separately. Apple keeps billing you until you cancel it.
+        This doesn't end a subscription. Apple keeps billing you until you cancel in the App Store.
       </Notice>
     </Screen>
   );
