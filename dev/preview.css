@@ -1,6 +1,7 @@
 :root {
   --inset-top: 59px;
   --inset-bottom: 34px;
+  --frame-margin: max(16px, (100vh - 852px) / 2);
   color-scheme: dark;
   font-synthesis: none;
 }
@@ -26,16 +27,16 @@ body {
   overflow: hidden;
 }
 
-/* SafeAreaProvider reads its insets from the computed padding of this element. */
+/* SafeAreaProvider reads its insets from the computed padding of this element, less its own distance from the window's edge. */
 body > div[style*='safe-area-inset-top'] {
-  padding: var(--inset-top) 0 var(--inset-bottom) !important;
+  padding: calc(var(--inset-top) + var(--frame-margin)) 0 calc(var(--inset-bottom) + var(--frame-margin)) !important;
 }
 
 .phone {
   position: relative;
   display: flex;
   width: 393px;
-  height: min(852px, 100vh - 32px);
+  height: calc(100vh - 2 * var(--frame-margin));
   overflow: hidden;
   border-radius: 54px;
   background: #000;
@@ -212,6 +213,9 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 @media (max-width: 799px) {
+  :root {
+    --frame-margin: 0px;
+  }
   .phone {
     width: 100%;
     height: 100%;
