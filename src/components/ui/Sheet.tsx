@@ -3,7 +3,6 @@ import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   FadeIn,
-  FadeOut,
   SlideInDown,
   useAnimatedStyle,
   useSharedValue,
@@ -53,13 +52,7 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
   });
 
   return (
-    <Animated.View
-      exiting={FadeOut.duration(durations.short)}
-      role="dialog"
-      aria-modal
-      onAccessibilityEscape={onClose}
-      style={styles.overlay}
-    >
+    <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.overlay}>
       <Animated.View entering={FadeIn.duration(durations.medium)} style={styles.scrim} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -97,7 +90,7 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
-    </Animated.View>
+    </View>
   );
 }
 
