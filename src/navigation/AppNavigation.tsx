@@ -1,7 +1,7 @@
 import {
+  createNavigationContainerRef,
   DarkTheme,
   NavigationContainer,
-  useNavigationContainerRef,
   type LinkingOptions,
   type NavigationContainerRef,
   type ParamListBase,
@@ -10,7 +10,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { useContext, useMemo, type ComponentType, type ReactNode } from 'react';
+import { useContext, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useSessionStatus } from '../hooks/auth/useSession';
 import { ProfileContext } from '../hooks/profile/useProfile';
@@ -60,8 +60,8 @@ function buildLinking(
 
 function RouteStack({ routes, children }: { routes: RouteTable; children?: ReactNode }) {
   const { colors, isDark } = useTheme();
-  const navigationRef = useNavigationContainerRef<ParamListBase>();
-  const linking = useMemo(() => buildLinking(routes, navigationRef), [routes, navigationRef]);
+  const [navigation] = useState(createNavigationContainerRef<ParamListBase>);
+  const linking = useMemo(() => buildLinking(routes, navigation), [routes, navigation]);
   const theme = useMemo(() => {
     const { background, text, border, accent } = colors;
     return {
@@ -72,12 +72,7 @@ function RouteStack({ routes, children }: { routes: RouteTable; children?: React
   }, [colors, isDark]);
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme}
-      linking={linking}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer ref={navigation} theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(routes).map(([name, route]) => (
           <Stack.Screen

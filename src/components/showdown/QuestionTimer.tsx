@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useClock } from '../../hooks/useClock';
 import { usePlatform } from '../../platform';
-import { useTheme } from '../../styles';
 import { formatCount } from '../../utils/text';
 import { SECOND_MS } from '../../utils/time';
 import { ProgressRing } from '../arcade/ProgressRing';
@@ -14,7 +13,6 @@ const WARNING_SECONDS = 5;
 
 /** `deadlineMs` is on the phone's clock. */
 export function QuestionTimer({ deadlineMs, timeLimitMs }: { deadlineMs: number; timeLimitMs: number }) {
-  const { colors } = useTheme();
   const { triggerHaptic } = usePlatform();
   const tickCount = useClock(
     () => Math.max(0, Math.ceil((deadlineMs - Date.now()) / TIMER_TICK_MS)),

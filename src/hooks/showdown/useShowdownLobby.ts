@@ -35,7 +35,7 @@ export function useOpponentSearch(prefix: string) {
   );
 }
 
-function useEnterMatch<Input>(sendRequest: (input: Input) => Promise<ShowdownMatch>) {
+function useEnterMatch<Input = void>(sendRequest: (input: Input) => Promise<ShowdownMatch>) {
   const invalidateQueries = useInvalidateQueries();
   const storeMatch = useStoreMatch();
   const { triggerHaptic } = usePlatform();
@@ -52,7 +52,7 @@ function useEnterMatch<Input>(sendRequest: (input: Input) => Promise<ShowdownMat
 
 export function useJoinQuickMatch(arcadeGameId: string) {
   const api = useApi();
-  return useEnterMatch<void>(() =>
+  return useEnterMatch(() =>
     api.post('/arcade/showdown/matches/{arcadeGameId}/quick-match', { path: { arcadeGameId } }),
   );
 }
@@ -69,7 +69,7 @@ export function useSendChallenge(arcadeGameId: string) {
 
 export function useAcceptChallenge(arcadeGameId: string, userId: string) {
   const api = useApi();
-  return useEnterMatch<void>(() =>
+  return useEnterMatch(() =>
     api.post('/arcade/showdown/matches/{arcadeGameId}/challenges/{userId}/accept', {
       path: { arcadeGameId, userId },
     }),
