@@ -20,10 +20,27 @@ test(`the release bundle compiles to at most ${MAX_BYTECODE_MEGABYTES} MB of Her
   const bytecodePath = path.join(outputDirectory, 'main.hbc');
 
   // These options equal those of the Xcode build phase in the Release configuration.
-  runReactNativeCli('bundle', { platform: 'ios', dev: 'false', minify: 'false', 'entry-file': 'index.js', 'bundle-output': bundlePath });
-  execFileSync(hermescPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  runReactNativeCli('bundle', {
+    platform: 'ios',
+    dev: 'false',
+    minify: 'false',
+    'entry-file': 'index.js',
+    'bundle-output': bundlePath,
+  });
+  execFileSync(hermescPath, [
+    '-emit-binary',
+    '-O',
+    '-output-source-map',
+    '-w',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
 
   const megabytes = statSync(bytecodePath).size / 1_000_000;
   context.diagnostic(`Hermes bytecode: ${megabytes.toFixed(2)} MB`);
-  assert.ok(megabytes <= MAX_BYTECODE_MEGABYTES, `bytecode size ${megabytes} MB exceeds ${MAX_BYTECODE_MEGABYTES} MB`);
+  assert.ok(
+    megabytes <= MAX_BYTECODE_MEGABYTES,
+    `bytecode size ${megabytes} MB exceeds ${MAX_BYTECODE_MEGABYTES} MB`,
+  );
 });
