@@ -9,7 +9,9 @@ import { readActivityEnumCases, readActivityProperties } from './swiftSource';
 const TYPESCRIPT_TYPES: Record<string, string> = {
   Bool: 'boolean',
   Int: 'number',
-  Side: readActivityEnumCases('Side').map(side => `'${side}'`).join(' | '),
+  Side: readActivityEnumCases('Side')
+    .map(side => `'${side}'`)
+    .join(' | '),
   Status: 'string',
   String: 'string',
   Team: 'ActivityTeam',

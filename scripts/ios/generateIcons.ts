@@ -35,7 +35,12 @@ async function writeAppIcon(iconId: string, background: string, logo: string) {
   const directory = path.join(appCatalog, `${iconId}.appiconset`);
   await writePng(image, APP_ICON_PIXELS, path.join(directory, 'icon.png'));
   await writeAssetManifest(directory, [
-    { filename: 'icon.png', idiom: 'universal', platform: 'ios', size: `${APP_ICON_PIXELS}x${APP_ICON_PIXELS}` },
+    {
+      filename: 'icon.png',
+      idiom: 'universal',
+      platform: 'ios',
+      size: `${APP_ICON_PIXELS}x${APP_ICON_PIXELS}`,
+    },
   ]);
   await writePng(image, THUMBNAIL_PIXELS, path.join(rootDirectory, `src/assets/appIcons/${iconId}.png`));
 }

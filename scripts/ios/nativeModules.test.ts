@@ -32,17 +32,22 @@ function listSwiftSelectors(swiftSource: string): string[] {
 }
 
 function listServiceCalls(objcSource: string) {
-  return [...objcSource.matchAll(/\[(\w+Service)(?:\.shared)? ([^\]^]+)/g)].map(([, serviceName, message = '']) => ({
-    serviceName,
-    selector: (message.match(/\w+:/g) ?? []).join(''),
-  }));
+  return [...objcSource.matchAll(/\[(\w+Service)(?:\.shared)? ([^\]^]+)/g)].map(
+    ([, serviceName, message = '']) => ({
+      serviceName,
+      selector: (message.match(/\w+:/g) ?? []).join(''),
+    }),
+  );
 }
 
 const specHeader = generateSpecHeader();
 const { modulesProvider } = codegenConfig.ios;
 
 test('codegenConfig registers every generated spec', () => {
-  assert.deepEqual(Object.keys(modulesProvider).sort(), specHeader.match(/(?<=@protocol )\w+(?=Spec )/g)?.sort());
+  assert.deepEqual(
+    Object.keys(modulesProvider).sort(),
+    specHeader.match(/(?<=@protocol )\w+(?=Spec )/g)?.sort(),
+  );
 });
 
 for (const [moduleName, className] of Object.entries(modulesProvider)) {
@@ -52,13 +57,16 @@ for (const [moduleName, className] of Object.entries(modulesProvider)) {
     const protocol = new RegExp(`@protocol ${moduleName}Spec .*?@end`, 's').exec(specHeader)?.[0];
     assert.ok(protocol, `codegen did not generate ${moduleName}Spec`);
     const implementedSignatures = listMethodSignatures(source);
-    const missingSignatures = listMethodSignatures(protocol).filter(signature => !implementedSignatures.includes(signature));
+    const missingSignatures = listMethodSignatures(protocol).filter(
+      signature => !implementedSignatures.includes(signature),
+    );
     assert.deepEqual(missingSignatures, []);
   });
 
   test(`${className} calls only selectors that Swift exports`, () => {
     const unresolvedCalls = listServiceCalls(source).filter(
-      ({ serviceName, selector }) => !listSwiftSelectors(readModuleFile(`${serviceName}.swift`)).includes(selector),
+      ({ serviceName, selector }) =>
+        !listSwiftSelectors(readModuleFile(`${serviceName}.swift`)).includes(selector),
     );
     assert.deepEqual(unresolvedCalls, []);
   });

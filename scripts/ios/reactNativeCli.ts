@@ -14,5 +14,9 @@ export function createOutputDirectory(): string {
 
 export function runReactNativeCli(command: string, options: Record<string, string>): void {
   const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
-  execFileSync('npx', ['react-native', command, ...flags], { cwd: rootDirectory, stdio: 'pipe', encoding: 'utf8' });
+  execFileSync('npx', ['react-native', command, ...flags], {
+    cwd: rootDirectory,
+    stdio: 'pipe',
+    encoding: 'utf8',
+  });
 }

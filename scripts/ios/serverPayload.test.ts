@@ -25,11 +25,15 @@ const STRUCT_PAIRS = [
 function readJsonFields(structName: string) {
   const body = new RegExp(`^type ${structName} struct \\{([^}]+)\\}`, 'm').exec(goSource)?.[1];
   assert.ok(body, `activity_payload.go does not declare struct ${structName}`);
-  return body.trim().split('\n').map(line => {
-    const [, goType, name, omitEmpty] = /^\s*\w+\s+\*?([\w.]+)\s+`json:"(\w+)(,omitempty)?"`$/.exec(line) ?? [];
-    assert.ok(goType, `"${line}" is not a field with a JSON tag`);
-    return { name, type: SWIFT_TYPES[goType], isOptional: omitEmpty !== undefined };
-  });
+  return body
+    .trim()
+    .split('\n')
+    .map(line => {
+      const [, goType, name, omitEmpty] =
+        /^\s*\w+\s+\*?([\w.]+)\s+`json:"(\w+)(,omitempty)?"`$/.exec(line) ?? [];
+      assert.ok(goType, `"${line}" is not a field with a JSON tag`);
+      return { name, type: SWIFT_TYPES[goType], isOptional: omitEmpty !== undefined };
+    });
 }
 
 for (const [swiftName, goName] of STRUCT_PAIRS) {

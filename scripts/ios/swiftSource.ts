@@ -37,7 +37,9 @@ function findActivityMembers(typeName: string, memberKind: string): SgNode[] {
 }
 
 /** Reads the properties, and therefore the JSON keys, of one of the Live Activity's structs. */
-export function readActivityProperties(structName: 'GameActivityAttributes' | 'Team' | 'ContentState'): SwiftProperty[] {
+export function readActivityProperties(
+  structName: 'GameActivityAttributes' | 'Team' | 'ContentState',
+): SwiftProperty[] {
   return findActivityMembers(structName, 'property_declaration').map(declaration => {
     const [, name, type, questionMark] = /^let (\w+): (\w+)(\?)?$/.exec(declaration.text()) ?? [];
     if (!name || !type) throw new Error(`"${declaration.text()}" is not of the form "let name: Type"`);

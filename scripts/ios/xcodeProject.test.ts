@@ -20,7 +20,9 @@ function listPhaseFiles(targetName: string, phaseType: 'Sources' | 'Resources' |
   return getTarget(targetName)
     .props.buildPhases.filter(phase => phase.props.isa === `PBX${phaseType}BuildPhase`)
     .flatMap(phase => phase.props.files)
-    .flatMap(({ props: { fileRef } }) => (fileRef && PBXFileReference.is(fileRef) ? fileRef.getRealPath() : []))
+    .flatMap(({ props: { fileRef } }) =>
+      fileRef && PBXFileReference.is(fileRef) ? fileRef.getRealPath() : [],
+    )
     .sort();
 }
 
@@ -44,7 +46,10 @@ const ENTITLEMENTS_BY_TARGET = {
 
 for (const [targetName, expectedEntitlements] of Object.entries(ENTITLEMENTS_BY_TARGET)) {
   test(`${targetName} compiles its own and the shared sources`, () => {
-    assert.deepEqual(listPhaseFiles(targetName, 'Sources'), listFiles([targetName, 'Shared'], /\.(swift|mm?)$/));
+    assert.deepEqual(
+      listPhaseFiles(targetName, 'Sources'),
+      listFiles([targetName, 'Shared'], /\.(swift|mm?)$/),
+    );
   });
 
   test(`${targetName} bundles its resources`, () => {
@@ -56,7 +61,9 @@ for (const [targetName, expectedEntitlements] of Object.entries(ENTITLEMENTS_BY_
 
   test(`${targetName} registers its fonts in Info.plist`, () => {
     assert.deepEqual(
-      readIosFile(`${targetName}/Info.plist`).match(/[\w-]+\.ttf/g)?.sort(),
+      readIosFile(`${targetName}/Info.plist`)
+        .match(/[\w-]+\.ttf/g)
+        ?.sort(),
       listBundledFonts(targetName).map(filePath => path.basename(filePath)),
     );
   });
@@ -64,7 +71,10 @@ for (const [targetName, expectedEntitlements] of Object.entries(ENTITLEMENTS_BY_
   test(`${targetName} is signed with its entitlements`, () => {
     for (const settings of listBuildSettings(targetName)) {
       assert.ok(settings.CODE_SIGN_ENTITLEMENTS, 'CODE_SIGN_ENTITLEMENTS is not set');
-      assert.deepEqual(readIosFile(settings.CODE_SIGN_ENTITLEMENTS).match(/(?<=<key>)[^<]+/g), expectedEntitlements);
+      assert.deepEqual(
+        readIosFile(settings.CODE_SIGN_ENTITLEMENTS).match(/(?<=<key>)[^<]+/g),
+        expectedEntitlements,
+      );
     }
   });
 }

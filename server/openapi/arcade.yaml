@@ -30,7 +30,7 @@ components:
       type: object
       required: [id, kind, state, detail, coinsEarned]
       properties:
-        id: { type: string, description: "The ID of a daily game, and otherwise the kind." }
+        id: { type: string, description: 'The ID of a daily game, and otherwise the kind.' }
         kind: { $ref: '#/components/schemas/ArcadeGameKind' }
         state:
           type: string
@@ -83,7 +83,13 @@ components:
       additionalProperties: false
       required: [gameIds]
       properties:
-        gameIds: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/ArcadeGameId' }, x-go-name: GameIDs }
+        gameIds:
+          {
+            type: array,
+            maxItems: 100,
+            items: { $ref: '#/components/schemas/ArcadeGameId' },
+            x-go-name: GameIDs,
+          }
     ArcadeOverview:
       type: object
       required: [coins, streak, games, resetsAt, rewardsInReachCount, announcements]

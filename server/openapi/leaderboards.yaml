@@ -3,7 +3,12 @@ paths:
     get:
       operationId: getLeaderboard
       parameters:
-        - { name: period, in: path, required: true, schema: { $ref: '#/components/schemas/LeaderboardPeriod' } }
+        - {
+            name: period,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/LeaderboardPeriod' },
+          }
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:

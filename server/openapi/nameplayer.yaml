@@ -11,7 +11,12 @@ paths:
       operationId: guessPlayer
       x-skip-profile-read: true
       parameters:
-        - { name: arcadeGameId, in: path, required: true, schema: { $ref: '#/components/schemas/ArcadeGameId' } }
+        - {
+            name: arcadeGameId,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/ArcadeGameId' },
+          }
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/NamePlayerGuessInput' } } }
@@ -57,7 +62,8 @@ components:
         date: { type: string, format: date }
         locksAt: { type: string, format: date-time }
         clues: { type: array, items: { $ref: '#/components/schemas/NamePlayerClue' } }
-        jerseyNumber: { type: string, description: Absent while a clue is locked. Empty for a player without one. }
+        jerseyNumber:
+          { type: string, description: Absent while a clue is locked. Empty for a player without one. }
         candidates:
           type: array
           description: The players that the user can still guess, by name, from the rosters as the game was drawn.

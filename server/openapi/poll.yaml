@@ -11,7 +11,12 @@ paths:
       operationId: castPollVote
       x-skip-profile-read: true
       parameters:
-        - { name: arcadeGameId, in: path, required: true, schema: { $ref: '#/components/schemas/ArcadeGameId' } }
+        - {
+            name: arcadeGameId,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/ArcadeGameId' },
+          }
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/PollVoteInput' } } }

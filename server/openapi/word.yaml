@@ -13,7 +13,12 @@ paths:
       description: Neither a repeated guess nor one refused with `unknown_word` uses up a try.
       x-skip-profile-read: true
       parameters:
-        - { name: arcadeGameId, in: path, required: true, schema: { $ref: '#/components/schemas/ArcadeGameId' } }
+        - {
+            name: arcadeGameId,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/ArcadeGameId' },
+          }
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/WordGuessInput' } } }

@@ -3,14 +3,13 @@ import {
   DarkTheme,
   NavigationContainer,
   type LinkingOptions,
-  type NavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { useContext, useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { useContext, useMemo, type ComponentType, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useSessionStatus } from '../hooks/auth/useSession';
 import { ProfileContext } from '../hooks/profile/useProfile';
@@ -24,6 +23,7 @@ import type { RouteTable } from './routes/RouteDefinition';
 import { SessionObservers } from './SessionObservers';
 
 const Stack = createNativeStackNavigator();
+const navigation = createNavigationContainerRef<ParamListBase>();
 
 const presentationOptions: Record<string, NativeStackNavigationOptions> = {
   sheet: {
@@ -36,10 +36,7 @@ const presentationOptions: Record<string, NativeStackNavigationOptions> = {
 };
 
 /** A deep link opens on top of the table's first route, so that Back always has somewhere to go. */
-function buildLinking(
-  routes: RouteTable,
-  navigation: NavigationContainerRef<ParamListBase>,
-): LinkingOptions<ParamListBase> {
+function buildLinking(routes: RouteTable): LinkingOptions<ParamListBase> {
   const tabPaths = Object.fromEntries(tabs.map(({ name, path }) => [name, path]));
   const linkedRoutes = Object.entries(routes).flatMap(([name, route]) => {
     if (name === 'Tabs') return [[name, { screens: tabPaths }]];
@@ -60,8 +57,7 @@ function buildLinking(
 
 function RouteStack({ routes, children }: { routes: RouteTable; children?: ReactNode }) {
   const { colors, isDark } = useTheme();
-  const [navigation] = useState(createNavigationContainerRef<ParamListBase>);
-  const linking = useMemo(() => buildLinking(routes, navigation), [routes, navigation]);
+  const linking = useMemo(() => buildLinking(routes), [routes]);
   const theme = useMemo(() => {
     const { background, text, border, accent } = colors;
     return {

@@ -42,7 +42,13 @@ export function ScreenHeader({ kind = 'detail', title, titleAccessory, headerRig
   if (kind === 'tab') {
     return (
       <Row gap="sm" style={styles.header}>
-        <Text variant="display" role="heading" numberOfLines={1} style={styles.largeTitle}>
+        <Text
+          variant="display"
+          role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.largeTitle}
+        >
           {title}
         </Text>
         <OfflineBadge />
