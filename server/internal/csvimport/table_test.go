@@ -59,7 +59,7 @@ func TestInvalidFilesNameTheCause(t *testing.T) {
 		"line 3 is not valid UTF-8":                 "name\nLee\nN\xfa\xf1ez\n",
 		"line 1 is not valid UTF-8":                 "n\x00a\x00m\x00e\x00",
 		`row 1: duplicate column "name"`:            "name,Name\nLee,Kim\n",
-		`row 2: unknown column "klass year"`:         "Roster\nname,klass year\nLee,Senior\n",
+		`row 2: unknown column "klass year"`:        "Roster\nname,klass year\nLee,Senior\n",
 		`missing column "name"`:                     "class_year\nSenior\n",
 		"expected a header":                         "Lee,Senior\n",
 		"row 4: duplicate of row 2":                 "name\nLee\nKim\nLee\n",
