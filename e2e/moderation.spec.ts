@@ -8,6 +8,9 @@ const author: TestUser = { handle: 'jersey_seller' };
 const reader: TestUser = { handle: 'card_fan1' };
 const moderator: TestUser = { handle: 'test_mod', role: 'moderator' };
 
+// The end of a mute is shown in the phone's time zone.
+test.use({ timezoneId: 'America/New_York' });
+
 /** Returns the thread's deep link. */
 async function createThread(server: TestServer, title: string, reportCount = 0): Promise<string> {
   const { id } = await server.sendAs<Thread>(author, 'POST', '/boards/tailgate/threads', { title, body: '' });
