@@ -2,7 +2,11 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { StyleSheet, View } from 'react-native';
 import { Video } from 'react-native-video';
-import type { Attachment, AttachmentUploads } from '../../hooks/media/useAttachmentUploads';
+import {
+  getAttachmentKind,
+  type Attachment,
+  type AttachmentUploads,
+} from '../../hooks/media/useAttachmentUploads';
 import { createThemedStyles, fixedColors, radii, sizes, spacing } from '../../styles';
 import { Column, DarkSurface, Icon, ProgressBar, Text, Touchable } from '../ui';
 import { DurationBadge } from './DurationBadge';
@@ -23,11 +27,11 @@ export function AttachmentTile({ attachment, uploads, name }: AttachmentTileProp
   return (
     <DarkSurface>
       <View style={styles.tile}>
-        {file.kind === 'photo' ? (
-          <Photo uris={[file.uri, uploaded?.thumbnailUrl]} />
+        {getAttachmentKind(attachment) === 'photo' ? (
+          <Photo uris={[file?.uri, uploaded?.thumbnailUrl]} />
         ) : (
           <Video
-            source={{ uri: uploaded?.url ?? file.uri }}
+            source={{ uri: uploaded?.url ?? file?.uri }}
             paused
             muted
             resizeMode="cover"

@@ -1,7 +1,7 @@
 import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
 import { VideoCameraIcon } from 'phosphor-react-native/src/icons/VideoCamera';
 import { MAX_CLIP_DURATION_SEC, MAX_PHOTO_COUNT } from '../../hooks/media/attachmentLimits';
-import type { AttachmentUploads } from '../../hooks/media/useAttachmentUploads';
+import { getAttachmentKind, type AttachmentUploads } from '../../hooks/media/useAttachmentUploads';
 import { Column, Grid, Icon, Text } from '../ui';
 import { AttachmentErrors } from './AttachmentErrors';
 import { AttachmentTile } from './AttachmentTile';
@@ -22,7 +22,7 @@ export function AttachmentsField({ uploads }: { uploads: AttachmentUploads }) {
             key={attachment.id}
             attachment={attachment}
             uploads={uploads}
-            name={attachment.file.kind === 'clip' ? 'clip' : `photo ${index + 1}`}
+            name={getAttachmentKind(attachment) === 'clip' ? 'clip' : `photo ${index + 1}`}
           />
         ))}
         {pickers

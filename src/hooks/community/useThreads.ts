@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { Game, Thread, ThreadInput } from '../../api/schema';
+import type { Game, Thread } from '../../api/schema';
 import { SECOND_MS } from '../../utils/time';
 import { getQueryKey, useApi, useApiQuery, useInvalidateQueries, usePagedQuery } from '../api';
-import { useRefreshMute } from './useMute';
 
 const LIVE_REFETCH_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -44,15 +43,6 @@ export function useStoreThread(): (thread: Thread) => void {
     queryClient.setQueryData(getQueryKey('/threads/{threadId}', { path: { threadId: thread.id } }), thread);
     void invalidateThreadLists();
   };
-}
-
-export function useUpdateThread(threadId: string) {
-  const api = useApi();
-  return useMutation({
-    mutationFn: (body: ThreadInput) => api.put('/threads/{threadId}', { path: { threadId }, body }),
-    onSuccess: useStoreThread(),
-    onError: useRefreshMute(),
-  });
 }
 
 export function useDeleteThread() {

@@ -7,10 +7,23 @@ import { countRemainingSlots, findLimitError } from './attachmentLimits';
 import { useMediaUploader } from './useMediaUploader';
 
 /** A picked file and, once uploaded, its record. It is serializable, so a draft can store it. */
-export interface Attachment {
+interface PickedAttachment {
   id: string;
   file: PickedMedia;
   uploaded?: Media;
+}
+
+/** An attachment that the edited post already has. It has no local file. */
+interface PostedAttachment {
+  id: string;
+  file?: undefined;
+  uploaded: Media;
+}
+
+export type Attachment = PickedAttachment | PostedAttachment;
+
+export function getAttachmentKind({ file, uploaded }: Attachment): MediaKind {
+  return file ? file.kind : uploaded.kind;
 }
 
 export type AttachmentUploads = ReturnType<typeof useAttachmentUploads>;
@@ -37,6 +50,7 @@ export function useAttachmentUploads(
   }
 
   async function uploadAttachment(attachment: Attachment): Promise<string> {
+    if (!attachment.file) return attachment.uploaded.id;
     if (attachment.uploaded) return attachment.uploaded.id;
     try {
       const uploaded = await uploadFile(attachment.id, attachment.file);
@@ -59,9 +73,9 @@ export function useAttachmentUploads(
     void Promise.allSettled(latestAttachments.current.map(uploadAttachment));
   }
 
-  const files = attachments.map(({ file }) => file);
+  const kinds = attachments.map(getAttachmentKind);
 
-  async function pickAttachments(kind: MediaKind, selectionLimit = countRemainingSlots(files, kind)) {
+  async function pickAttachments(kind: MediaKind, selectionLimit = countRemainingSlots(kinds, kind)) {
     try {
       const pickedFiles = await mediaLibrary.pickMedia(kind, selectionLimit);
       setPickError(pickedFiles.map(findLimitError).find(Boolean));
@@ -88,7 +102,9 @@ export function useAttachmentUploads(
     } catch (error) {
       if (!hasErrorCode(error, 'media_unavailable')) throw error;
       // The server deletes unattached uploads after a day, which a draft can outlast.
-      updateAttachments(current => current.map(({ id, file }) => ({ id, file })));
+      updateAttachments(current =>
+        current.map(item => (item.file ? { id: item.id, file: item.file } : item)),
+      );
       return sendPost(await uploadAll());
     }
   }
@@ -100,7 +116,7 @@ export function useAttachmentUploads(
     pickError,
     // A restored draft can hold an unfinished upload without an error.
     uploadError: hasFailedUpload ? (uploadError ?? "It didn't finish last time.") : undefined,
-    canAdd: (kind: MediaKind) => countRemainingSlots(files, kind) > 0,
+    canAdd: (kind: MediaKind) => countRemainingSlots(kinds, kind) > 0,
     pickAttachments,
     removeAttachment,
     startUploads,

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import type { Media } from '../../api/schema';
 import {
   advanceTime,
   PREVIOUS_SCREEN_TEXT,
@@ -12,6 +13,7 @@ import {
   type Responses,
 } from '../../testing';
 import { buildReply, buildThread, testBoards } from '../../testing/communityFixtures';
+import { buildClip, buildPhoto, buildPickedMedia } from '../../testing/mediaFixtures';
 import { MINUTE_MS } from '../../utils/time';
 import { BoardScreen } from './BoardScreen';
 import { CommunityScreen } from './CommunityScreen';
@@ -31,7 +33,7 @@ const responses: Responses = {
 testOnPhone(CommunityScreen, { responses });
 testOnPhone(BoardScreen, { params, responses });
 testOnPhone(NewThreadScreen, { params, responses });
-testOnPhone(EditThreadScreen, { params: { thread: buildThread() } });
+testOnPhone(EditThreadScreen, { params: { thread: buildThread({ media: [buildPhoto('posted')] }) } });
 testOnPhone(EditReplyScreen, { params: { reply: buildReply() } });
 
 test('a locked room opens the paywall', async () => {
@@ -150,6 +152,52 @@ test('saving an edited thread sends its text and goes back', async () => {
     body: 'Bring earplugs.',
   });
   expect(screen.getByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
+});
+
+describe("editing a thread's attachments", () => {
+  const UPDATE_THREAD = 'PUT /threads/{threadId}';
+
+  function renderEditor(media: Media[]) {
+    return renderScreen(EditThreadScreen, {
+      params: { thread: buildThread({ media }) },
+      responses: { [UPDATE_THREAD]: buildThread(), 'POST /media': buildPhoto('added') },
+      configurePlatform: ({ mediaLibrary }) =>
+        jest.mocked(mediaLibrary.pickMedia).mockResolvedValue([buildPickedMedia()]),
+    });
+  }
+
+  test('an added photo is saved after the posted ones', async () => {
+    const { server } = await renderEditor([buildPhoto('posted')]);
+
+    await pressControl('Add photos');
+    await pressControl('Save');
+
+    expect(server.getRequests(UPDATE_THREAD)[0]?.body).toMatchObject({ mediaIds: ['posted', 'added'] });
+  });
+
+  test('one posted photo can be removed', async () => {
+    const { server } = await renderEditor([buildPhoto('first'), buildPhoto('second')]);
+
+    await pressControl('Remove photo 1');
+    await pressControl('Save');
+
+    expect(server.getRequests(UPDATE_THREAD)[0]?.body).toMatchObject({ mediaIds: ['second'] });
+  });
+
+  test('a posted clip leaves no slot for photos', async () => {
+    await renderEditor([buildClip('posted')]);
+
+    expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
+  });
+
+  test('closing after a change asks before discarding', async () => {
+    const { platform } = await renderEditor([buildPhoto('posted')]);
+
+    await pressControl('Remove photo 1');
+    await pressControl('Close');
+
+    expect(platform.dialogs.confirm).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('a failed edit of a reply keeps the text', async () => {
