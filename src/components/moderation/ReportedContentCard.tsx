@@ -4,7 +4,6 @@ import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
 import { StyleSheet } from 'react-native';
 import type { ReportedContent } from '../../api/schema';
 import { useApproveContent, useRemoveContent } from '../../hooks/moderation/useReports';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { radii, spacing } from '../../styles';
 import { formatCount } from '../../utils/text';
 import { formatDate } from '../../utils/time';
@@ -14,6 +13,7 @@ import { UserAvatar } from '../profile/UserAvatar';
 import { getDisplayName } from '../profile/UserLabel';
 import { Badge, Button, Card, Column, Row, Text } from '../ui';
 import { ContentLocation } from './ContentLocation';
+import { MuteButton } from './MuteButton';
 
 function ReportReasons({ content }: { content: ReportedContent }) {
   return (
@@ -40,20 +40,12 @@ function ReportReasons({ content }: { content: ReportedContent }) {
 }
 
 function ReviewActions({ content: { targetId, author } }: { content: ReportedContent }) {
-  const navigation = useAppNavigation();
   const approval = useApproveContent(targetId);
   const removal = useRemoveContent(targetId);
   const buttonProps = { size: 'small', requiresNetwork: true, style: styles.action } as const;
   return (
     <Row gap="sm" wrap>
-      {author && author.role !== 'moderator' && (
-        <Button
-          {...buttonProps}
-          label="Mute"
-          variant="secondary"
-          onPress={() => navigation.navigate('MuteUser', { user: author })}
-        />
-      )}
+      <MuteButton user={author} style={styles.action} />
       <Button
         {...buttonProps}
         label="Remove"

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../styles';
 import { errorMessages } from '../../utils/errorMessages';
 import { formatDate } from '../../utils/time';
+import { MuteButton } from '../moderation/MuteButton';
 import { Button, Card, Column, Divider, Notice, Row } from '../ui';
 import { ClaimCode } from './ClaimCode';
 import { RedemptionRow } from './RedemptionRow';
@@ -31,7 +32,8 @@ function ReviewActions({
   return (
     <>
       {isApprovalBlocked && <Notice>{errorMessages.balance_negative}</Notice>}
-      <Row gap="sm">
+      <Row gap="sm" wrap>
+        <MuteButton user={requester.user} style={styles.action} />
         <Button {...buttonProps} label="Reject" variant="danger" onPress={() => openReview('reject')} />
         {isRequested ? (
           <Button
@@ -82,5 +84,5 @@ export function RedemptionQueueCard({ item: { redemption, requester } }: { item:
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },
   claimCode: { paddingVertical: spacing.sm },
-  action: { flex: 1 },
+  action: { flexGrow: 1 },
 });

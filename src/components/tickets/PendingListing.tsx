@@ -6,6 +6,7 @@ import type { Thread } from '../../api/schema';
 import { useListingReview } from '../../hooks/tickets/useListingReview';
 import { PostBody } from '../community/PostBody';
 import { PostByline } from '../community/PostByline';
+import { MuteButton } from '../moderation/MuteButton';
 import { UserAvatar } from '../profile/UserAvatar';
 import { Button, FormTextField, Row } from '../ui';
 import { TicketCard } from './TicketCard';
@@ -37,7 +38,8 @@ export function PendingListing({ thread, revision }: { thread: Thread; revision:
           onSubmitEditing={() => rejectListing()}
         />
       )}
-      <Row gap="sm">
+      <Row gap="sm" wrap>
+        {!isRejecting && <MuteButton user={thread.author} style={styles.action} />}
         <Button
           label={isRejecting ? 'Cancel' : 'Reject'}
           variant={isRejecting ? 'secondary' : 'danger'}
@@ -60,5 +62,5 @@ export function PendingListing({ thread, revision }: { thread: Thread; revision:
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1 },
+  action: { flexGrow: 1 },
 });

@@ -69,6 +69,23 @@ test("a moderator's own request has no actions", async () => {
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
 });
 
+test("a request's Mute opens the mute sheet for its requester", async () => {
+  const { onNavigate } = await renderScreen(RedemptionQueue, buildQueueOptions());
+
+  await pressControl('Mute');
+
+  expect(onNavigate).toHaveBeenCalledWith({ name: 'MuteUser', params: { user: buildUserSummary('pick6') } });
+});
+
+test("another moderator's request has no Mute", async () => {
+  await renderScreen(
+    RedemptionQueue,
+    buildQueueOptions({ user: buildUserSummary('mod_max', { role: 'moderator' }) }),
+  );
+
+  expect(screen.queryByRole('button', { name: 'Mute' })).toBeNull();
+});
+
 test('a rejection requires a reason', async () => {
   await renderScreen(ReviewRedemptionScreen, rejectionOptions);
 

@@ -134,6 +134,14 @@ test('an approval names the revision that the moderator saw', async () => {
   expect(server.getRequests('POST /ticket-listings/{threadId}/approval')[0]?.body).toEqual({ revision: 3 });
 });
 
+test("a pending listing's Mute opens the mute sheet for its seller", async () => {
+  const { onNavigate } = await renderScreen(QueueHost, { responses });
+
+  await pressControl('Mute');
+
+  expect(onNavigate).toHaveBeenCalledWith({ name: 'MuteUser', params: { user: thread.author } });
+});
+
 test('a rejection is sent only with a reason', async () => {
   const { server } = await renderScreen(QueueHost, { responses });
   await pressControl('Reject');
