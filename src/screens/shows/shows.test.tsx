@@ -65,6 +65,42 @@ test('the replay sheet refuses a link that is not HTTPS', async () => {
   expect(findPhoneRuleViolations()).toEqual([]);
 });
 
+describe('closing the replay sheet', () => {
+  const replayUrl = 'https://video.example.com/replay.mp4';
+
+  async function openReplaySheet({ confirmsDiscard }: { confirmsDiscard: boolean }) {
+    const { platform } = await renderScreen(ManageShowsScreen, managerOptions);
+    jest.mocked(platform.dialogs.confirm).mockResolvedValue(confirmsDiscard);
+    await pressControl('Attach replay');
+  }
+
+  test('needs no confirmation while the link is unchanged', async () => {
+    await openReplaySheet({ confirmsDiscard: false });
+
+    await pressControl('Close sheet');
+
+    expect(screen.queryByLabelText('Replay link')).toBeNull();
+  });
+
+  test('keeps a typed link when the discard is declined', async () => {
+    await openReplaySheet({ confirmsDiscard: false });
+    await typeText('Replay link', replayUrl);
+
+    await pressControl('Close sheet');
+
+    expect(screen.getByLabelText('Replay link')).toHaveDisplayValue(replayUrl);
+  });
+
+  test('drops a typed link when the discard is confirmed', async () => {
+    await openReplaySheet({ confirmsDiscard: true });
+    await typeText('Replay link', replayUrl);
+
+    await pressControl('Close sheet');
+
+    expect(screen.queryByLabelText('Replay link')).toBeNull();
+  });
+});
+
 test('an edit keeps the fields that were not changed', async () => {
   const { server } = await renderScreen(ShowEditorScreen, editorOptions);
   await typeText('Title', 'Portal Special');
