@@ -1,11 +1,11 @@
-import { Column, Skeleton } from '../ui';
+import { Column, Skeleton, SkeletonGroup } from '../ui';
 import { AssistantRow } from './AssistantRow';
 
 const QUESTION_WIDTHS = ['70%', '52%'] as const;
 
 export function ConversationSkeleton() {
   return (
-    <Column gap="xl" accessible aria-label="Loading">
+    <SkeletonGroup>
       {QUESTION_WIDTHS.map(width => (
         <Column key={width} gap="md">
           <Column align="flex-end">
@@ -18,6 +18,6 @@ export function ConversationSkeleton() {
           </AssistantRow>
         </Column>
       ))}
-    </Column>
+    </SkeletonGroup>
   );
 }

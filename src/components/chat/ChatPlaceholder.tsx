@@ -4,7 +4,7 @@ import type { ShowState } from '../../api/schema';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { ChatState } from '../../services/ChatRoom';
 import { radii, spacing } from '../../styles';
-import { Button, Column, IconTile, Row, Skeleton, Text } from '../ui';
+import { Button, Column, IconTile, Row, Skeleton, SkeletonCircle, SkeletonGroup, Text } from '../ui';
 
 const SKELETON_WIDTHS = ['45%', '70%', '58%'] as const;
 
@@ -13,6 +13,15 @@ const emptyMessages: Record<ShowState, string> = {
   live: 'No messages yet. Get it started.',
   ended: 'Nobody chatted during this show.',
 };
+
+export function SkeletonChatBubbles() {
+  return SKELETON_WIDTHS.map(width => (
+    <Row key={width} gap="sm" align="flex-end">
+      <SkeletonCircle size={28} />
+      <Skeleton height={54} width={width} radius={radii.card} />
+    </Row>
+  ));
+}
 
 interface ChatPlaceholderProps {
   showState: ShowState;
@@ -25,14 +34,9 @@ export function ChatPlaceholder({ showState, status, onRetry }: ChatPlaceholderP
   const isOnline = useIsOnline();
   if (status === 'loading' && isOnline) {
     return (
-      <Column fill justify="flex-end" gap="sm" accessible aria-label="Loading" style={styles.container}>
-        {SKELETON_WIDTHS.map(width => (
-          <Row key={width} gap="sm" align="flex-end">
-            <Skeleton height={28} width={28} radius={radii.round} />
-            <Skeleton height={54} width={width} />
-          </Row>
-        ))}
-      </Column>
+      <SkeletonGroup style={styles.skeleton}>
+        <SkeletonChatBubbles />
+      </SkeletonGroup>
     );
   }
   const failureMessage = isOnline ? "Chat didn't load." : 'Chat will load as soon as you reconnect.';
@@ -50,5 +54,6 @@ export function ChatPlaceholder({ showState, status, onRetry }: ChatPlaceholderP
 }
 
 const styles = StyleSheet.create({
+  skeleton: { flex: 1, justifyContent: 'flex-end', padding: spacing.gutter },
   container: { padding: spacing.gutter, overflow: 'hidden' },
 });

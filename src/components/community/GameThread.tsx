@@ -5,7 +5,7 @@ import { useReplyMenu } from '../../hooks/community/usePostMenu';
 import { useGameThread } from '../../hooks/community/useReplies';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Button, EmptyState, QueryView } from '../ui';
-import { PostSkeletons } from './PostSkeletons';
+import { PostListSkeleton } from './PostSkeletons';
 import { formatReplyCount } from './ReplyCount';
 import { ReplyRow } from './ReplyRow';
 
@@ -14,7 +14,7 @@ export function GameThread({ game, onQuote }: { game: Game; onQuote(reply: Reply
   const navigation = useAppNavigation();
   const showReplyMenu = useReplyMenu(onQuote);
   return (
-    <QueryView query={useGameThread(game)} skeleton={<PostSkeletons count={3} />}>
+    <QueryView query={useGameThread(game)} skeleton={<PostListSkeleton count={3} />}>
       {({ threadId, replyCount, latestReplies }) =>
         threadId === undefined || latestReplies.length === 0 ? (
           <EmptyState

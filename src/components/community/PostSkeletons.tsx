@@ -1,25 +1,65 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../../styles';
-import { Column, Row, Skeleton } from '../ui';
+import { spacing } from '../../styles';
+import {
+  Column,
+  repeatElement,
+  Row,
+  Skeleton,
+  SkeletonChips,
+  SkeletonCircle,
+  SkeletonGroup,
+  SkeletonHeading,
+  SkeletonRow,
+  SkeletonRows,
+  SkeletonText,
+} from '../ui';
 
-export function PostSkeletons({ count = 5 }: { count?: number }) {
+export function SkeletonPosts({ count }: { count: number }) {
+  return repeatElement(
+    count,
+    <Row gap="md" align="flex-start" style={styles.post}>
+      <SkeletonCircle size={32} />
+      <Column fill gap="sm">
+        <SkeletonText widths={['40%', '95%', '70%']} />
+        <Skeleton height={26} width={104} />
+      </Column>
+    </Row>,
+  );
+}
+
+export function PostListSkeleton({ count = 6 }: { count?: number }) {
   return (
-    <Column gap="xl" accessible aria-label="Loading" style={styles.list}>
-      {Array.from({ length: count }, (_, index) => (
-        <Row key={index} gap="md" align="flex-start">
-          <Skeleton height={32} width={32} radius={radii.round} />
-          <Column fill gap="sm">
-            <Skeleton height={14} width="40%" />
-            <Skeleton height={12} width="95%" />
-            <Skeleton height={12} width="70%" />
-            <Skeleton height={26} width={104} />
-          </Column>
-        </Row>
-      ))}
-    </Column>
+    <SkeletonGroup>
+      <SkeletonPosts count={count} />
+    </SkeletonGroup>
+  );
+}
+
+export function ThreadSkeleton() {
+  return (
+    <SkeletonGroup>
+      <SkeletonRow />
+      <SkeletonText widths={['80%']} height={22} />
+      <SkeletonText widths={['100%', '95%', '55%']} />
+      <SkeletonChips />
+      <SkeletonHeading />
+      <SkeletonPosts count={4} />
+    </SkeletonGroup>
+  );
+}
+
+export function BoardsSkeleton() {
+  return (
+    <SkeletonGroup>
+      <SkeletonRows count={5} leading="tile" />
+      <SkeletonHeading />
+      <SkeletonRows count={5} leading="tile" />
+    </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flexShrink: 1, overflow: 'hidden', paddingTop: spacing.sm },
+  post: { paddingVertical: spacing.sm },
 });
+
+export const PostSkeletons = PostListSkeleton;

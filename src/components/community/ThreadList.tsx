@@ -2,7 +2,7 @@ import type { Board } from '../../api/schema';
 import { useThreads } from '../../hooks/community/useThreads';
 import { EmptyState, PagedList } from '../ui';
 import { getBoardAppearance } from './boardAppearance';
-import { PostSkeletons } from './PostSkeletons';
+import { PostListSkeleton } from './PostSkeletons';
 import { ThreadRow } from './ThreadRow';
 
 export function ThreadList({ board }: { board: Board }) {
@@ -16,7 +16,7 @@ export function ThreadList({ board }: { board: Board }) {
       appearance="divided"
       getKey={thread => thread.id}
       renderItem={thread => <ThreadRow thread={thread} />}
-      skeleton={<PostSkeletons />}
+      skeleton={<PostListSkeleton />}
       empty={<EmptyState {...getBoardAppearance(board)} {...emptyText} />}
     />
   );

@@ -10,10 +10,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePlatform } from '../../platform';
 import { spacing } from '../../styles';
 import { MuteNotice } from '../community/MuteNotice';
-import { Button, Column, EmptyState, OfflineNotice, QueryView, SkeletonBlocks } from '../ui';
+import { Button, Column, EmptyState, OfflineNotice, QueryView } from '../ui';
 import { FanPhotoTile } from './FanPhotoTile';
-
-const SKELETON_HEIGHTS = [170, 130, 210].map(height => [height, height]);
+import { GallerySkeleton } from './PhotoSkeletons';
 
 /** The grid of fan photos above its Add photo button. Use it in a `Screen` with `scrolls={false}`. */
 export function FanPhotoGallery() {
@@ -75,7 +74,7 @@ export function FanPhotoGallery() {
   return (
     <Column fill>
       <Column fill style={styles.content}>
-        <QueryView query={query} skeleton={<SkeletonBlocks heights={SKELETON_HEIGHTS} />}>
+        <QueryView query={query} skeleton={<GallerySkeleton />}>
           {() => (photos.length === 0 ? emptyState : grid)}
         </QueryView>
       </Column>

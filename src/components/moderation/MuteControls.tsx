@@ -4,7 +4,7 @@ import type { UserSummary } from '../../api/schema';
 import { useMuteStatus } from '../../hooks/moderation/useMutes';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatDate } from '../../utils/time';
-import { Button, IconTile, ListRow, QueryView, RowGroup, SectionHeader, SkeletonRows } from '../ui';
+import { Button, IconTile, ListRow, ListSkeleton, QueryView, RowGroup, SectionHeader } from '../ui';
 import { UnmuteButton } from './UnmuteButton';
 
 /** The moderators' section of a user's profile. */
@@ -14,7 +14,7 @@ export function MuteControls({ user }: { user: UserSummary }) {
   return (
     <>
       <SectionHeader title="Moderation" />
-      <QueryView query={query} skeleton={<SkeletonRows count={1} />}>
+      <QueryView query={query} skeleton={<ListSkeleton count={1} leading="tile" trailing="button" />}>
         {({ mutedUntil }) => (
           <RowGroup>
             {mutedUntil ? (

@@ -5,7 +5,7 @@ import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
 import { useReportedContent } from '../../hooks/moderation/useReports';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../styles';
-import { Chip, EmptyState, OfflineNotice, PagedList, Row, SkeletonBlocks } from '../ui';
+import { ActionCardsSkeleton, Chip, EmptyState, OfflineNotice, PagedList, Row } from '../ui';
 import { ReportedContentCard } from './ReportedContentCard';
 
 /** The reported content, under links to the other tools. Use it in a `Screen` with `scrolls={false}`. */
@@ -25,7 +25,7 @@ export function ReportQueue() {
         getKey={content => content.targetId}
         // The key drops a pending review's spinner when the list reuses a cell.
         renderItem={content => <ReportedContentCard key={content.targetId} content={content} />}
-        skeleton={<SkeletonBlocks heights={[280, 240]} />}
+        skeleton={<ActionCardsSkeleton buttonCount={3} />}
         empty={
           <EmptyState
             icon={ShieldCheckIcon}

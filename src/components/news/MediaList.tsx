@@ -1,19 +1,20 @@
 import { useInsiderItems } from '../../hooks/news/useInsiderItems';
 import { EpisodeRow } from '../podcast/EpisodeRow';
-import { EmptyState, PagedList, SkeletonBlocks } from '../ui';
+import { EmptyState, PagedList } from '../ui';
 import { ArticleRow } from './ArticleRow';
 import { CoverCard } from './CoverCard';
 import { itemKinds } from './itemKinds';
+import { ArticleListSkeleton, EpisodeListSkeleton, VideoListSkeleton } from './NewsSkeletons';
 
 const layouts = {
-  article: { ItemView: ArticleRow, skeletonHeights: [310, 76, 76, 76], emptyTitle: 'No articles yet' },
-  podcast: { ItemView: EpisodeRow, skeletonHeights: [92, 92, 92, 92], emptyTitle: 'No episodes yet' },
-  video: { ItemView: CoverCard, skeletonHeights: [290, 290], emptyTitle: 'No videos yet' },
+  article: { ItemView: ArticleRow, skeleton: <ArticleListSkeleton />, emptyTitle: 'No articles yet' },
+  podcast: { ItemView: EpisodeRow, skeleton: <EpisodeListSkeleton />, emptyTitle: 'No episodes yet' },
+  video: { ItemView: CoverCard, skeleton: <VideoListSkeleton />, emptyTitle: 'No videos yet' },
 };
 
 export function MediaList({ kind }: { kind: keyof typeof layouts }) {
   const query = useInsiderItems(kind);
-  const { ItemView, skeletonHeights, emptyTitle } = layouts[kind];
+  const { ItemView, skeleton, emptyTitle } = layouts[kind];
   const leadArticle = kind === 'article' ? query.data?.pages[0]?.items[0] : undefined;
   return (
     <PagedList
@@ -23,7 +24,7 @@ export function MediaList({ kind }: { kind: keyof typeof layouts }) {
       headerItemCount={leadArticle ? 1 : 0}
       getKey={item => item.id}
       renderItem={item => <ItemView item={item} />}
-      skeleton={<SkeletonBlocks heights={skeletonHeights} />}
+      skeleton={skeleton}
       empty={
         <EmptyState
           icon={itemKinds[kind].icon}

@@ -14,10 +14,10 @@ import {
   QueryView,
   Row,
   SectionHeader,
-  SkeletonBlocks,
   Text,
 } from '../ui';
 import { formatAccuracy, formatPickRecord, formatWeekRange, getAccuracy } from './pickemFormat';
+import { SeasonResultsSkeleton } from './PickemSkeletons';
 import { RecordStats } from './RecordStats';
 
 interface WeekCardProps extends Pick<PickemWeekSummary, 'record'> {
@@ -76,7 +76,7 @@ export function SeasonResults({ currentWeekStart, onOpenCurrentWeek }: SeasonRes
   }
 
   return (
-    <QueryView query={query} skeleton={<SkeletonBlocks heights={[24, 80, 24, 92, 92, 92]} />}>
+    <QueryView query={query} skeleton={<SeasonResultsSkeleton />}>
       {({ seasonRecord, weeks }) =>
         weeks.length === 0 ? (
           <EmptyState

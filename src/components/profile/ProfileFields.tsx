@@ -5,10 +5,9 @@ import type { FlairId } from '../../api/schema';
 import type { HandleCheck } from '../../hooks/profile/useHandleCheck';
 import { useSports } from '../../hooks/sports/useSports';
 import { getSportAppearance } from '../sports/sportAppearance';
-import { Badge, QueryView, SkeletonBlocks, TextField, TilePicker } from '../ui';
+import { Badge, QueryView, TextField, TilePicker } from '../ui';
 import { flairs } from './flairs';
-
-const SKELETON_ROW = [112, 112, 112];
+import { SportTilesSkeleton } from './ProfileSkeletons';
 
 interface ValueProps<Value> {
   value: Value;
@@ -43,7 +42,7 @@ export function HandleField({
 
 export function FavoriteSportsPicker({ value, onChange }: ValueProps<string[]>) {
   return (
-    <QueryView query={useSports()} skeleton={<SkeletonBlocks heights={[SKELETON_ROW, SKELETON_ROW]} />}>
+    <QueryView query={useSports()} skeleton={<SportTilesSkeleton />}>
       {sports => (
         <TilePicker
           role="checkbox"

@@ -1,7 +1,7 @@
 import { TicketIcon } from 'phosphor-react-native/src/icons/Ticket';
 import { useOwnRedemptions } from '../../hooks/rewards/useRedemptions';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { EmptyState, PagedList } from '../ui';
+import { EmptyState, ListSkeleton, PagedList } from '../ui';
 import { RedemptionRow } from './RedemptionRow';
 
 export function OwnRedemptionList({ onBrowseCatalog }: { onBrowseCatalog(): void }) {
@@ -16,6 +16,7 @@ export function OwnRedemptionList({ onBrowseCatalog }: { onBrowseCatalog(): void
           onPress={() => navigation.navigate('Redemption', { redemptionId: redemption.id })}
         />
       )}
+      skeleton={<ListSkeleton count={4} leading="tile" trailing="badge" />}
       empty={
         <EmptyState
           icon={TicketIcon}

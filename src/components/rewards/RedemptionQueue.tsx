@@ -4,7 +4,7 @@ import { TrayIcon } from 'phosphor-react-native/src/icons/Tray';
 import { useState } from 'react';
 import { useRedemptionQueue } from '../../hooks/rewards/useRedemptionQueue';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { ChipPicker, EmptyState, OfflineNotice, PagedList, SearchField, SkeletonBlocks } from '../ui';
+import { ActionCardsSkeleton, ChipPicker, EmptyState, OfflineNotice, PagedList, SearchField } from '../ui';
 import { RedemptionQueueCard } from './RedemptionQueueCard';
 
 type OpenState = 'requested' | 'approved';
@@ -60,7 +60,7 @@ export function RedemptionQueue() {
         appearance="spaced"
         getKey={item => item.redemption.id}
         renderItem={item => <RedemptionQueueCard item={item} />}
-        skeleton={<SkeletonBlocks heights={[206, 206]} />}
+        skeleton={<ActionCardsSkeleton leading="tile" trailing="badge" buttonCount={3} />}
         empty={<EmptyState color="coin" {...emptyStates[listKind]} />}
       />
     </>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { Roster, Sport } from '../../api/schema';
 import { usePrefetchRosters, useRoster } from '../../hooks/teams/useRoster';
 import { buildSportOptions } from '../sports/sportOptions';
-import { ChipPicker, EmptyState, QueryView, SegmentedControl, SkeletonRows } from '../ui';
+import { ChipPicker, EmptyState, ListSkeleton, QueryView, SegmentedControl } from '../ui';
 import { DepthChart } from './DepthChart';
 import { RosterList } from './RosterList';
 
@@ -53,7 +53,7 @@ export function TeamBrowser({ sports }: { sports: Sport[] }) {
     <>
       <ChipPicker options={buildSportOptions(sports)} value={sportId} onChange={setSportId} />
       <SegmentedControl options={sectionOptions} value={section} onChange={setSection} />
-      <QueryView key={sportId} query={rosterQuery} skeleton={<SkeletonRows count={7} />}>
+      <QueryView key={sportId} query={rosterQuery} skeleton={<ListSkeleton leading="tile" />}>
         {renderSection}
       </QueryView>
     </>

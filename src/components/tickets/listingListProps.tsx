@@ -1,9 +1,9 @@
 import type { Thread } from '../../api/schema';
-import { SkeletonBlocks } from '../ui';
+import { ListingsSkeleton } from './ListingsSkeleton';
 
 /** The `PagedList` props that every list of listings shares. */
 export const listingListProps = {
   appearance: 'spaced',
   getKey: (thread: Thread) => thread.id,
-  skeleton: <SkeletonBlocks heights={[190, 190]} />,
+  skeleton: <ListingsSkeleton />,
 } as const;

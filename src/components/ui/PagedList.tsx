@@ -8,7 +8,6 @@ import { spacing, useTheme } from '../../styles';
 import { Button } from './Button';
 import { Divider, RowGroupItem } from './Card';
 import { QueryView } from './QueryView';
-import { SkeletonRows } from './Skeleton';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<{ items: Item[] }>>;
@@ -20,7 +19,7 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   /** The number of leading items that `header` shows instead of the list. */
   headerItemCount?: number;
-  skeleton?: ReactElement;
+  skeleton: ReactElement;
 }
 
 function Gap() {
@@ -50,7 +49,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
   );
 
   return (
-    <QueryView query={query} skeleton={props.skeleton ?? <SkeletonRows />}>
+    <QueryView query={query} skeleton={props.skeleton}>
       {({ pages }) => {
         const allItems = pages.flatMap(page => page.items);
         const items = allItems.slice(headerItemCount);

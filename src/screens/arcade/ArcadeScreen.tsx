@@ -5,6 +5,7 @@ import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import { useEffect } from 'react';
+import { ArcadeSkeleton } from '../../components/arcade/ArcadeSkeletons';
 import { CoinBalance } from '../../components/arcade/CoinBalance';
 import { GameGrid } from '../../components/arcade/GameGrid';
 import { ShortcutCard } from '../../components/arcade/ShortcutCard';
@@ -19,7 +20,6 @@ import {
   RowGroup,
   Screen,
   SectionHeader,
-  SkeletonBlocks,
 } from '../../components/ui';
 import { useArcadeOverview } from '../../hooks/arcade/useArcade';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -37,10 +37,7 @@ export function ArcadeScreen() {
 
   return (
     <Screen kind="tab" title="Arcade" headerRight={<CoinBalance />} onRefresh={query.refetch}>
-      <QueryView
-        query={query}
-        skeleton={<SkeletonBlocks heights={[140, [62, 62], 24, [110, 110], [110, 110], 24, [110, 110]]} />}
-      >
+      <QueryView query={query} skeleton={<ArcadeSkeleton />}>
         {({ streak, games, resetsAt, weeklyRank, rewardsInReachCount }) => (
           <>
             <OfflineNotice action="play" />

@@ -1,7 +1,7 @@
 import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
 import { Coin } from '../../assets/art/Coin';
 import { CoinTxnRow } from '../../components/arcade/CoinTxnRow';
-import { Column, EmptyState, PagedList, Row, Screen, Text } from '../../components/ui';
+import { Column, EmptyState, ListSkeleton, PagedList, Row, Screen, Text } from '../../components/ui';
 import { useCoinHistory } from '../../hooks/arcade/useArcade';
 import { useProfile } from '../../hooks/profile/useProfile';
 import type { ScreenProps } from '../../navigation/types';
@@ -36,6 +36,7 @@ export function CoinHistoryScreen({ navigation }: ScreenProps<'CoinHistory'>) {
             detail={joinDetails(description, formatTimestamp(createdAt))}
           />
         )}
+        skeleton={<ListSkeleton leading="tile" trailing="badge" />}
         empty={
           <EmptyState
             icon={CoinsIcon}

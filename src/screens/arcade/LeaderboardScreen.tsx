@@ -2,6 +2,7 @@ import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
 import { useState } from 'react';
 import type { LeaderboardPeriod } from '../../api/schema';
 import { LeaderboardRow, OwnLeaderboardRow } from '../../components/leaderboard/LeaderboardRows';
+import { LeaderboardSkeleton } from '../../components/leaderboard/LeaderboardSkeleton';
 import { Podium, PODIUM_SIZE } from '../../components/leaderboard/Podium';
 import {
   Column,
@@ -10,8 +11,6 @@ import {
   PagedList,
   Screen,
   SegmentedControl,
-  SkeletonBlocks,
-  SkeletonRows,
   Text,
 } from '../../components/ui';
 import { useLeaderboard } from '../../hooks/arcade/useArcade';
@@ -60,12 +59,7 @@ export function LeaderboardScreen({ navigation }: ScreenProps<'Leaderboard'>) {
             </Column>
           )
         }
-        skeleton={
-          <>
-            <SkeletonBlocks heights={[[170, 230, 150]]} />
-            <SkeletonRows count={4} />
-          </>
-        }
+        skeleton={<LeaderboardSkeleton />}
         empty={
           <EmptyState
             icon={TrophyIcon}

@@ -1,5 +1,6 @@
 import type { ArcadeGameTotals } from '../../api/schema';
 import { arcadeGameKinds, arcadeGames } from '../../components/arcade/arcadeGames';
+import { StreakSkeleton } from '../../components/arcade/ArcadeSkeletons';
 import { PermissionOffer } from '../../components/push/PermissionCard';
 import { PlayCalendar } from '../../components/streak/PlayCalendar';
 import { StreakCard } from '../../components/streak/StreakCard';
@@ -11,7 +12,6 @@ import {
   RowGroup,
   Screen,
   SectionHeader,
-  SkeletonBlocks,
   StatGroup,
 } from '../../components/ui';
 import { useArcadeStatistics } from '../../hooks/arcade/useArcade';
@@ -26,7 +26,7 @@ export function StreakScreen() {
   const query = useArcadeStatistics();
   return (
     <Screen title="Streak and stats" onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[140, 74, 290, 120]} />}>
+      <QueryView query={query} skeleton={<StreakSkeleton />}>
         {({ today, streak, playedDates, games, bestWeeklyFinish }) => (
           <>
             <StreakCard streak={streak} />

@@ -1,6 +1,7 @@
 import { TrophyIcon } from 'phosphor-react-native/src/icons/Trophy';
+import { HistoryNoteSkeleton } from '../../components/assistant/HistoryNoteSkeleton';
 import { getSportAppearance } from '../../components/sports/sportAppearance';
-import { Divider, IconTile, QueryView, Screen, SkeletonBlocks, Text } from '../../components/ui';
+import { Divider, IconTile, QueryView, Screen, Text } from '../../components/ui';
 import { useHistoryNote } from '../../hooks/assistant/useAssistant';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDate } from '../../utils/time';
@@ -9,7 +10,7 @@ export function HistoryNoteScreen({ route }: ScreenProps<'HistoryNote'>) {
   const query = useHistoryNote(route.params.noteId);
   return (
     <Screen title="Cardinals history" tint="accent">
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[64, 40, 160]} />}>
+      <QueryView query={query} skeleton={<HistoryNoteSkeleton />}>
         {({ sportId, title, text, asOf }) => (
           <>
             <IconTile icon={sportId ? getSportAppearance(sportId).icon : TrophyIcon} color="coin" size={64} />

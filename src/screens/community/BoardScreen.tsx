@@ -2,7 +2,7 @@ import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { Board } from '../../api/schema';
 import { PostButton } from '../../components/community/PostButton';
-import { PostSkeletons } from '../../components/community/PostSkeletons';
+import { PostListSkeleton } from '../../components/community/PostSkeletons';
 import { PremiumLock } from '../../components/community/PremiumLock';
 import { ThreadList } from '../../components/community/ThreadList';
 import { TicketExchange } from '../../components/tickets/TicketExchange';
@@ -33,7 +33,7 @@ export function BoardScreen({ navigation, route }: ScreenProps<'Board'>) {
 
   return (
     <Screen title={board?.name} scrolls={false} footer={action && <PostButton icon={PlusIcon} {...action} />}>
-      <QueryView query={boards} skeleton={<PostSkeletons />}>
+      <QueryView query={boards} skeleton={<PostListSkeleton />}>
         {() => <BoardContent board={board} />}
       </QueryView>
     </Screen>

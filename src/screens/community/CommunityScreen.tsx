@@ -1,6 +1,7 @@
 import type { Board } from '../../api/schema';
 import { BoardRow } from '../../components/community/BoardRow';
-import { QueryView, RowGroup, Screen, SectionHeader, SkeletonRows } from '../../components/ui';
+import { BoardsSkeleton } from '../../components/community/PostSkeletons';
+import { QueryView, RowGroup, Screen, SectionHeader } from '../../components/ui';
 import { useBoards } from '../../hooks/community/useBoards';
 
 function renderBoard(board: Board) {
@@ -11,7 +12,7 @@ export function CommunityScreen() {
   const query = useBoards();
   return (
     <Screen kind="tab" title="Community" onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={<SkeletonRows count={10} />}>
+      <QueryView query={query} skeleton={<BoardsSkeleton />}>
         {boards => (
           <>
             <RowGroup>{boards.filter(board => !board.premium).map(renderBoard)}</RowGroup>

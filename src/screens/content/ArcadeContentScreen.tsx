@@ -1,17 +1,9 @@
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { ShootingStarIcon } from 'phosphor-react-native/src/icons/ShootingStar';
 import { BankTile } from '../../components/content/BankTile';
+import { ContentSkeleton } from '../../components/content/ContentSkeleton';
 import { UpcomingDays } from '../../components/content/UpcomingDays';
-import {
-  IconTile,
-  ListRow,
-  QueryView,
-  Row,
-  RowGroup,
-  Screen,
-  SectionHeader,
-  SkeletonBlocks,
-} from '../../components/ui';
+import { IconTile, ListRow, QueryView, Row, RowGroup, Screen, SectionHeader } from '../../components/ui';
 import { useContentOverview } from '../../hooks/content/useBanks';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -19,7 +11,7 @@ export function ArcadeContentScreen({ navigation }: ScreenProps<'ArcadeContent'>
   const query = useContentOverview();
   return (
     <Screen title="Arcade content" onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[[136, 136, 136], 104, 56, 280]} />}>
+      <QueryView query={query} skeleton={<ContentSkeleton />}>
         {({ banks }) => (
           <>
             <SectionHeader title="Banks" detail="Days until anything repeats" />

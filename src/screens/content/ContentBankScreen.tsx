@@ -4,7 +4,15 @@ import { useState } from 'react';
 import type { BankFilter } from '../../api/schema';
 import { BankItemRow } from '../../components/content/BankItemRow';
 import { banks } from '../../components/content/banks';
-import { Button, EmptyState, PagedList, Screen, SearchField, SegmentedControl } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  ListSkeleton,
+  PagedList,
+  Screen,
+  SearchField,
+  SegmentedControl,
+} from '../../components/ui';
 import { useBankItems } from '../../hooks/content/useBanks';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../navigation/types';
@@ -60,6 +68,7 @@ export function ContentBankScreen({ navigation, route }: ScreenProps<'ContentBan
         query={useBankItems(bank, filter, search)}
         getKey={item => item.id}
         renderItem={item => <BankItemRow item={item} showsLastUse />}
+        skeleton={<ListSkeleton leading="none" />}
         empty={<EmptyState icon={icon} color={color} {...emptyStates[search ? 'search' : filter]} />}
       />
     </Screen>

@@ -3,7 +3,7 @@ import type { RecentTrivia } from '../../api/schema';
 import { banks } from '../../components/content/banks';
 import { DayPicker } from '../../components/content/DayPicker';
 import { VoidableQuestion } from '../../components/content/VoidableQuestion';
-import { EmptyState, OfflineNotice, QueryView, Screen, SkeletonBlocks, Text } from '../../components/ui';
+import { ActionCardsSkeleton, EmptyState, OfflineNotice, QueryView, Screen, Text } from '../../components/ui';
 import { useRecentTrivia } from '../../hooks/content/useRecentTrivia';
 
 const { icon, color } = banks.questions;
@@ -44,7 +44,7 @@ export function RecentTriviaScreen() {
   const query = useRecentTrivia();
   return (
     <Screen title="Recent trivia" tint={color} onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[56, 200, 200, 200]} />}>
+      <QueryView query={query} skeleton={<ActionCardsSkeleton leading="none" buttonCount={1} />}>
         {games => <RecentGames games={games} />}
       </QueryView>
     </Screen>

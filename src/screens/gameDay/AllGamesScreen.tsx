@@ -1,6 +1,7 @@
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { useState } from 'react';
 import { GameRow } from '../../components/gameDay/GameRow';
+import { GameListSkeleton } from '../../components/gameDay/GameSkeletons';
 import { EmptyState, PagedList, Screen, SegmentedControl } from '../../components/ui';
 import { useGameList } from '../../hooks/gameDay/useGameDay';
 import type { ScreenProps } from '../../navigation/types';
@@ -25,6 +26,7 @@ export function AllGamesScreen({ route }: ScreenProps<'AllGames'>) {
         query={useGameList(route.params.sportId, status)}
         getKey={game => game.id}
         renderItem={game => <GameRow game={game} />}
+        skeleton={<GameListSkeleton />}
         empty={<EmptyState icon={CalendarBlankIcon} {...emptyTexts[status]} />}
       />
     </Screen>

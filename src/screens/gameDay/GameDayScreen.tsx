@@ -3,16 +3,16 @@ import { useState } from 'react';
 import type { RankingPollId } from '../../api/schema';
 import { PollList } from '../../components/gameDay/PollList';
 import { ScheduleList } from '../../components/gameDay/ScheduleList';
-import { ScheduleSkeleton } from '../../components/gameDay/ScheduleSkeleton';
+import { ScheduleSkeleton } from '../../components/gameDay/GameSkeletons';
 import { buildSportOptions } from '../../components/sports/sportOptions';
 import {
   ChipPicker,
   HeaderPill,
   Icon,
+  ListSkeleton,
   QueryView,
   Screen,
   SegmentedControl,
-  SkeletonRows,
 } from '../../components/ui';
 import { useGameDay } from '../../hooks/gameDay/useGameDay';
 import { useProfile } from '../../hooks/profile/useProfile';
@@ -55,7 +55,7 @@ export function GameDayScreen() {
       <QueryView
         key={`${sportId}:${segment}`}
         query={{ data, error, fetchStatus, refetch }}
-        skeleton={segment === 'schedule' ? <ScheduleSkeleton /> : <SkeletonRows />}
+        skeleton={segment === 'schedule' ? <ScheduleSkeleton /> : <ListSkeleton trailing="badge" />}
       >
         {({ games, polls }) =>
           segment === 'schedule' ? (

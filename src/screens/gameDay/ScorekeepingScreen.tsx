@@ -1,6 +1,7 @@
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
+import { ScorekeepingSkeleton } from '../../components/gameDay/GameSkeletons';
 import { ScorekeepingForm } from '../../components/gameDay/ScorekeepingForm';
-import { EmptyState, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { EmptyState, QueryView, Screen } from '../../components/ui';
 import { useGame } from '../../hooks/gameDay/useGame';
 import { useProfile } from '../../hooks/profile/useProfile';
 import type { ScreenProps } from '../../navigation/types';
@@ -11,7 +12,7 @@ export function ScorekeepingScreen({ route }: ScreenProps<'Scorekeeping'>) {
   if (isStaff && query.data) return <ScorekeepingForm game={query.data} />;
   return (
     <Screen title="Keep score">
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[34, 34, 72, 96, [220, 220]]} />}>
+      <QueryView query={query} skeleton={<ScorekeepingSkeleton />}>
         {() => (
           <EmptyState
             icon={LockSimpleIcon}

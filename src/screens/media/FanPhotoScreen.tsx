@@ -2,19 +2,10 @@ import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { StyleSheet } from 'react-native';
 import { MediaViewer } from '../../components/media/MediaViewer';
+import { PhotoSkeleton } from '../../components/media/PhotoSkeletons';
 import { UserAvatar } from '../../components/profile/UserAvatar';
 import { UserLabel } from '../../components/profile/UserLabel';
-import {
-  Age,
-  Column,
-  EmptyState,
-  IconButton,
-  QueryView,
-  Row,
-  Screen,
-  SkeletonBlocks,
-  Text,
-} from '../../components/ui';
+import { Age, Column, EmptyState, IconButton, QueryView, Row, Screen, Text } from '../../components/ui';
 import { useFanPhotoActions, useFanPhotos } from '../../hooks/media/useFanPhotos';
 import type { ScreenProps } from '../../navigation/types';
 import { usePlatform } from '../../platform';
@@ -37,7 +28,7 @@ export function FanPhotoScreen({ navigation, route }: ScreenProps<'FanPhoto'>) {
   if (!photo) {
     return (
       <Screen kind="cover">
-        <QueryView query={query} skeleton={<SkeletonBlocks heights={[420, 64]} />}>
+        <QueryView query={query} skeleton={<PhotoSkeleton />}>
           {() => (
             <EmptyState
               icon={EyeSlashIcon}

@@ -1,6 +1,6 @@
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { ActionRow } from '../../components/moderation/ActionRow';
-import { EmptyState, PagedList, Screen } from '../../components/ui';
+import { EmptyState, ListSkeleton, PagedList, Screen } from '../../components/ui';
 import { useActionLog } from '../../hooks/moderation/useActionLog';
 
 export function ActionLogScreen() {
@@ -10,6 +10,7 @@ export function ActionLogScreen() {
         query={useActionLog()}
         getKey={action => action.id}
         renderItem={action => <ActionRow action={action} />}
+        skeleton={<ListSkeleton leading="tile" />}
         empty={
           <EmptyState
             icon={ClockCounterClockwiseIcon}

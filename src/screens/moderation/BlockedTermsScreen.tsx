@@ -7,6 +7,7 @@ import {
   FormTextField,
   IconTile,
   ListRow,
+  ListSkeleton,
   OfflineNotice,
   PagedList,
   Screen,
@@ -78,6 +79,7 @@ export function BlockedTermsScreen() {
         query={useBlockedTerms()}
         getKey={term => term}
         renderItem={term => <TermRow key={term} term={term} />}
+        skeleton={<ListSkeleton leading="tile" />}
         empty={
           <EmptyState
             icon={ProhibitIcon}

@@ -1,7 +1,7 @@
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { UnmuteButton } from '../../components/moderation/UnmuteButton';
 import { UserAvatar } from '../../components/profile/UserAvatar';
-import { EmptyState, ListRow, OfflineNotice, PagedList, Screen } from '../../components/ui';
+import { EmptyState, ListRow, ListSkeleton, OfflineNotice, PagedList, Screen } from '../../components/ui';
 import { useMutedUsers } from '../../hooks/moderation/useMutes';
 import { formatDate } from '../../utils/time';
 
@@ -21,6 +21,7 @@ export function MutedUsersScreen() {
             trailing={<UnmuteButton key={user.id} user={user} />}
           />
         )}
+        skeleton={<ListSkeleton count={4} trailing="button" />}
         empty={
           <EmptyState
             icon={SpeakerHighIcon}

@@ -1,6 +1,6 @@
 import { ArcadeGameLoader } from '../../components/arcade/ArcadeGameLoader';
 import { NamePlayerRound } from '../../components/namePlayer/NamePlayerRound';
-import { SkeletonBlocks } from '../../components/ui';
+import { NamePlayerSkeleton } from '../../components/namePlayer/NamePlayerSkeleton';
 import { useNamePlayerGame } from '../../hooks/namePlayer/useNamePlayerGame';
 
 export function NamePlayerScreen() {
@@ -9,7 +9,7 @@ export function NamePlayerScreen() {
     <ArcadeGameLoader
       kind="nameplayer"
       query={query}
-      skeleton={<SkeletonBlocks heights={[168, 199, 18, 50]} />}
+      skeleton={<NamePlayerSkeleton />}
       unavailableMessage="The mystery player arrives as soon as this season's rosters are in."
     >
       {game => <NamePlayerRound key={game.id} game={game} loadNewGame={query.refetch} />}

@@ -7,6 +7,7 @@ import {
   EmptyState,
   IconTile,
   ListRow,
+  ListSkeleton,
   PagedList,
   RowGroup,
   Screen,
@@ -52,6 +53,7 @@ export function InsiderDeskScreen({ navigation }: ScreenProps<'InsiderDesk'>) {
             <SectionHeader title={isInsider ? 'Your coverage' : 'All coverage'} />
           </Column>
         }
+        skeleton={<ListSkeleton leading="thumbnail" />}
         empty={
           <EmptyState
             icon={NotePencilIcon}

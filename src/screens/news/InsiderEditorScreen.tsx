@@ -1,6 +1,6 @@
 import type { InsiderItem } from '../../api/schema';
 import { ItemFields } from '../../components/news/ItemFields';
-import { Button, OfflineNotice, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { Button, FormSkeleton, OfflineNotice, QueryView, Screen } from '../../components/ui';
 import { useInsiderItem } from '../../hooks/news/useInsiderItems';
 import { useItemForm } from '../../hooks/news/useItemForm';
 import { useUpdateItem } from '../../hooks/news/useItemMutations';
@@ -45,7 +45,10 @@ function StoredItemEditor({ itemId }: { itemId: string }) {
 
   return (
     <Screen kind="cover" title="Edit">
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[44, 72, 160, 56, 72]} />}>
+      <QueryView
+        query={query}
+        skeleton={<FormSkeleton fields={['chips', 'line', 'paragraph', 'chips', 'line']} />}
+      >
         {() => null}
       </QueryView>
     </Screen>

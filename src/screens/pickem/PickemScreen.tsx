@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { ArcadeGameLayout } from '../../components/arcade/ArcadeGameLayout';
 import { ResultActions } from '../../components/arcade/ResultActions';
 import { buildShareMessage } from '../../components/pickem/pickemFormat';
+import { WeekSlateSkeleton } from '../../components/pickem/PickemSkeletons';
 import { SeasonResults } from '../../components/pickem/SeasonResults';
 import { WeekSlate } from '../../components/pickem/WeekSlate';
-import { QueryView, SegmentedControl, SkeletonBlocks } from '../../components/ui';
+import { QueryView, SegmentedControl } from '../../components/ui';
 import { useInvalidateQueries } from '../../hooks/api';
 import { useCurrentPickemWeek, useSavePick } from '../../hooks/pickem/usePickem';
 
@@ -32,7 +33,7 @@ export function PickemScreen() {
       }
     >
       <SegmentedControl options={segments} value={segment} onChange={setSegment} />
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[34, 180, 180, 180]} />}>
+      <QueryView query={query} skeleton={<WeekSlateSkeleton />}>
         {week =>
           segment === 'week' ? (
             <WeekSlate week={week} pickQueue={pickQueue} />

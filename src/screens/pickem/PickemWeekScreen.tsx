@@ -2,8 +2,9 @@ import { FootballHelmetIcon } from 'phosphor-react-native/src/icons/FootballHelm
 import { ResultActions } from '../../components/arcade/ResultActions';
 import { MatchupCard } from '../../components/pickem/MatchupCard';
 import { buildShareMessage, formatWeekRange } from '../../components/pickem/pickemFormat';
+import { PastWeekSkeleton } from '../../components/pickem/PickemSkeletons';
 import { RecordStats } from '../../components/pickem/RecordStats';
-import { EmptyState, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { EmptyState, QueryView, Screen } from '../../components/ui';
 import { usePickemWeek } from '../../hooks/pickem/usePickem';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -19,7 +20,7 @@ export function PickemWeekScreen({ route }: ScreenProps<'PickemWeek'>) {
       onRefresh={query.refetch}
       footer={week && <ResultActions kind="pickem" shareMessage={buildShareMessage(week)} />}
     >
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[80, 180, 180, 180]} />}>
+      <QueryView query={query} skeleton={<PastWeekSkeleton />}>
         {({ matchups, record }) =>
           matchups.length === 0 ? (
             <EmptyState

@@ -1,6 +1,6 @@
 import { ShootingStarIcon } from 'phosphor-react-native/src/icons/ShootingStar';
 import { PredictionForm } from '../../components/predictions/PredictionForm';
-import { EmptyState, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { EmptyState, FormSkeleton, QueryView, Screen } from '../../components/ui';
 import { useManagedPredictions } from '../../hooks/predictions/useManagedPredictions';
 import { useRevalidatedQuery } from '../../hooks/useRevalidatedQuery';
 import type { ScreenProps } from '../../navigation/types';
@@ -12,7 +12,10 @@ function StoredPredictionForm({ predictionId }: { predictionId: string }) {
 
   return (
     <Screen title="Edit question">
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[60, 128, 72, 72, 72]} />}>
+      <QueryView
+        query={query}
+        skeleton={<FormSkeleton fields={['chips', 'paragraph', 'line', 'line', 'line']} />}
+      >
         {() => (
           <EmptyState
             icon={ShootingStarIcon}

@@ -2,7 +2,8 @@ import { ArcadeGameLayout } from '../../components/arcade/ArcadeGameLayout';
 import { ResultActions } from '../../components/arcade/ResultActions';
 import { PredictionBoard } from '../../components/predictions/PredictionBoard';
 import { buildShareMessage } from '../../components/predictions/predictionFormat';
-import { QueryView, SkeletonBlocks } from '../../components/ui';
+import { PredictionsSkeleton } from '../../components/predictions/PredictionsSkeleton';
+import { QueryView } from '../../components/ui';
 import { useAnswerPrediction, usePredictions } from '../../hooks/predictions/usePredictions';
 
 export function PredictionsScreen() {
@@ -22,7 +23,7 @@ export function PredictionsScreen() {
         )
       }
     >
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[80, [34, 34, 34], 24, 280, 220]} />}>
+      <QueryView query={query} skeleton={<PredictionsSkeleton />}>
         {list => <PredictionBoard list={list} answerQueue={answerQueue} />}
       </QueryView>
     </ArcadeGameLayout>

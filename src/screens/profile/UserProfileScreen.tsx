@@ -3,6 +3,7 @@ import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { StyleSheet } from 'react-native';
 import type { PublicProfile } from '../../api/schema';
 import { MuteControls } from '../../components/moderation/MuteControls';
+import { ProfileSkeleton } from '../../components/profile/ProfileSkeletons';
 import { UserBadge } from '../../components/profile/UserLabel';
 import { getSportAppearance } from '../../components/sports/sportAppearance';
 import {
@@ -17,8 +18,6 @@ import {
   RowGroup,
   Screen,
   SectionHeader,
-  Skeleton,
-  SkeletonBlocks,
   StatGroup,
   Text,
 } from '../../components/ui';
@@ -28,24 +27,11 @@ import { usePublicProfile } from '../../hooks/profile/usePublicProfile';
 import { useSports } from '../../hooks/sports/useSports';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { radii, spacing } from '../../styles';
+import { spacing } from '../../styles';
 import { isWithdrawn } from '../../utils/errors';
 import { formatDate } from '../../utils/time';
 
 const AVATAR_SIZE = 96;
-
-function ProfileSkeleton() {
-  return (
-    <>
-      <Column align="center" gap="md" style={styles.hero}>
-        <Skeleton height={AVATAR_SIZE} width={AVATAR_SIZE} radius={radii.round} />
-        <Skeleton height={24} width="45%" />
-        <Skeleton height={16} width="35%" />
-      </Column>
-      <SkeletonBlocks heights={[74, 120]} />
-    </>
-  );
-}
 
 function ProfileDetails({ profile }: { profile: PublicProfile }) {
   const { user } = profile;

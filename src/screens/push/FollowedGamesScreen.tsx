@@ -1,6 +1,7 @@
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
+import { FollowedGamesSkeleton } from '../../components/gameDay/GameSkeletons';
 import { FollowedGameList } from '../../components/push/FollowedGameList';
-import { EmptyState, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { EmptyState, QueryView, Screen } from '../../components/ui';
 import { useFollows } from '../../hooks/push/useFollows';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
@@ -9,7 +10,7 @@ export function FollowedGamesScreen() {
   const query = useFollows();
   return (
     <Screen title="Followed games" onRefresh={query.refetch}>
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[60, 115, 115, 115]} />}>
+      <QueryView query={query} skeleton={<FollowedGamesSkeleton />}>
         {list =>
           list.items.length > 0 ? (
             <FollowedGameList list={list} />

@@ -6,12 +6,12 @@ import { TopicRow } from '../../components/push/TopicRow';
 import {
   IconTile,
   ListRow,
+  ListSkeleton,
   OfflineNotice,
   QueryView,
   RowGroup,
   Screen,
   SectionHeader,
-  SkeletonRows,
 } from '../../components/ui';
 import { useNotificationSettings } from '../../hooks/push/useNotificationSettings';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -26,7 +26,7 @@ export function NotificationSettingsScreen() {
   const query = useNotificationSettings();
   return (
     <Screen title="Notifications">
-      <QueryView query={query} skeleton={<SkeletonRows />}>
+      <QueryView query={query} skeleton={<ListSkeleton count={6} leading="tile" trailing="switch" />}>
         {({ disabledTopics }) => (
           <>
             <OfflineNotice action="change your notifications" />

@@ -1,6 +1,6 @@
 import { ProspectForm } from '../../components/recruiting/ProspectForm';
 import { buildBlankValues, buildEditValues } from '../../components/recruiting/prospectFormValues';
-import { QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { FormSkeleton, QueryView, Screen } from '../../components/ui';
 import { useProspect } from '../../hooks/recruiting/useProspects';
 import { useClock } from '../../hooks/useClock';
 import { useRevalidatedQuery } from '../../hooks/useRevalidatedQuery';
@@ -28,7 +28,10 @@ function StoredProspectForm({ prospectId }: { prospectId: string }) {
   }
   return (
     <Screen title={EDIT_TITLE}>
-      <QueryView query={prospectQuery} skeleton={<SkeletonBlocks heights={[74, [74, 74], 110, 110, 120]} />}>
+      <QueryView
+        query={prospectQuery}
+        skeleton={<FormSkeleton fields={['line', 'line', 'chips', 'chips', 'line', 'paragraph']} />}
+      >
         {() => null}
       </QueryView>
     </Screen>

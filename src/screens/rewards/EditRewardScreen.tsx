@@ -1,7 +1,7 @@
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import type { Reward } from '../../api/schema';
 import { RewardFields } from '../../components/rewards/RewardFields';
-import { Button, EmptyState, OfflineNotice, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { Button, EmptyState, FormSkeleton, OfflineNotice, QueryView, Screen } from '../../components/ui';
 import { useRewardForm } from '../../hooks/rewards/useRewardForm';
 import { useManagedRewards, useToggleRetirement } from '../../hooks/rewards/useRewards';
 import { useRevalidatedQuery } from '../../hooks/useRevalidatedQuery';
@@ -41,7 +41,10 @@ export function EditRewardScreen({ route }: ScreenProps<'EditReward'>) {
   if (reward || !rewardId) return <RewardEditor key={rewardId} reward={reward} />;
   return (
     <Screen title="Edit reward">
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[72, 136, [72, 72, 72], 128, 128]} />}>
+      <QueryView
+        query={query}
+        skeleton={<FormSkeleton fields={['line', 'chips', 'line', 'paragraph', 'paragraph']} />}
+      >
         {() => (
           <EmptyState
             icon={GiftIcon}

@@ -1,7 +1,7 @@
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { ManagedRewardGroup } from '../../components/rewards/ManagedRewardGroup';
-import { Button, EmptyState, QueryView, Screen, SkeletonRows } from '../../components/ui';
+import { Button, EmptyState, ListSkeleton, QueryView, Screen } from '../../components/ui';
 import { useManagedRewards } from '../../hooks/rewards/useRewards';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -17,7 +17,7 @@ export function ManageRewardsScreen({ navigation }: ScreenProps<'ManageRewards'>
         )
       }
     >
-      <QueryView query={query} skeleton={<SkeletonRows />}>
+      <QueryView query={query} skeleton={<ListSkeleton leading="tile" trailing="badge" />}>
         {rewards =>
           rewards.length === 0 ? (
             <EmptyState

@@ -1,7 +1,15 @@
 import { HandshakeIcon } from 'phosphor-react-native/src/icons/Handshake';
 import type { UserSummary } from '../../api/schema';
 import { UserAvatar } from '../../components/profile/UserAvatar';
-import { Button, EmptyState, ListRow, OfflineNotice, PagedList, Screen } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  ListSkeleton,
+  OfflineNotice,
+  PagedList,
+  Screen,
+} from '../../components/ui';
 import { useBlockedUsers, useUnblockUser } from '../../hooks/profile/useBlockedUsers';
 
 function BlockedUserRow({ user }: { user: UserSummary }) {
@@ -34,6 +42,7 @@ export function BlockedUsersScreen() {
         query={useBlockedUsers()}
         getKey={user => user.id}
         renderItem={user => <BlockedUserRow user={user} />}
+        skeleton={<ListSkeleton count={4} trailing="button" />}
         empty={
           <EmptyState
             icon={HandshakeIcon}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { inputRules } from '../../api/inputRules';
 import { OpponentList } from '../../components/showdown/OpponentList';
-import { OfflineNotice, QueryView, Screen, SearchField, SkeletonRows } from '../../components/ui';
+import { ListSkeleton, OfflineNotice, QueryView, Screen, SearchField } from '../../components/ui';
 import { useOpponentSearch } from '../../hooks/showdown/useShowdownLobby';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 
@@ -23,7 +23,7 @@ export function ShowdownChallengeScreen() {
         keyboardType="ascii-capable"
       />
       <OfflineNotice action="send a challenge" />
-      <QueryView query={query} skeleton={<SkeletonRows count={4} />}>
+      <QueryView query={query} skeleton={<ListSkeleton count={4} trailing="button" />}>
         {opponents => <OpponentList opponents={opponents} prefix={prefix} />}
       </QueryView>
     </Screen>

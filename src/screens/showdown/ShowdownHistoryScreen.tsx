@@ -1,6 +1,6 @@
 import { SwordIcon } from 'phosphor-react-native/src/icons/Sword';
 import { ResultRow } from '../../components/showdown/ResultRow';
-import { EmptyState, PagedList, Screen } from '../../components/ui';
+import { EmptyState, ListSkeleton, PagedList, Screen } from '../../components/ui';
 import { useShowdownHistory } from '../../hooks/showdown/useShowdownLobby';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -12,6 +12,7 @@ export function ShowdownHistoryScreen({ navigation }: ScreenProps<'ShowdownHisto
         query={query}
         getKey={summary => summary.gameId}
         renderItem={summary => <ResultRow summary={summary} showsDate />}
+        skeleton={<ListSkeleton trailing="badge" />}
         empty={
           <EmptyState
             icon={SwordIcon}

@@ -1,6 +1,6 @@
 import { ArcadeGameLoader } from '../../components/arcade/ArcadeGameLoader';
 import { ShowdownRound } from '../../components/showdown/ShowdownRound';
-import { SkeletonBlocks } from '../../components/ui';
+import { ShowdownSkeleton } from '../../components/showdown/ShowdownSkeleton';
 import { useShowdownMatch } from '../../hooks/showdown/useShowdownMatch';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -8,7 +8,7 @@ export function ShowdownMatchScreen({ route, navigation }: ScreenProps<'Showdown
   const query = useShowdownMatch(route.params.gameId);
   const { dataUpdatedAt, refetch } = query;
   return (
-    <ArcadeGameLoader kind="showdown" query={query} skeleton={<SkeletonBlocks heights={[244, 140, 140]} />}>
+    <ArcadeGameLoader kind="showdown" query={query} skeleton={<ShowdownSkeleton />}>
       {match => (
         <ShowdownRound
           key={match.summary.gameId}

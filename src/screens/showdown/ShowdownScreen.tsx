@@ -2,13 +2,13 @@ import { ArcadeGameLayout } from '../../components/arcade/ArcadeGameLayout';
 import { ArcadeGameLoader } from '../../components/arcade/ArcadeGameLoader';
 import { LobbyActions } from '../../components/showdown/LobbyActions';
 import { LobbySections } from '../../components/showdown/LobbySections';
-import { SkeletonBlocks } from '../../components/ui';
+import { ShowdownSkeleton } from '../../components/showdown/ShowdownSkeleton';
 import { useShowdownLobby } from '../../hooks/showdown/useShowdownLobby';
 
 export function ShowdownScreen() {
   const query = useShowdownLobby();
   return (
-    <ArcadeGameLoader kind="showdown" query={query} skeleton={<SkeletonBlocks heights={[244, 64, 184]} />}>
+    <ArcadeGameLoader kind="showdown" query={query} skeleton={<ShowdownSkeleton />}>
       {lobby => (
         <ArcadeGameLayout
           kind="showdown"

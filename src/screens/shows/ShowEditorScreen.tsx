@@ -1,5 +1,5 @@
 import { ShowForm } from '../../components/shows/ShowForm';
-import { QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { FormSkeleton, QueryView, Screen } from '../../components/ui';
 import { useShow } from '../../hooks/shows/useShows';
 import { useRevalidatedQuery } from '../../hooks/useRevalidatedQuery';
 import type { ScreenProps } from '../../navigation/types';
@@ -10,7 +10,7 @@ function StoredShowForm({ showId }: { showId: string }) {
 
   return (
     <Screen title="Edit show">
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[72, 128, 52, 72]} />}>
+      <QueryView query={query} skeleton={<FormSkeleton fields={['line', 'paragraph', 'line', 'line']} />}>
         {() => null}
       </QueryView>
     </Screen>

@@ -1,5 +1,6 @@
 import { ShowRoom } from '../../components/shows/ShowRoom';
-import { QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { ShowRoomSkeleton } from '../../components/shows/ShowSkeletons';
+import { QueryView, Screen } from '../../components/ui';
 import { useShow } from '../../hooks/shows/useShows';
 import type { ScreenProps } from '../../navigation/types';
 import { isWithdrawn } from '../../utils/errors';
@@ -9,7 +10,7 @@ export function ShowScreen({ route }: ScreenProps<'Show'>) {
   if (query.data && !isWithdrawn(query.error)) return <ShowRoom key={query.data.id} show={query.data} />;
   return (
     <Screen kind="cover">
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[200, 48, 54, 54, 54]} />}>
+      <QueryView query={query} skeleton={<ShowRoomSkeleton />}>
         {() => null}
       </QueryView>
     </Screen>

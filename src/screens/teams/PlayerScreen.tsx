@@ -1,7 +1,8 @@
 import { PlayerBio } from '../../components/teams/PlayerBio';
 import { PlayerHero } from '../../components/teams/PlayerHero';
 import { PlayerStats } from '../../components/teams/PlayerStats';
-import { QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { PlayerSkeleton } from '../../components/teams/TeamSkeletons';
+import { QueryView, Screen } from '../../components/ui';
 import { usePlayer } from '../../hooks/teams/usePlayer';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -9,10 +10,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>) {
   const playerQuery = usePlayer(route.params.playerId);
   return (
     <Screen tint="accent" onRefresh={playerQuery.refetch}>
-      <QueryView
-        query={playerQuery}
-        skeleton={<SkeletonBlocks heights={[150, 74, [34, 34, 34], 182, 176]} />}
-      >
+      <QueryView query={playerQuery} skeleton={<PlayerSkeleton />}>
         {detail => (
           <>
             <PlayerHero player={detail.player} />

@@ -1,6 +1,7 @@
 import { BinocularsIcon } from 'phosphor-react-native/src/icons/Binoculars';
 import { TeamBrowser } from '../../components/teams/TeamBrowser';
-import { HeaderPill, Icon, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import { TeamsSkeleton } from '../../components/teams/TeamSkeletons';
+import { HeaderPill, Icon, QueryView, Screen } from '../../components/ui';
 import { useSports } from '../../hooks/sports/useSports';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -19,7 +20,7 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
         />
       }
     >
-      <QueryView query={sportsQuery} skeleton={<SkeletonBlocks heights={[[34, 34, 34], 44, 420]} />}>
+      <QueryView query={sportsQuery} skeleton={<TeamsSkeleton />}>
         {sports => <TeamBrowser sports={sports} />}
       </QueryView>
     </Screen>

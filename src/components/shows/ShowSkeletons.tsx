@@ -1,0 +1,26 @@
+import { radii } from '../../styles';
+import { SkeletonChatBubbles } from '../chat/ChatPlaceholder';
+import { SkeletonLeadCard } from '../news/NewsSkeletons';
+import { Divider, Skeleton, SkeletonGroup, SkeletonHeading, SkeletonRows, SkeletonText } from '../ui';
+
+export function ShowsSkeleton() {
+  return (
+    <SkeletonGroup>
+      <SkeletonLeadCard />
+      <SkeletonHeading />
+      <SkeletonRows count={4} leading="thumbnail" />
+    </SkeletonGroup>
+  );
+}
+
+export function ShowRoomSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={200} radius={radii.card} />
+      <SkeletonText widths={['60%']} height={20} />
+      <Skeleton height={12} width="45%" />
+      <Divider />
+      <SkeletonChatBubbles />
+    </SkeletonGroup>
+  );
+}
