@@ -50,7 +50,7 @@ func GetRedisURL() string {
 func New(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	s := &Server{t: t, FakeClock: clockwork.NewFakeClock(), Mailer: &fake.Mailer{}, Apple: &fake.Apple{}}
-	s.deps = buildDependencies(t, createDatabase(t))
+	s.deps = buildDependencies(t, leaseDatabase(t))
 	s.deps.Clock = s.FakeClock
 	s.deps.AuthDependencies = app.AuthDependencies{Secret: []byte(rand.Text()), Mailer: s.Mailer, Apple: s.Apple}
 	s = s.StartInstance(options...)
