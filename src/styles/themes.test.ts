@@ -23,6 +23,15 @@ test.each(Object.values(themes))('$name text is readable on every ground', ({ co
   expect(unreadablePairs).toEqual([]);
 });
 
+test.each(Object.values(themes))(
+  '$name onBright is readable on the coin and streak fills',
+  ({ colors, fills }) => {
+    const ratios = [fills.coin, fills.streak].map(fill => getContrastRatio(colors.onBright, fill));
+
+    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+  },
+);
+
 test.each(fixedColors.avatars)('initials are readable on avatar color %s', avatarColor => {
   expect(getContrastRatio(themes.blackout.colors.onDark, avatarColor)).toBeGreaterThanOrEqual(
     MIN_CONTRAST_RATIO,

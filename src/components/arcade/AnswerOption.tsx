@@ -35,13 +35,13 @@ interface AnswerOptionProps {
 
 export function AnswerOption({ label, state, color, percent, onPress }: AnswerOptionProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const isOnline = useIsOnline();
   const hues: Partial<Record<AnswerState, string>> = {
-    pending: colors[color],
-    chosen: colors[color],
-    correct: colors.success,
-    wrong: colors.danger,
+    pending: fills[color],
+    chosen: fills[color],
+    correct: fills.success,
+    wrong: fills.danger,
   };
   const hue = hues[state];
   const percentText = percent === undefined ? undefined : `${percent}%`;

@@ -9,7 +9,7 @@ import { arcadeGames } from './arcadeGames';
 
 export function GameTile({ tile }: { tile: ArcadeTile }) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors, fills, isDark } = useTheme();
   const navigation = useAppNavigation();
   const { title, route, color, icon, award } = arcadeGames[tile.kind];
   const isDone = tile.state === 'done';
@@ -24,7 +24,7 @@ export function GameTile({ tile }: { tile: ArcadeTile }) {
     >
       <Gradient
         direction="diagonal"
-        colors={[tintOpacity, 0.07].map(opacity => mixColors(colors.surface, colors[color], opacity))}
+        colors={[tintOpacity, 0.07].map(opacity => mixColors(colors.surface, fills[color], opacity))}
       />
       <View style={[styles.art, tile.state !== 'playable' && styles.faded]}>
         <Icon source={icon} size={56} color={color} weight="duotone" />

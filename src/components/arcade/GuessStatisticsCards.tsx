@@ -29,7 +29,7 @@ interface GuessDistributionProps {
 
 export function GuessDistribution({ distribution, todayGuessCount, color }: GuessDistributionProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const maxGameCount = Math.max(1, ...distribution);
   return (
     <Card style={styles.card}>
@@ -52,7 +52,7 @@ export function GuessDistribution({ distribution, todayGuessCount, color }: Gues
             <View style={styles.track}>
               <ProgressFill
                 fraction={gameCount / maxGameCount}
-                backgroundColor={isToday ? colors[color] : applyOpacity(colors.text, 0.26)}
+                backgroundColor={isToday ? fills[color] : applyOpacity(colors.text, 0.26)}
               />
             </View>
             <Text

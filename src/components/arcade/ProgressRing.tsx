@@ -19,7 +19,7 @@ export function ProgressRing({
   children,
   ...viewProps
 }: ProgressRingProps) {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
@@ -31,7 +31,7 @@ export function ProgressRing({
           {fraction > 0 && (
             <Circle
               {...circle}
-              stroke={colors[color]}
+              stroke={fills[color]}
               strokeLinecap="round"
               strokeDasharray={[circumference * fraction, circumference]}
             />

@@ -42,7 +42,7 @@ export function PlanPicker({ products, selectedId, disabled, onSelect }: PlanPic
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, fills }) => ({
   plan: {
     flexGrow: 1,
     gap: spacing.xxs,
@@ -52,5 +52,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.coin, backgroundColor: mixColors(colors.background, colors.coin, 0.14) },
+  selected: { borderColor: fills.coin, backgroundColor: mixColors(colors.background, fills.coin, 0.14) },
 }));

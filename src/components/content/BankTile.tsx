@@ -11,13 +11,13 @@ const LOW_SUPPLY_DAY_COUNT = 7;
 
 export function BankTile({ overview: { bank, unusedDayCount } }: { overview: BankOverview }) {
   const navigation = useAppNavigation();
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const { title, icon, color } = banks[bank];
   return (
     <Card
       aria-label={`${title}, ${formatCount(unusedDayCount, 'unused day')} left`}
       onPress={() => navigation.navigate('ContentBank', { bank })}
-      style={[styles.tile, { backgroundColor: mixColors(colors.surface, colors[color], 0.14) }]}
+      style={[styles.tile, { backgroundColor: mixColors(colors.surface, fills[color], 0.14) }]}
     >
       <Row justify="space-between">
         <Icon source={icon} size={28} color={color} weight="duotone" />

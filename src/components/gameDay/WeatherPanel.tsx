@@ -34,7 +34,7 @@ export function WeatherPanel({ game }: { game: Game }) {
 }
 
 function Forecast({ forecast, venueName = 'Game time' }: { forecast: GameForecast; venueName?: string }) {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const { label, icon, color } = weatherConditions[forecast.condition];
   const stats = [
     { label: 'Precipitation', amount: forecast.precipitationPercent, unit: '%' },
@@ -46,7 +46,7 @@ function Forecast({ forecast, venueName = 'Game time' }: { forecast: GameForecas
       <Card>
         <Gradient
           direction="right"
-          colors={[colors.surface, mixColors(colors.surface, colors[color], 0.24)]}
+          colors={[colors.surface, mixColors(colors.surface, fills[color], 0.24)]}
         />
         <Row gap="md" accessible>
           <Column fill>

@@ -34,10 +34,10 @@ interface TeamOptionProps {
 
 export function TeamOption({ team, detail, outcome, onPress }: TeamOptionProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   const isOnline = useIsOnline();
   const appearance = outcome && outcomeAppearances[outcome];
-  const hue = appearance && colors[appearance.color];
+  const hue = appearance && fills[appearance.color];
 
   return (
     <Touchable

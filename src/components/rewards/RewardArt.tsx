@@ -13,10 +13,10 @@ interface RewardArtProps {
 }
 
 export function RewardArt({ artId, height, style }: RewardArtProps) {
-  const { colors, isDark } = useTheme();
+  const { colors, fills, isDark } = useTheme();
   // A newer server can name art that this release does not bundle.
   const { icon, color } = rewardArtSet[artId] ?? rewardArtSet.gift;
-  const backgroundColor = mixColors(colors.surface, colors[color], 0.09);
+  const backgroundColor = mixColors(colors.surface, fills[color], 0.09);
   return (
     <Column
       aria-hidden
@@ -25,7 +25,7 @@ export function RewardArt({ artId, height, style }: RewardArtProps) {
       style={[{ height, backgroundColor, overflow: 'hidden' }, style]}
     >
       <Column style={{ position: 'absolute', width: height * 1.7, height: height * 1.7 }}>
-        <Glow color={colors[color]} opacity={isDark ? 0.42 : 0.28} />
+        <Glow color={fills[color]} opacity={isDark ? 0.42 : 0.28} />
       </Column>
       <Icon source={icon} size={height * 0.6} weight="duotone" />
     </Column>

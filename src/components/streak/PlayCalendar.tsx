@@ -73,7 +73,7 @@ export function PlayCalendar({ today, playedDates }: PlayCalendarProps) {
               <View style={[styles.day, date === today && styles.today, isPlayed && styles.played]}>
                 <Text
                   variant="captionStrong"
-                  color={isPlayed ? 'inverseText' : unplayedColor}
+                  color={isPlayed ? 'onBright' : unplayedColor}
                   maxFontSizeMultiplier={1.3}
                 >
                   {index + 1}
@@ -87,10 +87,10 @@ export function PlayCalendar({ today, playedDates }: PlayCalendarProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ fills }) => ({
   card: { padding: spacing.sm },
   cell: { width: '14.28%', alignItems: 'center', paddingVertical: spacing.xs },
   day: { width: 34, height: 34, borderRadius: radii.round, alignItems: 'center', justifyContent: 'center' },
-  today: { borderWidth: 1.5, borderColor: colors.streak },
-  played: { backgroundColor: colors.streak },
+  today: { borderWidth: 1.5, borderColor: fills.streak },
+  played: { backgroundColor: fills.streak },
 }));

@@ -16,7 +16,7 @@ interface StreakBonusSheetProps {
 }
 
 export function StreakBonusSheet({ gameTitle, receipt, onClose }: StreakBonusSheetProps) {
-  const { colors } = useTheme();
+  const { fills } = useTheme();
   const { triggerHaptic } = usePlatform();
   const streak = useArcadeOverview().data?.streak;
   useEffect(() => triggerHaptic('success'), [triggerHaptic]);
@@ -26,7 +26,7 @@ export function StreakBonusSheet({ gameTitle, receipt, onClose }: StreakBonusShe
       onClose={onClose}
       backdrop={
         <View style={styles.glow}>
-          <Glow color={colors.streak} opacity={0.3} />
+          <Glow color={fills.streak} opacity={0.3} />
         </View>
       }
       footer={<Button label="Keep playing" onPress={onClose} />}

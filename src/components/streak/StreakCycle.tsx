@@ -19,7 +19,7 @@ export function StreakCycle({ days }: { days: StreakDay[] }) {
       {days.map(({ date, played, isToday }, index) => (
         <Column key={date} align="center" gap="xs">
           <View style={[styles.circle, isToday && !played && styles.today, played && styles.played]}>
-            {played && <Icon source={CheckIcon} size={16} color="inverseText" weight="bold" />}
+            {played && <Icon source={CheckIcon} size={16} color="onBright" weight="bold" />}
             {!played && index === days.length - 1 && (
               <Icon source={GiftIcon} size={17} color="coin" weight="fill" />
             )}
@@ -33,7 +33,7 @@ export function StreakCycle({ days }: { days: StreakDay[] }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, fills }) => ({
   circle: {
     width: 32,
     height: 32,
@@ -42,7 +42,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: applyOpacity(colors.text, 0.1),
   },
-  today: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.coin },
-  played: { backgroundColor: colors.streak },
+  today: { borderWidth: 1, borderStyle: 'dashed', borderColor: fills.coin },
+  played: { backgroundColor: fills.streak },
   otherDayLabel: { opacity: 0.75 },
 }));

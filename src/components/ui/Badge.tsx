@@ -11,11 +11,11 @@ interface BadgeProps {
 }
 
 export function Badge({ label, color = 'muted', icon }: BadgeProps) {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   // Moving the label toward the text color keeps every hue readable on its own tint.
   const labelColor = mixColors(colors[color], colors.text, 0.25);
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: mixColors(colors.surface, colors[color], 0.15) }]}>
+    <Row gap="xs" style={[styles.badge, { backgroundColor: mixColors(colors.surface, fills[color], 0.15) }]}>
       {icon && <Icon source={icon} size={12} color={color} weight="fill" />}
       <Text variant="badge" numberOfLines={1} style={{ color: labelColor }}>
         {label}

@@ -15,7 +15,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, color = 'accent', title, message, action }: EmptyStateProps) {
-  const hue = useTheme().colors[color];
+  const hue = useTheme().fills[color];
   return (
     <Column align="center" justify="center" gap="sm" style={styles.container}>
       <Column

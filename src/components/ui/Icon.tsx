@@ -13,10 +13,10 @@ interface IconProps {
 
 /** A decorative icon. The control or text beside it carries the meaning for VoiceOver. */
 export function Icon({ source: Source, size = 22, color = 'text', weight = 'regular' }: IconProps) {
-  const { colors } = useTheme();
+  const { fills } = useTheme();
   return (
     <View aria-hidden>
-      <Source size={size} color={colors[color]} weight={weight} />
+      <Source size={size} color={fills[color]} weight={weight} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, color, size = 40 }: IconTileProps) {
-  const backgroundColor = applyOpacity(useTheme().colors[color], 0.16);
+  const backgroundColor = applyOpacity(useTheme().fills[color], 0.16);
   return (
     <Column
       align="center"

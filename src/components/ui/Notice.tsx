@@ -16,12 +16,12 @@ interface NoticeProps {
 
 /** A tinted line of text that stays on screen, with an optional action. */
 export function Notice({ children, color = 'warning', icon = InfoIcon, action }: NoticeProps) {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   return (
     <Row
       gap="md"
       role="alert"
-      style={[styles.notice, { backgroundColor: mixColors(colors.surface, colors[color], 0.12) }]}
+      style={[styles.notice, { backgroundColor: mixColors(colors.surface, fills[color], 0.12) }]}
     >
       <Icon source={icon} size={20} color={color} weight="fill" />
       <Text variant="caption" style={styles.message}>

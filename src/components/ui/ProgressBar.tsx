@@ -21,10 +21,10 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ fraction, label, color = 'text' }: ProgressBarProps) {
-  const { colors } = useTheme();
+  const { fills } = useTheme();
   return (
     <View accessible role="progressbar" aria-label={label} style={useStyles().track}>
-      <ProgressFill fraction={fraction} backgroundColor={colors[color]} />
+      <ProgressFill fraction={fraction} backgroundColor={fills[color]} />
     </View>
   );
 }
