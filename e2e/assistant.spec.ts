@@ -54,3 +54,16 @@ test('a catch-up bullet replaces the sheet with its source', async ({ phone }) =
   await expect(phone.getControl('Catch me up')).toBeVisible();
   await expect(phone.getText('While you were out')).toHaveCount(0);
 });
+
+test.describe('with motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('a sheet route closes after its exit animation', async ({ phone }) => {
+    await phone.launch(sampleUsers.fan, '/catch-up');
+
+    await phone.tap('Done');
+
+    await expect(phone.getText('While you were out')).toHaveCount(0);
+    await expect(phone.page).not.toHaveURL(/catch-up/);
+  });
+});

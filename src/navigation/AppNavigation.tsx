@@ -11,6 +11,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useContext, useMemo, type ComponentType, type ReactNode } from 'react';
 import { Linking } from 'react-native';
+import { SheetRoute } from '../components/ui';
 import { useSessionStatus } from '../hooks/auth/useSession';
 import { ProfileContext } from '../hooks/profile/useProfile';
 import { LaunchScreen } from '../screens/auth/LaunchScreen';
@@ -28,12 +29,17 @@ const navigation = createNavigationContainerRef<ParamListBase>();
 const presentationOptions: Record<string, NativeStackNavigationOptions> = {
   sheet: {
     presentation: 'transparentModal',
-    animation: 'fade',
+    // The sheet animates itself.
+    animation: 'none',
     contentStyle: { backgroundColor: 'transparent' },
   },
   // Since iOS 26 a swipe anywhere goes back by default, which competes with paging through photos.
   cover: { animation: 'slide_from_bottom', fullScreenGestureEnabled: false },
 };
+
+function renderSheetLayout({ children }: { children: ReactNode }) {
+  return <SheetRoute>{children}</SheetRoute>;
+}
 
 /** A deep link opens on top of the table's first route, so that Back always has somewhere to go. */
 function buildLinking(routes: RouteTable): LinkingOptions<ParamListBase> {
@@ -75,6 +81,7 @@ function RouteStack({ routes, children }: { routes: RouteTable; children?: React
             key={name}
             name={name}
             component={route.component as ComponentType}
+            layout={route.presentation === 'sheet' ? renderSheetLayout : undefined}
             options={route.presentation && presentationOptions[route.presentation]}
           />
         ))}

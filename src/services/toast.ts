@@ -7,6 +7,15 @@ export interface Toast {
 
 export const currentToast = createStore<Toast | null>(null);
 
+/** The mounted `ToastOutlet`s of the focused route, topmost last. */
+export const toastOutletIds = createStore<string[]>([]);
+
+/** Returns a function that unregisters `outletId`. */
+export function registerToastOutlet(outletId: string): () => void {
+  toastOutletIds.setValue([...toastOutletIds.getValue(), outletId]);
+  return () => toastOutletIds.setValue(toastOutletIds.getValue().filter(id => id !== outletId));
+}
+
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   currentToast.setValue({ message, tone });
 }

@@ -8,7 +8,16 @@ import { useHasPassed } from '../../hooks/useClock';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../styles';
 import { StreakBonusSheet } from '../streak/StreakBonusSheet';
-import { Button, Icon, Notice, OfflineNotice, Screen, Touchable, type ScreenProps } from '../ui';
+import {
+  Button,
+  Icon,
+  Notice,
+  OfflineNotice,
+  Screen,
+  SheetPresence,
+  Touchable,
+  type ScreenProps,
+} from '../ui';
 import { arcadeGames } from './arcadeGames';
 import { CoinBalance } from './CoinBalance';
 import { HowToPlaySheet } from './HowToPlaySheet';
@@ -77,14 +86,18 @@ export function ArcadeGameLayout({
         }
         {...screenProps}
       />
-      {isHelpOpen && (
-        <HowToPlaySheet kind={kind} onClose={() => setIsHelpOpen(false)}>
-          {helpContent}
-        </HowToPlaySheet>
-      )}
-      {session?.bonusReceipt && !isHelpOpen && !defersCelebration && (
-        <StreakBonusSheet gameTitle={title} receipt={session.bonusReceipt} onClose={session.dismissBonus} />
-      )}
+      <SheetPresence>
+        {isHelpOpen && (
+          <HowToPlaySheet kind={kind} onClose={() => setIsHelpOpen(false)}>
+            {helpContent}
+          </HowToPlaySheet>
+        )}
+      </SheetPresence>
+      <SheetPresence>
+        {session?.bonusReceipt && !isHelpOpen && !defersCelebration && (
+          <StreakBonusSheet gameTitle={title} receipt={session.bonusReceipt} onClose={session.dismissBonus} />
+        )}
+      </SheetPresence>
     </>
   );
 }

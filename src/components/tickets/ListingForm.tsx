@@ -17,6 +17,7 @@ import {
   QueryView,
   Row,
   Screen,
+  SheetPresence,
   SkeletonBlocks,
   Stepper,
   Text,
@@ -115,14 +116,16 @@ export function ListingForm({ title, notice, isSubmitting, onSubmit }: ListingFo
           )}
         </QueryView>
       </Screen>
-      {isPickerOpen && (
-        <GamePickerSheet
-          games={games}
-          selectedGame={selectedGame}
-          onPick={gameField.field.onChange}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
+      <SheetPresence>
+        {isPickerOpen && (
+          <GamePickerSheet
+            games={games}
+            selectedGame={selectedGame}
+            onPick={gameField.field.onChange}
+            onClose={() => setIsPickerOpen(false)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createThemedStyles, mixColors, spacing, useTheme, type ColorToken } from '../../styles';
 import { Gradient } from './Gradient';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ToastOutlet } from './ToastHost';
 
 export interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -36,7 +37,7 @@ export function Screen({
   ...headerProps
 }: ScreenProps) {
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
+  const { colors, fills, isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
   const ownScrollRef = useRef<ScrollView>(null);
@@ -50,27 +51,32 @@ export function Screen({
       {tint && (
         <View style={styles.tint}>
           <Gradient
-            colors={[mixColors(colors.background, colors[tint], isDark ? 0.34 : 0.16), colors.background]}
+            colors={[mixColors(colors.background, fills[tint], isDark ? 0.34 : 0.16), colors.background]}
           />
         </View>
       )}
       {backdrop}
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         {header ?? <ScreenHeader {...headerProps} />}
-        {scrolls ? (
-          <ScrollView
-            ref={scrollRef}
-            refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            showsVerticalScrollIndicator={false}
-            contentContainerStyle={[styles.content, styles.scrollContent]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.content, styles.fill]}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scrolls ? (
+            <ScrollView
+              ref={scrollRef}
+              refreshControl={refreshControl}
+              keyboardShouldPersistTaps="handled"
+              keyboardDismissMode="on-drag"
+              showsVerticalScrollIndicator={false}
+              contentContainerStyle={[styles.content, styles.scrollContent]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.fill]}>{children}</View>
+          )}
+          <View style={styles.toastArea}>
+            <ToastOutlet />
+          </View>
+        </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>
@@ -83,5 +89,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tint: { position: 'absolute', top: 0, left: 0, right: 0, height: 380 },
   content: { paddingHorizontal: spacing.gutter, gap: spacing.md },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  toastArea: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm, gap: spacing.sm },
 }));

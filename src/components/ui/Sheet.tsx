@@ -1,7 +1,8 @@
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useContext, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
+  Easing,
   FadeIn,
   SlideInDown,
   useAnimatedStyle,
@@ -12,7 +13,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { createThemedStyles, durations, fixedColors, radii, spacing } from '../../styles';
+import { IsSheetClosingContext, SHEET_EXIT_DURATION_MS } from './SheetTransition';
 import { Text } from './Text';
+import { ToastOutlet } from './ToastHost';
 
 const DISMISS_DISTANCE = 80;
 
@@ -26,7 +29,7 @@ interface SheetProps {
 }
 
 /**
- * A bottom sheet. Render it after a `Screen`, as its sibling, or as the root of a `sheet` route.
+ * A bottom sheet. Render it in a `SheetPresence` that follows a `Screen`, or as the root of a `sheet` route.
  * It is an overlay instead of a native modal, because iOS drops a modal that opens while another is closing.
  */
 export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps) {
@@ -37,8 +40,21 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
   // KeyboardAvoidingView ignores a keyboard that was open before it mounted, which would cover the sheet.
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
+  const isClosing = useContext(IsSheetClosingContext);
+  const exitProgress = useSharedValue(0);
+  useEffect(() => {
+    if (isClosing) Keyboard.dismiss();
+    exitProgress.set(
+      withTiming(isClosing ? 1 : 0, { duration: SHEET_EXIT_DURATION_MS, easing: Easing.in(Easing.quad) }),
+    );
+  }, [isClosing, exitProgress]);
+
+  const panelHeight = useSharedValue(0);
   const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - exitProgress.get() }));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: dragOffset.get() + exitProgress.get() * panelHeight.get() }],
+  }));
   const dragGesture = usePanGesture({
     onUpdate: event => {
       'worklet';
@@ -52,8 +68,16 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
   });
 
   return (
-    <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.overlay}>
-      <Animated.View entering={FadeIn.duration(durations.medium)} style={styles.scrim} />
+    <View
+      role="dialog"
+      aria-modal={!isClosing}
+      aria-hidden={isClosing}
+      onAccessibilityEscape={onClose}
+      style={[styles.overlay, isClosing && styles.inert]}
+    >
+      <Animated.View entering={FadeIn.duration(durations.medium)} style={StyleSheet.absoluteFill}>
+        <Animated.View style={[styles.scrim, scrimStyle]} />
+      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -65,8 +89,12 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
           onPress={() => onClose()}
           style={{ flex: 1, minHeight: insets.top + spacing.lg }}
         />
+        <ToastOutlet />
         <Animated.View entering={SlideInDown.duration(durations.long)} style={styles.shrinkable}>
-          <Animated.View style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }, dragStyle]}>
+          <Animated.View
+            onLayout={event => panelHeight.set(event.nativeEvent.layout.height)}
+            style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }, panelStyle]}
+          >
             {backdrop}
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
@@ -96,6 +124,7 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
 
 const useStyles = createThemedStyles(({ colors }) => ({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  inert: { pointerEvents: 'box-only' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: fixedColors.scrim },
   shrinkable: { flexShrink: 1 },
   panel: {

@@ -29,6 +29,7 @@ export * from './ScreenHeader';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './SheetTransition';
 export * from './Skeleton';
 export * from './StatGroup';
 export * from './Stepper';

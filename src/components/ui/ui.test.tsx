@@ -1,8 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Keyboard, ScrollView, TextInput, type HostInstance } from 'react-native';
-import { renderScreen } from '../../testing';
+import { useNavigation } from '@react-navigation/native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
+import {
+  DeviceEventEmitter,
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  TextInput,
+  type HostInstance,
+} from 'react-native';
+import { showToast } from '../../services/toast';
+import { advanceTime, PREVIOUS_SCREEN_TEXT, renderScreen } from '../../testing';
 import { ArcadeGameLayout } from '../arcade/ArcadeGameLayout';
-import { ListRow, Screen, Sheet, Text } from '.';
+import { ListRow, Screen, Sheet, SheetPresence, SheetRoute, Text } from '.';
 
 const VIEWPORT = { y: 100, height: 300 };
 const INPUT_HEIGHT = 104;
@@ -47,6 +57,84 @@ test('a sheet dismisses the keyboard of the screen under it', async () => {
   await renderScreen(() => <Sheet onClose={jest.fn()}>{null}</Sheet>);
 
   expect(dismissKeyboard).toHaveBeenCalled();
+});
+
+function ScreenWithSheet() {
+  const [isOpen, setIsOpen] = useState(true);
+  return (
+    <>
+      <Screen>{null}</Screen>
+      <SheetPresence>
+        {isOpen && (
+          <Sheet title="Details" onClose={() => setIsOpen(false)}>
+            {null}
+          </Sheet>
+        )}
+      </SheetPresence>
+    </>
+  );
+}
+
+function SheetScreen() {
+  return (
+    <SheetRoute>
+      <Sheet title="Details" onClose={useNavigation().goBack}>
+        {null}
+      </Sheet>
+    </SheetRoute>
+  );
+}
+
+const querySheetTitle = () => screen.queryByText('Details', { includeHiddenElements: true });
+
+describe.each([ScreenWithSheet, SheetScreen])('the sheet of %p', component => {
+  beforeEach(async () => {
+    await renderScreen(component);
+    fireEvent.press(screen.getByRole('button', { name: 'Close sheet' }));
+  });
+
+  test('stays mounted while it slides out', () => {
+    expect(querySheetTitle()).not.toBeNull();
+  });
+
+  test('is hidden from VoiceOver while it slides out', () => {
+    expect(screen.queryByText('Details')).toBeNull();
+  });
+
+  test('unmounts after it has slid out', async () => {
+    await advanceTime();
+
+    expect(querySheetTitle()).toBeNull();
+  });
+});
+
+test('a sheet route that goes back twice closes only itself', async () => {
+  await renderScreen(SheetScreen);
+  const { onClose } = screen.UNSAFE_getByType(Sheet).props;
+
+  act(() => onClose());
+  act(() => onClose());
+  await advanceTime();
+
+  expect(screen.getByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
+});
+
+test('a toast avoids the keyboard', async () => {
+  await renderScreen(() => <Screen>{null}</Screen>);
+
+  act(() => showToast('Saved'));
+
+  expect(within(screen.UNSAFE_getByType(KeyboardAvoidingView)).getByText('Saved')).toBeOnTheScreen();
+});
+
+test('a toast appears only over the sheet when one is open', async () => {
+  await renderScreen(ScreenWithSheet);
+
+  act(() => showToast('Saved'));
+
+  expect(within(screen.UNSAFE_getByType(Sheet)).getAllByText('Saved')).toEqual(
+    screen.getAllByText('Saved', { includeHiddenElements: true }),
+  );
 });
 
 test('a row limits its title to titleLineCount', async () => {

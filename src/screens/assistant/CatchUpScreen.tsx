@@ -15,8 +15,8 @@ export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>) {
   }
 
   function openSource({ path, locked }: CatchUpBullet): void {
-    // iOS would present a screen that is pushed over the sheet as a second modal.
-    closeSheet();
+    // iOS would present a screen that is pushed over the sheet as a second modal. Unlike `goBack`, `pop` is immediate.
+    navigation.pop();
     if (locked) navigation.navigate('Paywall', { nextPath: `/${path}` });
     else linkTo(`/${path}`);
   }

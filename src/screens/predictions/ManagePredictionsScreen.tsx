@@ -5,7 +5,15 @@ import type { ManagedPrediction } from '../../api/schema';
 import { ManagedPredictionCard } from '../../components/predictions/ManagedPredictionCard';
 import { PredictionSection } from '../../components/predictions/PredictionSection';
 import { ResolveSheet } from '../../components/predictions/ResolveSheet';
-import { Button, EmptyState, OfflineNotice, QueryView, Screen, SkeletonBlocks } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  OfflineNotice,
+  QueryView,
+  Screen,
+  SheetPresence,
+  SkeletonBlocks,
+} from '../../components/ui';
 import { useManagedPredictions } from '../../hooks/predictions/useManagedPredictions';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -61,13 +69,15 @@ export function ManagePredictionsScreen({ navigation }: ScreenProps<'ManagePredi
           }
         </QueryView>
       </Screen>
-      {selected && (
-        <ResolveSheet
-          key={selected.revision}
-          prediction={selected}
-          onClose={() => setSelectedId(undefined)}
-        />
-      )}
+      <SheetPresence>
+        {selected && (
+          <ResolveSheet
+            key={selected.revision}
+            prediction={selected}
+            onClose={() => setSelectedId(undefined)}
+          />
+        )}
+      </SheetPresence>
     </>
   );
 }

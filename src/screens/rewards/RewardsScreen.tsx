@@ -4,7 +4,7 @@ import { CoinBalance } from '../../components/arcade/CoinBalance';
 import { OwnRedemptionList } from '../../components/rewards/OwnRedemptionList';
 import { RedeemSheet } from '../../components/rewards/RedeemSheet';
 import { RewardCatalog } from '../../components/rewards/RewardCatalog';
-import { QueryView, Screen, SegmentedControl, SkeletonBlocks } from '../../components/ui';
+import { QueryView, Screen, SegmentedControl, SheetPresence, SkeletonBlocks } from '../../components/ui';
 import { useRewardCatalog } from '../../hooks/rewards/useRewards';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -45,9 +45,11 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
           <OwnRedemptionList onBrowseCatalog={() => setSegment('catalog')} />
         )}
       </Screen>
-      {selectedReward && (
-        <RedeemSheet reward={selectedReward} onRedeemed={openRedemption} onClose={closeSheet} />
-      )}
+      <SheetPresence>
+        {selectedReward && (
+          <RedeemSheet reward={selectedReward} onRedeemed={openRedemption} onClose={closeSheet} />
+        )}
+      </SheetPresence>
     </>
   );
 }

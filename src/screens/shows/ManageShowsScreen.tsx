@@ -12,6 +12,7 @@ import {
   PagedList,
   Screen,
   SectionHeader,
+  SheetPresence,
   SkeletonBlocks,
 } from '../../components/ui';
 import { useProfile } from '../../hooks/profile/useProfile';
@@ -72,7 +73,9 @@ export function ManageShowsScreen({ navigation }: ScreenProps<'ManageShows'>) {
           }
         />
       </Screen>
-      {replayShow && <ReplaySheet show={replayShow} onClose={() => setReplayShow(undefined)} />}
+      <SheetPresence>
+        {replayShow && <ReplaySheet show={replayShow} onClose={() => setReplayShow(undefined)} />}
+      </SheetPresence>
     </>
   );
 }
