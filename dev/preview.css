@@ -66,12 +66,9 @@ body > div[style*='safe-area-inset-top'] {
   width: 136px;
   height: 5px;
   border-radius: 3px;
-  background: #fff;
 }
 .status-bar,
 .home-indicator {
-  color: #fff;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 

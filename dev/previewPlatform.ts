@@ -4,6 +4,7 @@ import { fakeBilling } from './fakes/billing';
 import { fakeDialogs, showSystemAlert } from './fakes/dialogs';
 import { FakeDatePicker } from './fakes/FakeDatePicker';
 import { FakeLinearGradient } from './fakes/FakeLinearGradient';
+import { FakeStatusBar } from './fakes/FakeStatusBar';
 import { fakeMediaLibrary } from './fakes/mediaLibrary';
 import { fakePushGateway } from './fakes/pushGateway';
 import { fakeSecureStorage } from './fakes/secureStorage';
@@ -50,4 +51,5 @@ export const previewPlatform: Platform = {
   triggerHaptic() {},
   DatePicker: FakeDatePicker,
   LinearGradient: FakeLinearGradient,
+  StatusBar: FakeStatusBar,
 };

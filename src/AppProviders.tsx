@@ -1,7 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState, type ReactNode } from 'react';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createApiClient } from './api/createApiClient';
 import { createPersistOptions } from './api/createPersistOptions';
@@ -10,11 +9,12 @@ import { ApiContext } from './hooks/api';
 import { useSessionStatus } from './hooks/auth/useSession';
 import { ProfileContext, useProfileQuery } from './hooks/profile/useProfile';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
-import { PlatformContext, type Platform } from './platform';
+import { PlatformContext, usePlatform, type Platform } from './platform';
 import { ThemeContext, themes } from './styles';
 
 function ProfileProvider({ children }: { children: ReactNode }) {
   useAppLifecycle();
+  const { StatusBar } = usePlatform();
   const { data } = useProfileQuery();
   const profile = useSessionStatus() === 'signedIn' ? data : undefined;
   const theme = (profile && themes[profile.themeId]) ?? themes.blackout;

@@ -74,6 +74,10 @@ export interface DatePickerProps {
   onChange(value: Date): void;
 }
 
+export interface StatusBarProps {
+  barStyle: 'light-content' | 'dark-content';
+}
+
 /** Everything that the app needs from the device. The entry point supplies the implementation. */
 export interface Platform {
   apiBaseUrl: string;
@@ -91,4 +95,6 @@ export interface Platform {
   triggerHaptic(kind: HapticKind): void;
   DatePicker: ComponentType<DatePickerProps>;
   LinearGradient: ComponentType<LinearGradientProps>;
+  /** The one that mounted last sets the style. */
+  StatusBar: ComponentType<StatusBarProps>;
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import type { Platform, SecureStorage } from '../platform';
 
 export function createMemoryStorage(initialItems: Record<string, string> = {}): jest.Mocked<SecureStorage> {
@@ -50,5 +50,6 @@ export function createTestPlatform(): Platform {
     triggerHaptic: jest.fn(),
     DatePicker: props => <View accessible {...props} />,
     LinearGradient: ({ style, children }) => <View style={style}>{children}</View>,
+    StatusBar,
   };
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StatusBar } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { Media } from '../../api/schema';
 import { PERMISSION_DENIED_MESSAGE, useSaveMedia } from '../../hooks/media/useSaveMedia';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -26,7 +26,7 @@ interface MediaViewerProps {
 export function MediaViewer({ title, children, ...pagerProps }: MediaViewerProps) {
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
-  const { openSettings } = usePlatform();
+  const { openSettings, StatusBar } = usePlatform();
   const saveMedia = useSaveMedia();
 
   function saveCurrent() {

@@ -1,3 +1,4 @@
+import { StatusBar } from 'react-native';
 import type { Platform } from '../Platform';
 import { getApiBaseUrl } from './apiBaseUrl';
 import { appIcon } from './appIcon';
@@ -31,4 +32,5 @@ export const nativePlatform: Platform = {
   triggerHaptic,
   DatePicker,
   LinearGradient,
+  StatusBar,
 };
