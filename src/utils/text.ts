@@ -29,6 +29,11 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+/** Inserts a word joiner (U+2060) after the dash of each score in `text`, so that "78–74" stays on one line. */
+export function preventScoreLineBreaks(text: string): string {
+  return text.replace(/(\d[–-])(?=\d)/g, '$1\u2060');
+}
+
 /** Joins the details that are known: "Wide Receiver · Junior". */
 export function joinDetails(...details: (string | false | undefined)[]): string {
   return details.filter(Boolean).join(' · ');

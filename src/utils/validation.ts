@@ -18,9 +18,7 @@ export function findInputError(
   const value = text.trim();
   if (maximum !== undefined) {
     const isInRange = /^\d+$/.test(value) && Number(value) >= minimum && Number(value) <= maximum;
-    return isInRange
-      ? undefined
-      : `Enter a number from ${formatNumber(minimum)} to ${formatNumber(maximum)}.`;
+    return isInRange ? undefined : `Enter ${formatNumber(minimum)} to ${formatNumber(maximum)}.`;
   }
   const length = countCharacters(value);
   if (length === 0) return minLength > 0 ? 'Fill this in.' : undefined;

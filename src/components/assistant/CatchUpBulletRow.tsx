@@ -7,6 +7,7 @@ import { PlayCircleIcon } from 'phosphor-react-native/src/icons/PlayCircle';
 import { StyleSheet } from 'react-native';
 import type { CatchUpBullet } from '../../api/schema';
 import { sizes, type ColorToken } from '../../styles';
+import { preventScoreLineBreaks } from '../../utils/text';
 import { getSportAppearance } from '../sports/sportAppearance';
 import { Column, Icon, IconTile, Row, Text, Touchable, type IconSource } from '../ui';
 
@@ -20,11 +21,6 @@ const tilesByKind = {
 function getTile({ kind, sportId = '', locked }: CatchUpBullet): { icon: IconSource; color: ColorToken } {
   if (locked) return { icon: LockKeyIcon, color: 'coin' };
   return kind === 'game' ? { icon: getSportAppearance(sportId).icon, color: 'green' } : tilesByKind[kind];
-}
-
-/** Inserts a word joiner (U+2060) after the dash of each score in `text`, so that "78–74" stays on one line. */
-function preventScoreLineBreaks(text: string): string {
-  return text.replace(/(\d–)(?=\d)/g, '$1\u2060');
 }
 
 export function CatchUpBulletRow({ bullet, onPress }: { bullet: CatchUpBullet; onPress(): void }) {

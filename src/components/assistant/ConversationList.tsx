@@ -3,6 +3,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import type { AssistantExchange } from '../../api/schema';
 import type { useConversation } from '../../hooks/assistant/useAssistant';
 import { spacing } from '../../styles';
+import { preventScoreLineBreaks } from '../../utils/text';
 import { ChatBubble } from '../chat/ChatBubble';
 import { Button, Column, Text } from '../ui';
 import { AnswerSources } from './AnswerSources';
@@ -40,7 +41,7 @@ export function ConversationList({ query, pendingQuestion }: ConversationListPro
       renderItem={({ item: { question, answer, sources } }) => (
         <ExchangeRow question={question.text}>
           <Text selectable style={styles.answer}>
-            {answer.text}
+            {preventScoreLineBreaks(answer.text)}
           </Text>
           {sources.length > 0 && <AnswerSources sources={sources} />}
         </ExchangeRow>

@@ -1,11 +1,10 @@
 import { BroadcastIcon } from 'phosphor-react-native/src/icons/Broadcast';
-import { StyleSheet } from 'react-native';
 import type { Game, GameStatus } from '../../api/schema';
 import { useScorekeeping } from '../../hooks/gameDay/useScorekeeping';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePlatform } from '../../platform';
 import { describeGame, gameStatusLabels } from '../../utils/gameFormat';
-import { Button, ChipPicker, Column, Icon, ListRow, OfflineNotice, Row, RowGroup, Screen } from '../ui';
+import { Button, ChipPicker, Icon, ListRow, OfflineNotice, Row, RowGroup, Screen } from '../ui';
 import { GameBackdrop } from './GameBackdrop';
 import { ScorePad } from './ScorePad';
 import { getClockError, getScoringRules } from './scoringRules';
@@ -101,32 +100,22 @@ export function ScorekeepingForm({ game }: { game: Game }) {
           }
         />
       </RowGroup>
-      <Column gap="md" justify="flex-end" style={styles.controls}>
-        <ChipPicker
-          options={statusOptions}
-          value={state.status}
-          onChange={status => changeState({ status })}
+      <ChipPicker options={statusOptions} value={state.status} onChange={status => changeState({ status })} />
+      <Row gap="md" align="stretch">
+        <ScorePad
+          team={game.away}
+          score={state.awayScore}
+          increments={increments}
+          onChange={awayScore => changeState({ awayScore })}
         />
-        {showsSituation && <SituationFields game={game} state={state} onChange={changeState} />}
-        <Row gap="md" align="stretch">
-          <ScorePad
-            team={game.away}
-            score={state.awayScore}
-            increments={increments}
-            onChange={awayScore => changeState({ awayScore })}
-          />
-          <ScorePad
-            team={game.home}
-            score={state.homeScore}
-            increments={increments}
-            onChange={homeScore => changeState({ homeScore })}
-          />
-        </Row>
-      </Column>
+        <ScorePad
+          team={game.home}
+          score={state.homeScore}
+          increments={increments}
+          onChange={homeScore => changeState({ homeScore })}
+        />
+      </Row>
+      {showsSituation && <SituationFields game={game} state={state} onChange={changeState} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { flexGrow: 1 },
-});

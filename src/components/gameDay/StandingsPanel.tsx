@@ -8,6 +8,9 @@ import { formatDate } from '../../utils/time';
 import { EmptyState, QueryView, Row, RowGroup, SkeletonRows, Text } from '../ui';
 import { TeamTableRow } from './TeamTableRow';
 
+// The cap keeps the widest label inside the fixed width of the last column.
+const cellProps = { align: 'right', maxFontSizeMultiplier: 1.3 } as const;
+
 export function StandingsPanel({ game }: { game: Game }) {
   return (
     <QueryView query={useGamePreview(game.id)} skeleton={<SkeletonRows />}>
@@ -55,11 +58,14 @@ function ConferenceTable({ game, standings }: StandingsProps) {
         <Text variant="overline" color="muted" role="heading" style={styles.title}>
           {standings[0]?.conference || 'Team'}
         </Text>
-        {['Conf', 'Overall'].map(label => (
-          <Text key={label} variant="overline" color="muted" align="right" style={styles.record}>
-            {label}
+        <Row>
+          <Text variant="overline" color="muted" {...cellProps}>
+            Conf
           </Text>
-        ))}
+          <Text variant="overline" color="muted" {...cellProps} style={styles.overall}>
+            Overall
+          </Text>
+        </Row>
       </Row>
       {standings.map(({ team, ...row }, index) => {
         const conferenceRecord = formatRecord(row.confWins, row.confLosses, row.confTies);
@@ -72,12 +78,14 @@ function ConferenceTable({ game, standings }: StandingsProps) {
             isHighlighted={team.id === game.home.id || team.id === game.away.id}
             description={`${conferenceRecord} in the conference, ${overallRecord} overall`}
           >
-            <Text variant="bodyStrong" align="right" tabular>
-              {conferenceRecord}
-            </Text>
-            <Text color="muted" align="right" tabular style={styles.record}>
-              {overallRecord}
-            </Text>
+            <Row>
+              <Text variant="bodyStrong" tabular {...cellProps}>
+                {conferenceRecord}
+              </Text>
+              <Text color="muted" tabular {...cellProps} style={styles.overall}>
+                {overallRecord}
+              </Text>
+            </Row>
           </TeamTableRow>
         );
       })}
@@ -88,5 +96,5 @@ function ConferenceTable({ game, standings }: StandingsProps) {
 const styles = StyleSheet.create({
   header: { paddingVertical: spacing.md },
   title: { flex: 1 },
-  record: { minWidth: 58 },
+  overall: { width: 80 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CoverArt } from '../../assets/art/cover/CoverArt';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { applyOpacity, fixedColors, spacing } from '../../styles';
@@ -9,11 +9,17 @@ export function NoGameCard() {
   return (
     <DarkSurface>
       <Card style={styles.card}>
-        <CoverArt sportId="football" scene="venue" />
-        <Gradient
-          colors={[applyOpacity(fixedColors.black, 0), applyOpacity(fixedColors.black, 0.88)]}
-          locations={[0.3, 0.62]}
-        />
+        <View style={styles.art}>
+          <CoverArt sportId="football" scene="venue" />
+          <Gradient
+            colors={[
+              applyOpacity(fixedColors.black, 0),
+              applyOpacity(fixedColors.black, 0.88),
+              fixedColors.black,
+            ]}
+            locations={[0.3, 0.62, 1]}
+          />
+        </View>
         <Text variant="display">No games scheduled</Text>
         <Text>Keep your streak going until the next one.</Text>
         <Button
@@ -28,6 +34,8 @@ export function NoGameCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 280, justifyContent: 'flex-end' },
+  // Larger text grows the card downward, away from the art.
+  card: { paddingTop: 156, backgroundColor: fixedColors.black },
+  art: { position: 'absolute', top: 0, left: 0, right: 0, height: 280 },
   action: { alignSelf: 'flex-start', marginTop: spacing.md },
 });

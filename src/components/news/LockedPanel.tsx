@@ -1,28 +1,23 @@
 import { LockKeyIcon } from 'phosphor-react-native/src/icons/LockKey';
 import type { InsiderItem } from '../../api/schema';
-import { useOpenItem } from '../../hooks/news/useOpenItem';
 import { mixColors, useTheme } from '../../styles';
-import { Button, Card, Column, Gradient, IconTile, Text } from '../ui';
+import { Card, Column, Gradient, IconTile, Row, Text } from '../ui';
 import { itemKinds } from './itemKinds';
 
 export function LockedPanel({ item }: { item: InsiderItem }) {
-  const { colors } = useTheme();
-  const openItem = useOpenItem();
+  const { colors, fills } = useTheme();
   return (
     <Card>
-      <Gradient colors={[mixColors(colors.surface, colors.coin, 0.14), colors.surface]} />
-      <Column gap="lg">
-        <Column align="center" gap="sm">
-          <IconTile icon={LockKeyIcon} color="coin" size={52} />
-          <Text variant="subtitle" align="center">
-            This {itemKinds[item.kind].label.toLowerCase()} is for members
-          </Text>
-          <Text color="muted" align="center">
+      <Gradient colors={[mixColors(colors.surface, fills.coin, 0.14), colors.surface]} />
+      <Row gap="md">
+        <IconTile icon={LockKeyIcon} color="coin" size={52} />
+        <Column fill>
+          <Text variant="bodyStrong">This {itemKinds[item.kind].label.toLowerCase()} is for members</Text>
+          <Text variant="caption" color="muted">
             Premium opens every insider report, plus the members-only rooms.
           </Text>
         </Column>
-        <Button label="Unlock with Premium" onPress={() => openItem(item)} />
-      </Column>
+      </Row>
     </Card>
   );
 }

@@ -1,9 +1,9 @@
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { usePostFeed, type PostFilter } from '../../hooks/news/usePostFeed';
-import { durations } from '../../styles';
+import { durations, spacing } from '../../styles';
 import { formatCount } from '../../utils/text';
 import { Chip, Column, PagedList, SkeletonBlocks } from '../ui';
 import { PostCard } from './PostCard';
@@ -31,7 +31,7 @@ export function PostFeed({ filter, empty }: { filter: PostFilter; empty: ReactEl
         empty={empty}
       />
       {newPostCount > 0 && (
-        <Animated.View entering={FadeInUp.duration(durations.medium)} style={styles.pill}>
+        <Animated.View entering={FadeInDown.duration(durations.medium)} style={styles.pill}>
           <Chip
             selected
             icon={ArrowUpIcon}
@@ -45,5 +45,5 @@ export function PostFeed({ filter, empty }: { filter: PostFilter; empty: ReactEl
 }
 
 const styles = StyleSheet.create({
-  pill: { position: 'absolute', top: -10, alignSelf: 'center' },
+  pill: { position: 'absolute', bottom: spacing.sm, alignSelf: 'center' },
 });

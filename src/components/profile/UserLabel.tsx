@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { UserSummary } from '../../api/schema';
+import { spacing } from '../../styles';
 import { Badge, Row, Text } from '../ui';
 import { flairs } from './flairs';
 
@@ -16,19 +17,22 @@ export function getDisplayName(user: UserSummary | undefined): string {
   return user?.handle ?? 'deleted user';
 }
 
-/** A handle and its badge on one line, followed by `children`. */
+/** A handle, followed by its badge and `children`, which move to a second line when the handle needs the room. */
 export function UserLabel({ user, children }: { user: UserSummary | undefined; children?: ReactNode }) {
   return (
-    <Row gap="sm" style={styles.shrinkable}>
+    <Row wrap style={styles.label}>
       <Text variant="bodyStrong" color={user ? 'text' : 'muted'} numberOfLines={1} style={styles.shrinkable}>
         {getDisplayName(user)}
       </Text>
-      {user && <UserBadge user={user} />}
-      {children}
+      <Row gap="sm">
+        {user && <UserBadge user={user} />}
+        {children}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  label: { flexShrink: 1, columnGap: spacing.sm },
   shrinkable: { flexShrink: 1 },
 });

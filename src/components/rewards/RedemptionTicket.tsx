@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import type { Redemption } from '../../api/schema';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { spacing, useTheme } from '../../styles';
 import { formatCount } from '../../utils/text';
 import { Card, CoinAmount, Column, Row, Text } from '../ui';
@@ -51,9 +52,11 @@ function DashedDivider() {
 
 export function RedemptionTicket({ redemption }: { redemption: Redemption }) {
   const { heading, message } = getStatusText(redemption);
+  // A pending request also shows the notification offer.
+  const isArtShort = useIsCompactHeight() || redemption.state === 'requested';
   return (
     <Card style={styles.card}>
-      <RewardArt artId={redemption.artId} height={170} />
+      <RewardArt artId={redemption.artId} height={isArtShort ? 104 : 170} />
       <Row gap="md" style={styles.summary}>
         <Text variant="title" role="heading" style={styles.name}>
           {redemption.rewardName}

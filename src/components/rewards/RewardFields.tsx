@@ -20,8 +20,8 @@ export function RewardFields({
       <Field label="Art">
         <RewardArtPicker value={artId} onChange={setArtId} />
       </Field>
-      <Grid columnCount={3}>
-        <FormTextField control={control} name="costCoins" label="Coins" rule={rules.costCoins} />
+      <FormTextField control={control} name="costCoins" label="Coins" rule={rules.costCoins} />
+      <Grid columnCount={2}>
         <FormTextField control={control} name="stock" label="Stock" rule={rules.stock} error={stockError} />
         <FormTextField
           control={control}

@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   titleColor?: ColorToken;
-  /** Pass 1 for a handle, which would otherwise break in the middle. */
+  /** Pass 1 for a handle, which then shrinks to fit instead of breaking in the middle. */
   titleLineCount?: number;
   subtitle?: ReactNode;
   subtitleLineCount?: number;
@@ -34,7 +34,13 @@ export function ListRow({
     <Row gap="md" style={styles.row}>
       {leading}
       <Column fill>
-        <Text variant={subtitle ? 'bodyStrong' : 'body'} color={titleColor} numberOfLines={titleLineCount}>
+        <Text
+          variant={subtitle ? 'bodyStrong' : 'body'}
+          color={titleColor}
+          numberOfLines={titleLineCount}
+          adjustsFontSizeToFit={titleLineCount === 1}
+          minimumFontScale={0.75}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -37,6 +37,11 @@ function CenteredBar({ left, right, children }: { left: ReactNode; right: ReactN
   );
 }
 
+/** Wraps the `IconButton`s of `headerRight`, and aligns the last glyph with the gutter. */
+export function HeaderIcons({ children }: { children: ReactNode }) {
+  return <Row style={styles.icons}>{children}</Row>;
+}
+
 export function ScreenHeader({ kind = 'detail', title, titleAccessory, headerRight }: ScreenHeaderProps) {
   const navigation = useNavigation();
   if (kind === 'tab') {
@@ -94,5 +99,6 @@ const styles = StyleSheet.create({
   header: { minHeight: 48, paddingHorizontal: spacing.gutter, marginBottom: spacing.xs },
   largeTitle: { flex: 1 },
   title: { flexShrink: 1 },
+  icons: { marginRight: -spacing.md },
   backButton: { marginLeft: -spacing.md },
 });

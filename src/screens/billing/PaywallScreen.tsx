@@ -19,16 +19,23 @@ import {
 import { usePaywallExit } from '../../hooks/billing/usePaywallExit';
 import { useProducts, usePurchase, useRestorePurchases } from '../../hooks/billing/usePurchases';
 import { useProfile } from '../../hooks/profile/useProfile';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles';
 
 const PLAN_HEIGHT = 113;
 
 function PaywallHero({ title, message }: { title: string; message: string }) {
+  const isCompact = useIsCompactHeight();
   return (
-    <Column align="center" style={styles.hero}>
-      <Logo size={64} />
-      <Text variant="displayLarge" role="heading" align="center" style={styles.title}>
+    <Column align="center" style={!isCompact && styles.hero}>
+      {!isCompact && <Logo size={64} />}
+      <Text
+        variant={isCompact ? 'display' : 'displayLarge'}
+        role="heading"
+        align="center"
+        style={styles.title}
+      >
         {title}
       </Text>
       <Text align="center">{message}</Text>

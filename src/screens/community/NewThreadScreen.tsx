@@ -5,7 +5,7 @@ import { getBoardAppearance } from '../../components/community/boardAppearance';
 import { PostButton } from '../../components/community/PostButton';
 import { ThreadFields } from '../../components/community/ThreadFields';
 import { AttachmentsField } from '../../components/media/AttachmentsField';
-import { IconButton, IconTile, ListRow, Notice, RowGroup, Screen } from '../../components/ui';
+import { HeaderIcons, IconButton, IconTile, ListRow, Notice, RowGroup, Screen } from '../../components/ui';
 import { useBoards } from '../../hooks/community/useBoards';
 import { useThreadComposer } from '../../hooks/community/useThreadComposer';
 import type { ScreenProps } from '../../navigation/types';
@@ -33,13 +33,15 @@ export function NewThreadScreen({ navigation, route }: ScreenProps<'NewThread'>)
       title="New thread"
       headerRight={
         composer.hasDraft && (
-          <IconButton
-            icon={TrashIcon}
-            label="Discard draft"
-            weight="regular"
-            disabled={composer.isPosting}
-            onPress={confirmDiscard}
-          />
+          <HeaderIcons>
+            <IconButton
+              icon={TrashIcon}
+              label="Discard draft"
+              weight="regular"
+              disabled={composer.isPosting}
+              onPress={confirmDiscard}
+            />
+          </HeaderIcons>
         )
       }
       footer={

@@ -4,7 +4,7 @@ import { PostSkeletons } from '../../components/community/PostSkeletons';
 import { PremiumLock } from '../../components/community/PremiumLock';
 import { ReplyComposer } from '../../components/community/ReplyComposer';
 import { ReplyList } from '../../components/community/ReplyList';
-import { IconButton, QueryView, Screen } from '../../components/ui';
+import { HeaderIcons, IconButton, QueryView, Screen } from '../../components/ui';
 import { useThreadMenu } from '../../hooks/community/usePostMenu';
 import { useReplies } from '../../hooks/community/useReplies';
 import { useReplyComposer } from '../../hooks/community/useReplyComposer';
@@ -31,7 +31,9 @@ function ThreadPage({ threadId, cursor }: StackParamList['Thread']) {
       scrolls={false}
       headerRight={
         thread && (
-          <IconButton icon={DotsThreeIcon} label="Thread options" onPress={() => showThreadMenu(thread)} />
+          <HeaderIcons>
+            <IconButton icon={DotsThreeIcon} label="Thread options" onPress={() => showThreadMenu(thread)} />
+          </HeaderIcons>
         )
       }
       footer={thread && <ReplyComposer composer={composer} placeholder={placeholders[thread.kind]} />}

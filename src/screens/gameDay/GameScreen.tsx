@@ -1,6 +1,5 @@
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { useState, type ComponentType } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Game, Reply } from '../../api/schema';
 import { GameThread } from '../../components/community/GameThread';
 import { ReplyComposer } from '../../components/community/ReplyComposer';
@@ -12,6 +11,7 @@ import { StandingsPanel } from '../../components/gameDay/StandingsPanel';
 import { WeatherPanel } from '../../components/gameDay/WeatherPanel';
 import { FollowRow } from '../../components/push/FollowRow';
 import {
+  HeaderIcons,
   IconButton,
   QueryView,
   RowGroup,
@@ -25,7 +25,6 @@ import { useProfile } from '../../hooks/profile/useProfile';
 import { useSportName } from '../../hooks/sports/useSports';
 import { useShareText } from '../../hooks/useShareText';
 import type { ScreenProps } from '../../navigation/types';
-import { spacing } from '../../styles';
 import { describeGame } from '../../utils/gameFormat';
 
 interface GameSegment {
@@ -55,13 +54,13 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
       title={sportName}
       headerRight={
         loadedGame && (
-          <View style={styles.shareButton}>
+          <HeaderIcons>
             <IconButton
               icon={ExportIcon}
               label="Share this game"
               onPress={() => shareText(`${describeGame(loadedGame)}. Follow along on Redcrest.`)}
             />
-          </View>
+          </HeaderIcons>
         )
       }
       backdrop={loadedGame && <GameBackdrop game={loadedGame} />}
@@ -88,7 +87,3 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  shareButton: { marginRight: -spacing.md },
-});

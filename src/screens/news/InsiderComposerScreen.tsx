@@ -1,6 +1,6 @@
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { ItemFields } from '../../components/news/ItemFields';
-import { Button, IconButton, OfflineNotice, Screen } from '../../components/ui';
+import { Button, HeaderIcons, IconButton, OfflineNotice, Screen } from '../../components/ui';
 import { useItemForm } from '../../hooks/news/useItemForm';
 import { usePublishItem } from '../../hooks/news/useItemMutations';
 import { useFormDraft } from '../../hooks/useFormDraft';
@@ -37,7 +37,9 @@ export function InsiderComposerScreen({ navigation }: ScreenProps<'InsiderCompos
       kind="cover"
       title="New post"
       headerRight={
-        <IconButton icon={TrashIcon} label="Discard draft" weight="regular" onPress={discardDraft} />
+        <HeaderIcons>
+          <IconButton icon={TrashIcon} label="Discard draft" weight="regular" onPress={discardDraft} />
+        </HeaderIcons>
       }
       footer={
         <>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { itemKinds } from '../../components/news/itemKinds';
 import { PostFeed } from '../../components/news/PostFeed';
 import { buildSportFilterOptions } from '../../components/sports/sportOptions';
-import { ChipPicker, EmptyState, IconButton, Screen } from '../../components/ui';
+import { ChipPicker, EmptyState, HeaderIcons, IconButton, Screen } from '../../components/ui';
 import { useInsiderTags } from '../../hooks/news/useInsiderItems';
 import type { PostFilter } from '../../hooks/news/usePostFeed';
 import { useProfile } from '../../hooks/profile/useProfile';
@@ -39,11 +39,13 @@ export function InsiderFeedScreen({ navigation }: ScreenProps<'InsiderFeed'>) {
       scrolls={false}
       headerRight={
         role === 'insider' && (
-          <IconButton
-            icon={NotePencilIcon}
-            label="New post"
-            onPress={() => navigation.navigate('InsiderComposer')}
-          />
+          <HeaderIcons>
+            <IconButton
+              icon={NotePencilIcon}
+              label="New post"
+              onPress={() => navigation.navigate('InsiderComposer')}
+            />
+          </HeaderIcons>
         )
       }
     >

@@ -9,19 +9,20 @@ import { ItemOverline } from '../../components/news/ItemOverline';
 import { LockedPanel } from '../../components/news/LockedPanel';
 import { EpisodeControls } from '../../components/podcast/EpisodeControls';
 import {
+  Button,
   Column,
   Divider,
+  HeaderIcons,
   IconButton,
   Notice,
   QueryView,
-  Row,
   Screen,
   SkeletonBlocks,
   Text,
 } from '../../components/ui';
 import { useInsiderItem } from '../../hooks/news/useInsiderItems';
 import { useItemMenu } from '../../hooks/news/useItemMenu';
-import { getItemPath } from '../../hooks/news/useOpenItem';
+import { getItemPath, useOpenItem } from '../../hooks/news/useOpenItem';
 import { useShareText } from '../../hooks/useShareText';
 import type { ScreenProps } from '../../navigation/types';
 import { isWithdrawn } from '../../utils/errors';
@@ -30,6 +31,7 @@ export function InsiderItemScreen({ route }: ScreenProps<'InsiderItem'>) {
   const shareText = useShareText();
   const query = useInsiderItem(route.params.itemId);
   const shownItem = isWithdrawn(query.error) ? undefined : query.data;
+  const openItem = useOpenItem();
   const showMenu = useItemMenu(shownItem);
 
   return (
@@ -38,7 +40,7 @@ export function InsiderItemScreen({ route }: ScreenProps<'InsiderItem'>) {
       tint={shownItem?.kind === 'podcast' ? 'accent' : undefined}
       headerRight={
         shownItem && (
-          <Row>
+          <HeaderIcons>
             {shownItem.published && (
               <IconButton
                 icon={ExportIcon}
@@ -47,9 +49,10 @@ export function InsiderItemScreen({ route }: ScreenProps<'InsiderItem'>) {
               />
             )}
             {showMenu && <IconButton icon={DotsThreeIcon} label="Manage" onPress={showMenu} />}
-          </Row>
+          </HeaderIcons>
         )
       }
+      footer={shownItem?.locked && <Button label="Unlock with Premium" onPress={() => openItem(shownItem)} />}
     >
       <QueryView query={query} skeleton={<SkeletonBlocks heights={[200, 58, 40, 16, 16, 16, 16]} />}>
         {item => (

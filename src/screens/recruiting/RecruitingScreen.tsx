@@ -6,7 +6,15 @@ import { ClassSummary } from '../../components/recruiting/ClassSummary';
 import { ProspectCard } from '../../components/recruiting/ProspectCard';
 import { statusOptions } from '../../components/recruiting/prospectStatuses';
 import { buildSportFilterOptions } from '../../components/sports/sportOptions';
-import { ChipPicker, EmptyState, IconButton, PagedList, Screen, SkeletonBlocks } from '../../components/ui';
+import {
+  ChipPicker,
+  EmptyState,
+  HeaderIcons,
+  IconButton,
+  PagedList,
+  Screen,
+  SkeletonBlocks,
+} from '../../components/ui';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useProspects } from '../../hooks/recruiting/useProspects';
 import { useSports } from '../../hooks/sports/useSports';
@@ -54,7 +62,13 @@ export function RecruitingScreen({ navigation }: ScreenProps<'Recruiting'>) {
     <Screen
       title="Recruiting"
       scrolls={false}
-      headerRight={canEdit && <IconButton icon={PlusIcon} label="Add prospect" onPress={addProspect} />}
+      headerRight={
+        canEdit && (
+          <HeaderIcons>
+            <IconButton icon={PlusIcon} label="Add prospect" onPress={addProspect} />
+          </HeaderIcons>
+        )
+      }
     >
       <ChipPicker options={buildSportFilterOptions(sports)} value={sportId} onChange={setSportId} />
       <ChipPicker

@@ -53,10 +53,10 @@ export function RedemptionScreen({ route }: ScreenProps<'Redemption'>) {
                 {redemption.moderatorNote}
               </Notice>
             ) : null}
-            <RedemptionTimeline redemption={redemption} />
             {redemption.state === 'requested' && (
               <PermissionOffer benefit="Hear as soon as your claim code is ready." />
             )}
+            <RedemptionTimeline redemption={redemption} />
           </>
         )}
       </QueryView>

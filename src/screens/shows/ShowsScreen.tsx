@@ -5,6 +5,7 @@ import { ShowRow } from '../../components/shows/ShowRow';
 import {
   Column,
   EmptyState,
+  HeaderIcons,
   IconButton,
   ListRow,
   PagedList,
@@ -46,11 +47,13 @@ export function ShowsScreen({ navigation }: ScreenProps<'Shows'>) {
       scrolls={false}
       headerRight={
         isStaff && (
-          <IconButton
-            icon={SlidersHorizontalIcon}
-            label="Manage shows"
-            onPress={() => navigation.navigate('ManageShows')}
-          />
+          <HeaderIcons>
+            <IconButton
+              icon={SlidersHorizontalIcon}
+              label="Manage shows"
+              onPress={() => navigation.navigate('ManageShows')}
+            />
+          </HeaderIcons>
         )
       }
     >
