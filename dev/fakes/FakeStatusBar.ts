@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import type { StatusBarProps } from '../../src/platform';
+import type { StatusBarProps } from 'react-native';
 import { createStore } from '../../src/utils/createStore';
 
 /** The props of each mounted status bar, in mount order. */

@@ -1,5 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StatusBarProps, StyleProp, ViewStyle } from 'react-native';
 import type { Billing } from './Billing';
 import type { MediaLibrary } from './MediaLibrary';
 import type { PushGateway } from './PushGateway';
@@ -72,10 +72,6 @@ export interface DatePickerProps {
   isDark: boolean;
   accessibilityLabel: string;
   onChange(value: Date): void;
-}
-
-export interface StatusBarProps {
-  barStyle: 'light-content' | 'dark-content';
 }
 
 /** Everything that the app needs from the device. The entry point supplies the implementation. */
