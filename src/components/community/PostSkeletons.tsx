@@ -61,5 +61,3 @@ export function BoardsSkeleton() {
 const styles = StyleSheet.create({
   post: { paddingVertical: spacing.sm },
 });
-
-export const PostSkeletons = PostListSkeleton;

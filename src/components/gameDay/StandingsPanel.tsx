@@ -5,7 +5,7 @@ import { useGamePreview } from '../../hooks/gameDay/useGame';
 import { spacing } from '../../styles';
 import { formatRecord } from '../../utils/gameFormat';
 import { formatDate } from '../../utils/time';
-import { EmptyState, QueryView, Row, RowGroup, SkeletonRows, Text } from '../ui';
+import { EmptyState, ListSkeleton, QueryView, Row, RowGroup, Text } from '../ui';
 import { TeamTableRow } from './TeamTableRow';
 
 // The cap keeps the widest label inside the fixed width of the last column.
@@ -13,7 +13,7 @@ const cellProps = { align: 'right', maxFontSizeMultiplier: 1.3 } as const;
 
 export function StandingsPanel({ game }: { game: Game }) {
   return (
-    <QueryView query={useGamePreview(game.id)} skeleton={<SkeletonRows />}>
+    <QueryView query={useGamePreview(game.id)} skeleton={<ListSkeleton count={6} trailing="badge" />}>
       {({ standings }) => <Conferences game={game} standings={standings} />}
     </QueryView>
   );

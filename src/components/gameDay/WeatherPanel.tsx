@@ -3,25 +3,15 @@ import type { Game, GameForecast } from '../../api/schema';
 import { useGamePreview } from '../../hooks/gameDay/useGame';
 import { mixColors, useTheme } from '../../styles';
 import { formatDate } from '../../utils/time';
-import {
-  Card,
-  Column,
-  EmptyState,
-  Gradient,
-  Icon,
-  QueryView,
-  Row,
-  SkeletonBlocks,
-  StatGroup,
-  Text,
-} from '../ui';
+import { Card, Column, EmptyState, Gradient, Icon, QueryView, Row, StatGroup, Text } from '../ui';
+import { WeatherSkeleton } from './GameSkeletons';
 import { weatherConditions } from './weatherConditions';
 
 export function WeatherPanel({ game }: { game: Game }) {
   const emptyMessage =
     game.status === 'scheduled' ? 'Check back closer to game day.' : 'None was posted for this game.';
   return (
-    <QueryView query={useGamePreview(game.id)} skeleton={<SkeletonBlocks heights={[140, 74]} />}>
+    <QueryView query={useGamePreview(game.id)} skeleton={<WeatherSkeleton />}>
       {({ forecast }) =>
         forecast ? (
           <Forecast forecast={forecast} venueName={game.venueName} />

@@ -5,7 +5,8 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { usePostFeed, type PostFilter } from '../../hooks/news/usePostFeed';
 import { durations, spacing } from '../../styles';
 import { formatCount } from '../../utils/text';
-import { Chip, Column, PagedList, SkeletonBlocks } from '../ui';
+import { Chip, Column, PagedList } from '../ui';
+import { PostFeedSkeleton } from './NewsSkeletons';
 import { PostCard } from './PostCard';
 
 /** Give it a new `key` when `filter` changes. */
@@ -27,7 +28,7 @@ export function PostFeed({ filter, empty }: { filter: PostFilter; empty: ReactEl
         appearance="spaced"
         getKey={item => item.id}
         renderItem={item => <PostCard item={item} />}
-        skeleton={<SkeletonBlocks heights={[156, 156, 156]} />}
+        skeleton={<PostFeedSkeleton />}
         empty={empty}
       />
       {newPostCount > 0 && (

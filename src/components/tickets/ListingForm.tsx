@@ -10,6 +10,7 @@ import {
   Card,
   Column,
   Field,
+  FormSkeleton,
   FormTextField,
   Icon,
   IconTile,
@@ -18,7 +19,6 @@ import {
   Row,
   Screen,
   SheetPresence,
-  SkeletonBlocks,
   Stepper,
   Text,
 } from '../ui';
@@ -57,7 +57,10 @@ export function ListingForm({ title, notice, isSubmitting, onSubmit }: ListingFo
           gamesQuery.data && <PostButton label="Submit for approval" busy={isSubmitting} onPress={onSubmit} />
         }
       >
-        <QueryView query={gamesQuery} skeleton={<SkeletonBlocks heights={[96, [72, 72], 72, 128]} />}>
+        <QueryView
+          query={gamesQuery}
+          skeleton={<FormSkeleton fields={['line', 'line', 'line', 'paragraph']} />}
+        >
           {() => (
             <Column gap="lg">
               <Field label="Game" error={gameField.fieldState.error?.message}>

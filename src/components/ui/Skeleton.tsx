@@ -171,7 +171,7 @@ function SkeletonField({ height }: { height: number }) {
     <Column gap="sm" style={styles.heading}>
       <Skeleton height={12} width={72} />
       <Card style={{ height, borderRadius: radii.control }}>
-        <Skeleton height={14} width="55%" />
+        <SkeletonText widths={['55%']} height={18} />
       </Card>
     </Column>
   );
@@ -201,16 +201,6 @@ export function ActionCardsSkeleton({
           <SkeletonButtons count={buttonCount} />
         </SkeletonCard>,
       )}
-    </SkeletonGroup>
-  );
-}
-
-export function SkeletonBlocks({ heights }: { heights: (number | number[])[] }) {
-  return (
-    <SkeletonGroup>
-      {heights.flat().map((height, index) => (
-        <Skeleton key={index} height={height} />
-      ))}
     </SkeletonGroup>
   );
 }

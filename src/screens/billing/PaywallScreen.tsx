@@ -5,25 +5,15 @@ import { LegalLink } from '../../components/auth/LegalLink';
 import { BillingNotice } from '../../components/billing/BillingNotice';
 import { PlanPicker } from '../../components/billing/PlanPicker';
 import { planLabels } from '../../components/billing/plans';
+import { PlansSkeleton } from '../../components/billing/PlansSkeleton';
 import { PremiumBenefits } from '../../components/billing/PremiumBenefits';
-import {
-  Button,
-  Column,
-  Notice,
-  OfflineNotice,
-  Screen,
-  SkeletonBlocks,
-  Text,
-  Touchable,
-} from '../../components/ui';
+import { Button, Column, Notice, OfflineNotice, Screen, Text, Touchable } from '../../components/ui';
 import { usePaywallExit } from '../../hooks/billing/usePaywallExit';
 import { useProducts, usePurchase, useRestorePurchases } from '../../hooks/billing/usePurchases';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../styles';
-
-const PLAN_HEIGHT = 113;
 
 function PaywallHero({ title, message }: { title: string; message: string }) {
   const isCompact = useIsCompactHeight();
@@ -85,7 +75,7 @@ function PremiumOffer() {
       <PaywallHero title="Hear it first" message="Go inside the program with Premium." />
       <PremiumBenefits />
       <View style={styles.plans}>
-        {products.isLoading && <SkeletonBlocks heights={[[PLAN_HEIGHT, PLAN_HEIGHT]]} />}
+        {products.isLoading && <PlansSkeleton />}
         {products.isLoadingError && (
           <Notice color="danger" action={{ label: 'Retry', onPress: products.refetch }}>
             We couldn't load prices from the App Store.

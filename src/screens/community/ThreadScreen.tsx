@@ -1,6 +1,6 @@
 import { DotsThreeIcon } from 'phosphor-react-native/src/icons/DotsThree';
 import type { BoardKind } from '../../api/schema';
-import { PostSkeletons } from '../../components/community/PostSkeletons';
+import { ThreadSkeleton } from '../../components/community/PostSkeletons';
 import { PremiumLock } from '../../components/community/PremiumLock';
 import { ReplyComposer } from '../../components/community/ReplyComposer';
 import { ReplyList } from '../../components/community/ReplyList';
@@ -41,9 +41,9 @@ function ThreadPage({ threadId, cursor }: StackParamList['Thread']) {
       {hasErrorCode(threadQuery.error, 'premium_required') ? (
         <PremiumLock nextPath={`/threads/${threadId}`} />
       ) : (
-        <QueryView query={threadQuery} skeleton={<PostSkeletons />}>
+        <QueryView query={threadQuery} skeleton={<ThreadSkeleton />}>
           {loadedThread => (
-            <QueryView query={replies.query} skeleton={<PostSkeletons />}>
+            <QueryView query={replies.query} skeleton={<ThreadSkeleton />}>
               {() => (
                 <ReplyList
                   key={replies.anchor.jumpedAtMs}

@@ -5,20 +5,13 @@ import { GameThread } from '../../components/community/GameThread';
 import { ReplyComposer } from '../../components/community/ReplyComposer';
 import { GameBackdrop } from '../../components/gameDay/GameBackdrop';
 import { GameSituationRow } from '../../components/gameDay/GameSituationRow';
+import { GameSkeleton } from '../../components/gameDay/GameSkeletons';
 import { Scoreboard } from '../../components/gameDay/Scoreboard';
 import { ScorekeepingRow } from '../../components/gameDay/ScorekeepingRow';
 import { StandingsPanel } from '../../components/gameDay/StandingsPanel';
 import { WeatherPanel } from '../../components/gameDay/WeatherPanel';
 import { FollowRow } from '../../components/push/FollowRow';
-import {
-  HeaderIcons,
-  IconButton,
-  QueryView,
-  RowGroup,
-  Screen,
-  SegmentedControl,
-  SkeletonBlocks,
-} from '../../components/ui';
+import { HeaderIcons, IconButton, QueryView, RowGroup, Screen, SegmentedControl } from '../../components/ui';
 import { useReplyComposer } from '../../hooks/community/useReplyComposer';
 import { useGame, useRefreshGamePage } from '../../hooks/gameDay/useGame';
 import { useProfile } from '../../hooks/profile/useProfile';
@@ -70,7 +63,7 @@ export function GameScreen({ route }: ScreenProps<'Game'>) {
       }
       onRefresh={useRefreshGamePage()}
     >
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[[104, 104, 104], 96, 44, 300]} />}>
+      <QueryView query={query} skeleton={<GameSkeleton />}>
         {game => (
           <>
             <Scoreboard game={game} />

@@ -7,6 +7,7 @@ import { ItemHero } from '../../components/news/ItemHero';
 import { itemKinds } from '../../components/news/itemKinds';
 import { ItemOverline } from '../../components/news/ItemOverline';
 import { LockedPanel } from '../../components/news/LockedPanel';
+import { ReaderSkeleton } from '../../components/news/NewsSkeletons';
 import { EpisodeControls } from '../../components/podcast/EpisodeControls';
 import {
   Button,
@@ -17,7 +18,6 @@ import {
   Notice,
   QueryView,
   Screen,
-  SkeletonBlocks,
   Text,
 } from '../../components/ui';
 import { useInsiderItem } from '../../hooks/news/useInsiderItems';
@@ -54,7 +54,7 @@ export function InsiderItemScreen({ route }: ScreenProps<'InsiderItem'>) {
       }
       footer={shownItem?.locked && <Button label="Unlock with Premium" onPress={() => openItem(shownItem)} />}
     >
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[200, 58, 40, 16, 16, 16, 16]} />}>
+      <QueryView query={query} skeleton={<ReaderSkeleton />}>
         {item => (
           <Column gap="lg">
             {!item.published && <Notice icon={EyeSlashIcon}>Unpublished. Fans can't see this.</Notice>}

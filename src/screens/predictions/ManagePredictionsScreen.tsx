@@ -6,13 +6,13 @@ import { ManagedPredictionCard } from '../../components/predictions/ManagedPredi
 import { PredictionSection } from '../../components/predictions/PredictionSection';
 import { ResolveSheet } from '../../components/predictions/ResolveSheet';
 import {
+  ActionCardsSkeleton,
   Button,
   EmptyState,
   OfflineNotice,
   QueryView,
   Screen,
   SheetPresence,
-  SkeletonBlocks,
 } from '../../components/ui';
 import { useManagedPredictions } from '../../hooks/predictions/useManagedPredictions';
 import type { ScreenProps } from '../../navigation/types';
@@ -50,7 +50,10 @@ export function ManagePredictionsScreen({ navigation }: ScreenProps<'ManagePredi
   return (
     <>
       <Screen title="Manage predictions" footer={footer} onRefresh={query.refetch}>
-        <QueryView query={query} skeleton={<SkeletonBlocks heights={[24, 160, 160, 160]} />}>
+        <QueryView
+          query={query}
+          skeleton={<ActionCardsSkeleton leading="none" trailing="badge" buttonCount={2} />}
+        >
           {({ items }) =>
             items.length === 0 ? (
               <EmptyState

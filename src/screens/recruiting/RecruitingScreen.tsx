@@ -5,16 +5,9 @@ import type { ProspectStatus } from '../../api/schema';
 import { ClassSummary } from '../../components/recruiting/ClassSummary';
 import { ProspectCard } from '../../components/recruiting/ProspectCard';
 import { statusOptions } from '../../components/recruiting/prospectStatuses';
+import { RecruitingSkeleton } from '../../components/recruiting/RecruitingSkeleton';
 import { buildSportFilterOptions } from '../../components/sports/sportOptions';
-import {
-  ChipPicker,
-  EmptyState,
-  HeaderIcons,
-  IconButton,
-  PagedList,
-  Screen,
-  SkeletonBlocks,
-} from '../../components/ui';
+import { ChipPicker, EmptyState, HeaderIcons, IconButton, PagedList, Screen } from '../../components/ui';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useProspects } from '../../hooks/recruiting/useProspects';
 import { useSports } from '../../hooks/sports/useSports';
@@ -91,7 +84,7 @@ export function RecruitingScreen({ navigation }: ScreenProps<'Recruiting'>) {
             }
           />
         )}
-        skeleton={<SkeletonBlocks heights={[74, 180, 180]} />}
+        skeleton={<RecruitingSkeleton />}
         empty={emptyState}
       />
     </Screen>

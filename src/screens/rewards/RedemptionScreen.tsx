@@ -3,7 +3,8 @@ import type { Redemption } from '../../api/schema';
 import { PermissionOffer } from '../../components/push/PermissionCard';
 import { RedemptionTicket } from '../../components/rewards/RedemptionTicket';
 import { RedemptionTimeline } from '../../components/rewards/RedemptionTimeline';
-import { Button, Notice, OfflineNotice, QueryView, Screen, SkeletonBlocks, Text } from '../../components/ui';
+import { RedemptionSkeleton } from '../../components/rewards/RewardSkeletons';
+import { Button, Notice, OfflineNotice, QueryView, Screen, Text } from '../../components/ui';
 import { useCancelRedemption, useRedemption } from '../../hooks/rewards/useRedemptions';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -43,7 +44,7 @@ export function RedemptionScreen({ route }: ScreenProps<'Redemption'>) {
       onRefresh={query.refetch}
       footer={query.data && !isWithdrawn(query.error) && <RedemptionAction redemption={query.data} />}
     >
-      <QueryView query={query} skeleton={<SkeletonBlocks heights={[366, 184]} />}>
+      <QueryView query={query} skeleton={<RedemptionSkeleton />}>
         {redemption => (
           <>
             <RedemptionTicket redemption={redemption} />

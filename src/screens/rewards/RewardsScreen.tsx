@@ -4,11 +4,10 @@ import { CoinBalance } from '../../components/arcade/CoinBalance';
 import { OwnRedemptionList } from '../../components/rewards/OwnRedemptionList';
 import { RedeemSheet } from '../../components/rewards/RedeemSheet';
 import { RewardCatalog } from '../../components/rewards/RewardCatalog';
-import { QueryView, Screen, SegmentedControl, SheetPresence, SkeletonBlocks } from '../../components/ui';
+import { CatalogSkeleton } from '../../components/rewards/RewardSkeletons';
+import { QueryView, Screen, SegmentedControl, SheetPresence } from '../../components/ui';
 import { useRewardCatalog } from '../../hooks/rewards/useRewards';
 import type { ScreenProps } from '../../navigation/types';
-
-const SKELETON_ROW = [222, 222];
 
 const segments = [
   { value: 'catalog', label: 'Catalog' },
@@ -38,7 +37,7 @@ export function RewardsScreen({ navigation }: ScreenProps<'Rewards'>) {
       >
         <SegmentedControl options={segments} value={segment} onChange={setSegment} />
         {showsCatalog ? (
-          <QueryView query={catalog} skeleton={<SkeletonBlocks heights={[80, SKELETON_ROW, SKELETON_ROW]} />}>
+          <QueryView query={catalog} skeleton={<CatalogSkeleton />}>
             {rewards => <RewardCatalog rewards={rewards} onSelect={setSelectedRewardId} />}
           </QueryView>
         ) : (

@@ -5,6 +5,7 @@ import type { Show } from '../../api/schema';
 import { ManagedShowCard } from '../../components/shows/ManagedShowCard';
 import { ReplaySheet } from '../../components/shows/ReplaySheet';
 import {
+  ActionCardsSkeleton,
   Button,
   Column,
   EmptyState,
@@ -13,7 +14,6 @@ import {
   Screen,
   SectionHeader,
   SheetPresence,
-  SkeletonBlocks,
 } from '../../components/ui';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useManagedShows } from '../../hooks/shows/useShows';
@@ -59,7 +59,7 @@ export function ManageShowsScreen({ navigation }: ScreenProps<'ManageShows'>) {
           header={header}
           getKey={show => show.id}
           renderItem={renderCard}
-          skeleton={<SkeletonBlocks heights={[140, 140, 140]} />}
+          skeleton={<ActionCardsSkeleton leading="thumbnail" buttonCount={2} />}
           empty={
             <EmptyState
               icon={BroadcastIcon}

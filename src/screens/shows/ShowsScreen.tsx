@@ -2,6 +2,7 @@ import { MonitorPlayIcon } from 'phosphor-react-native/src/icons/MonitorPlay';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { ShowBanner } from '../../components/shows/ShowBanner';
 import { ShowRow } from '../../components/shows/ShowRow';
+import { ShowsSkeleton } from '../../components/shows/ShowSkeletons';
 import {
   Column,
   EmptyState,
@@ -12,7 +13,6 @@ import {
   RowGroup,
   Screen,
   SectionHeader,
-  SkeletonBlocks,
 } from '../../components/ui';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useShows } from '../../hooks/shows/useShows';
@@ -62,7 +62,7 @@ export function ShowsScreen({ navigation }: ScreenProps<'Shows'>) {
         header={header}
         getKey={show => show.id}
         renderItem={show => <ShowRow show={show} />}
-        skeleton={<SkeletonBlocks heights={[290, 84, 84, 84]} />}
+        skeleton={<ShowsSkeleton />}
         empty={
           <EmptyState icon={MonitorPlayIcon} title="No replays" message="Missed a show? Catch it here." />
         }
