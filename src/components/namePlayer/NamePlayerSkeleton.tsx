@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { Jersey } from '../../assets/art/Jersey';
 import { radii } from '../../styles';
 import { Column, repeatElement, Row, RowGroup, Skeleton, SkeletonGroup } from '../ui';
 
@@ -6,7 +7,7 @@ export function NamePlayerSkeleton() {
   return (
     <SkeletonGroup>
       <Column align="center">
-        <Skeleton height={168} width={150} radius={radii.sheet} />
+        <Jersey text="" height={160} />
       </Column>
       <RowGroup>
         {repeatElement(
