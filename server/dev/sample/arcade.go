@@ -48,16 +48,16 @@ func (s *season) loadArcade(ctx context.Context) error {
 func (s *season) pickArcadePlayers(daysAgo int) (players []arcadePlayer) {
 	for index, fan := range s.fans {
 		// Fans earlier in the list play more often and better.
-		enthusiasm := 1 - float64(index)/float64(len(s.fans))
-		if s.playsOn(fan, daysAgo, 0.25+0.7*enthusiasm*enthusiasm) {
+		activityLevel := 1 - float64(index)/float64(len(s.fans))
+		if s.shouldPlay(fan, daysAgo, 0.25+0.7*activityLevel*activityLevel) {
 			random := rand.New(rand.NewPCG(s.random.Uint64(), 0))
-			players = append(players, arcadePlayer{userID: fan.ID, random: random, accuracy: 0.5 + 0.3*enthusiasm})
+			players = append(players, arcadePlayer{userID: fan.ID, random: random, accuracy: 0.5 + 0.3*activityLevel})
 		}
 	}
 	return players
 }
 
-func (s *season) playsOn(fan profile.Profile, daysAgo int, probability float64) bool {
+func (s *season) shouldPlay(fan profile.Profile, daysAgo int, probability float64) bool {
 	switch *fan.Handle {
 	case fanHandle:
 		return daysAgo != 0 && daysAgo != fanMissedDaysAgo
@@ -66,6 +66,11 @@ func (s *season) playsOn(fan profile.Profile, daysAgo int, probability float64) 
 	default:
 		return daysAgo <= recentDayCount && s.random.Float64() < probability
 	}
+}
+
+// hasFullHistory reports whether the player is one of the two test logins that play every game.
+func (s *season) hasFullHistory(player arcadePlayer) bool {
+	return player.userID == s.users[fanHandle].ID || player.userID == s.users[premiumHandle].ID
 }
 
 func (s *season) playArcadeDay(ctx context.Context, playTime time.Time, players []arcadePlayer) error {
@@ -88,9 +93,7 @@ func (s *season) playTrivia(ctx context.Context, player arcadePlayer) error {
 	if err != nil {
 		return err
 	}
-	var correctIndexes []int
-	err = s.db.Raw("SELECT jsonb_path_query(answer, '$[*].correctOptionIndex')::int FROM arcade_games WHERE id = ?", game.ID).
-		Scan(&correctIndexes).Error
+	correctIndexes, err := s.readCorrectIndexes(game.ID)
 	if err != nil {
 		return err
 	}
@@ -101,6 +104,12 @@ func (s *season) playTrivia(ctx context.Context, player arcadePlayer) error {
 		}
 	}
 	return nil
+}
+
+func (s *season) readCorrectIndexes(gameID string) (correctIndexes []int, err error) {
+	query := s.db.Raw("SELECT jsonb_path_query(answer, '$[*].correctOptionIndex')::int FROM arcade_games WHERE id = ?", gameID)
+	err = query.Scan(&correctIndexes).Error
+	return correctIndexes, err
 }
 
 func (s *season) playPoll(ctx context.Context, player arcadePlayer) error {

@@ -21,7 +21,7 @@ var (
 // playPuzzles plays both games for the test logins with history, and one for other fans, which keeps loading short.
 func (s *season) playPuzzles(ctx context.Context, player arcadePlayer) error {
 	switch {
-	case player.userID == s.users[fanHandle].ID || player.userID == s.users[premiumHandle].ID:
+	case s.hasFullHistory(player):
 		return errors.Join(s.playWord(ctx, player), s.playNamePlayer(ctx, player))
 	case player.random.IntN(4) == 0:
 		return s.playWord(ctx, player)

@@ -36,7 +36,7 @@ func (s *season) playShowdowns(ctx context.Context, players []arcadePlayer) erro
 func (s *season) pickShowdownPlayers(players []arcadePlayer) []arcadePlayer {
 	var testLogins, picked []arcadePlayer
 	for _, player := range players {
-		if player.userID == s.users[fanHandle].ID || player.userID == s.users[premiumHandle].ID {
+		if s.hasFullHistory(player) {
 			testLogins = append(testLogins, player)
 		} else {
 			picked = slices.Insert(picked, player.random.IntN(len(picked)+1), player)
@@ -66,9 +66,8 @@ func (s *season) playQuickMatch(ctx context.Context, player arcadePlayer, gameID
 }
 
 func (s *season) answerShowdown(ctx context.Context, player arcadePlayer, gameID string) error {
-	var correctIndexes []int
-	query := s.db.Raw("SELECT jsonb_path_query(answer, '$[*].correctOptionIndex')::int FROM arcade_games WHERE id = ?", gameID)
-	if err := query.Scan(&correctIndexes).Error; err != nil {
+	correctIndexes, err := s.readCorrectIndexes(gameID)
+	if err != nil {
 		return err
 	}
 	for questionIndex, correctIndex := range correctIndexes {

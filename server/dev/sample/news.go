@@ -12,8 +12,6 @@ import (
 	"redcrest/server/internal/notification"
 )
 
-const secondInsiderHandle = "portal_priya"
-
 // sampleStory is one insider item. In its text, ${football QB 7} stands for that player's name.
 type sampleStory struct {
 	kind                 apitypes.InsiderItemKind

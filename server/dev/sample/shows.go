@@ -56,10 +56,10 @@ var otherShows = []struct {
 	dayOffset, hour                int
 }{
 	{"The Fifth Quarter", "Grades, game balls and your calls after Lakeview.", insiderHandle, 1, 19},
-	{"Portal Watch", "Who visited, who's next and which spots are still open.", "portal_priya", 3, 20},
+	{"Portal Watch", "Who visited, who's next and which spots are still open.", secondInsiderHandle, 3, 20},
 	{"Hoops Preview Night", "Rotations, newcomers and predictions for both teams.", insiderHandle, 5, 19},
 	{"Film Room: How Mesa Was Won", "Six snaps that turned a close game into 38–20.", insiderHandle, -2, 19},
-	{"Recruiting Mailbag", "Your questions on the class, answered.", "portal_priya", -4, 20},
+	{"Recruiting Mailbag", "Your questions on the class, answered.", secondInsiderHandle, -4, 20},
 	{"Above the Net", "Inside volleyball's run to first place.", insiderHandle, -8, 18},
 	{"Midseason Report Card", "Every position group, graded.", insiderHandle, -11, 19},
 }

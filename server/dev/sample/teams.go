@@ -84,7 +84,7 @@ func (b *teamBuilder) buildPlayer(group positionGroup, number string, depth int)
 	return player, classIndex
 }
 
-// buildSeasons returns a season for each year on campus. Reserves and earlier years get a smaller role.
+// buildSeasons returns a season for each year on campus. Reserves and earlier years get a smaller share of play.
 func (b *teamBuilder) buildSeasons(player sports.Player, group positionGroup, classIndex, depth int) []sports.PlayerSeason {
 	var seasons []sports.PlayerSeason
 	for yearsAgo := 0; yearsAgo <= classIndex && depth <= maxPlayingDepth; yearsAgo++ {
@@ -95,18 +95,18 @@ func (b *teamBuilder) buildSeasons(player sports.Player, group positionGroup, cl
 			}
 			progress = currentSeasonProgress
 		}
-		role := math.Pow(0.75, float64(yearsAgo)) / math.Pow(float64(depth), b.plan.depthFalloff)
-		gameCount := math.Ceil(float64(cmp.Or(group.stats.gameCount, b.plan.gameCount)) * progress * min(1, 0.4+role))
+		usageShare := math.Pow(0.75, float64(yearsAgo)) / math.Pow(float64(depth), b.plan.depthFalloff)
+		gameCount := math.Ceil(float64(cmp.Or(group.stats.gameCount, b.plan.gameCount)) * progress * min(1, 0.4+usageShare))
 		stats := map[string]float64{"games_played": gameCount}
-		form := 0.75 + 0.4*b.random.Float64()
+		performanceFactor := 0.75 + 0.4*b.random.Float64()
 		for statID, total := range group.stats.totals {
-			stats[statID] = math.Round(total * role * progress * form)
+			stats[statID] = math.Round(total * usageShare * progress * performanceFactor)
 		}
 		for statID, average := range group.stats.perGame {
-			stats[statID] = average * role * form
+			stats[statID] = average * usageShare * performanceFactor
 		}
 		for statID, rate := range group.stats.rates {
-			stats[statID] = rate * (0.5 + form/2)
+			stats[statID] = rate * (0.5 + performanceFactor/2)
 		}
 		if startCount, isRecorded := stats["games_started"]; isRecorded {
 			stats["games_started"] = min(startCount, gameCount)

@@ -17,11 +17,13 @@ const (
 	moderatorHandle = "mod_marcus"
 )
 
+const secondInsiderHandle = "portal_priya"
+
 var featuredUsers = []testuser.Options{
 	{Handle: fanHandle, FlairID: apitypes.FlairIDAlum, FavoriteSportIDs: []string{"football", "mens-basketball", "volleyball"}},
 	{Handle: premiumHandle, FlairID: apitypes.FlairIDSeasonTickets, IsPremium: true, FrameID: apitypes.FrameIDGold, FavoriteSportIDs: []string{"football", "baseball"}},
 	{Handle: insiderHandle, Role: apitypes.RoleInsider, FavoriteSportIDs: []string{"football"}},
-	{Handle: "portal_priya", Role: apitypes.RoleInsider},
+	{Handle: secondInsiderHandle, Role: apitypes.RoleInsider},
 	{Handle: moderatorHandle, Role: apitypes.RoleModerator, FlairID: apitypes.FlairIDLifer},
 	{Handle: "sec114_sam", FlairID: apitypes.FlairIDAlum, IsPremium: true, FrameID: apitypes.FrameIDIce},
 	{Handle: "BirdGang88", IsPremium: true, FrameID: apitypes.FrameIDCardinal},
