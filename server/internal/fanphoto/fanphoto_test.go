@@ -1,6 +1,7 @@
 package fanphoto_test
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 	"time"
@@ -74,7 +75,7 @@ func TestRepeatedIdempotencyKeyAddsOnePhoto(t *testing.T) {
 
 	responses := servertest.RunConcurrently(3, func(int) *servertest.Response { return sendPhoto(fan, mediaID, "") })
 
-	assert.Equal(t, map[int]int{201: 3}, servertest.CountStatuses(responses))
+	assert.Equal(t, map[int]int{http.StatusCreated: 3}, servertest.CountStatuses(responses))
 	assert.Len(t, listPhotos(fan), 1)
 }
 
@@ -85,10 +86,10 @@ func TestInvalidInputAddsNothing(t *testing.T) {
 	photoID := mediatest.UploadPhoto(fan).ID
 	require.NoError(t, server.DB.Create(&textfilter.BlockedTerm{Term: "scalper"}).Error)
 
-	sendPhoto(fan, uuid.New(), "").RequireProblem(400, "media_unavailable")
-	sendPhoto(fan, mediatest.UploadClip(fan).ID, "").RequireProblem(400, "invalid_request")
-	sendPhoto(fan, photoID, strings.Repeat("🔥", 141)).RequireProblem(400, "invalid_request")
-	sendPhoto(fan, photoID, "Ask the scalper").RequireProblem(400, "blocked_term")
+	sendPhoto(fan, uuid.New(), "").RequireProblem(http.StatusBadRequest, "media_unavailable")
+	sendPhoto(fan, mediatest.UploadClip(fan).ID, "").RequireProblem(http.StatusBadRequest, "invalid_request")
+	sendPhoto(fan, photoID, strings.Repeat("🔥", 141)).RequireProblem(http.StatusBadRequest, "invalid_request")
+	sendPhoto(fan, photoID, "Ask the scalper").RequireProblem(http.StatusBadRequest, "blocked_term")
 
 	assert.Empty(t, listPhotos(fan))
 }
@@ -100,7 +101,7 @@ func TestMutedFanCannotAddAnEarlierUpload(t *testing.T) {
 	mediaID := mediatest.UploadPhoto(fan).ID
 	require.NoError(t, server.DB.Model(&profile.Profile{ID: fan.UserID}).Update("muted_until", server.Clock.Now().Add(time.Hour)).Error)
 
-	sendPhoto(fan, mediaID, "").RequireProblem(403, "muted")
+	sendPhoto(fan, mediaID, "").RequireProblem(http.StatusForbidden, "muted")
 }
 
 func TestAuthorDeletesAPhotoAndItsFile(t *testing.T) {
@@ -111,7 +112,7 @@ func TestAuthorDeletesAPhotoAndItsFile(t *testing.T) {
 	fan.Delete("/fan-photos/" + photo.ID.String()).RequireSuccess()
 
 	assert.Empty(t, listPhotos(fan))
-	fan.Get(photo.Media.URL).RequireProblem(404, "not_found")
+	fan.Get(photo.Media.URL).RequireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestOnlyTheAuthorCanDelete(t *testing.T) {
@@ -119,7 +120,7 @@ func TestOnlyTheAuthorCanDelete(t *testing.T) {
 	server := servertest.New(t, mediatest.WithStore(t))
 	photo := addPhoto(server.CreateFan(), "")
 
-	server.CreateFan().Delete("/fan-photos/"+photo.ID.String()).RequireProblem(403, "forbidden")
+	server.CreateFan().Delete("/fan-photos/"+photo.ID.String()).RequireProblem(http.StatusForbidden, "forbidden")
 }
 
 func TestModerationNoLongerFindsARemovedPhoto(t *testing.T) {
@@ -143,5 +144,5 @@ func TestDeletedAccountLeavesNoPhotos(t *testing.T) {
 	require.NoError(t, server.DB.Delete(&profile.Profile{ID: photo.Author.ID}).Error)
 
 	assert.Empty(t, listPhotos(server.CreateFan()))
-	server.Anonymous.Get(photo.Media.URL).RequireProblem(404, "not_found")
+	server.Anonymous.Get(photo.Media.URL).RequireProblem(http.StatusNotFound, "not_found")
 }

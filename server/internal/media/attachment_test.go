@@ -1,6 +1,7 @@
 package media_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/google/uuid"
@@ -73,7 +74,7 @@ func TestReleasedUploadIsHiddenImmediately(t *testing.T) {
 	require.NoError(t, media.Release(server.DB, []uuid.UUID{photo.ID}))
 
 	assert.Empty(t, listViews(t, server, photo.ID))
-	server.Anonymous.Get(photo.URL).RequireProblem(404, "not_found")
+	server.Anonymous.Get(photo.URL).RequireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestEditReattachesAReleasedUpload(t *testing.T) {

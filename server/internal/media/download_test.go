@@ -32,7 +32,7 @@ func TestAlteredURLIsRefused(t *testing.T) {
 		"expires=":        "expires=1",
 		"signature=":      "signature=A",
 	} {
-		server.Anonymous.Get(strings.Replace(photo.URL, original, replacement, 1)).RequireProblem(403, "forbidden")
+		server.Anonymous.Get(strings.Replace(photo.URL, original, replacement, 1)).RequireProblem(http.StatusForbidden, "forbidden")
 	}
 }
 
@@ -55,5 +55,5 @@ func TestURLExpiresAfterOneToTwoDays(t *testing.T) {
 	server.Anonymous.Get(photo.URL).RequireSuccess()
 
 	server.FakeClock.Advance(24 * time.Hour)
-	server.Anonymous.Get(photo.URL).RequireProblem(403, "forbidden")
+	server.Anonymous.Get(photo.URL).RequireProblem(http.StatusForbidden, "forbidden")
 }

@@ -105,16 +105,16 @@ func TestInvalidContentIsRefused(t *testing.T) {
 		expectedStatus int
 		expectedCode   apitypes.ProblemCode
 	}{
-		"empty file":      {nil, 415, "media_unsupported"},
-		"SVG":             {[]byte(`<svg xmlns="http://www.w3.org/2000/svg"/>`), 415, "media_unsupported"},
-		"truncated photo": {buildRotatedJPEG(t)[:700], 415, "media_unsupported"},
-		"51 megapixels":   {buildPNGHeader(8500, 6000), 413, "photo_too_large"},
-		"overlong side":   {buildPNGHeader(40_000, 1), 413, "photo_too_large"},
-		"truncated clip":  {mediatest.ReadClip()[:500], 415, "media_unsupported"},
-		"61-second clip":  {buildPortraitMOV(t, 61_000), 400, "clip_too_long"},
-		"no duration":     {buildPortraitMOV(t, 0), 415, "media_unsupported"},
-		"fragmented clip": {buildPortraitMOV(t, 1000, buildBox("mvex")), 415, "media_unsupported"},
-		"too many boxes":  {buildPortraitMOV(t, 1000, bytes.Repeat(buildBox("free"), 2000)), 415, "media_unsupported"},
+		"empty file":      {nil, http.StatusUnsupportedMediaType, "media_unsupported"},
+		"SVG":             {[]byte(`<svg xmlns="http://www.w3.org/2000/svg"/>`), http.StatusUnsupportedMediaType, "media_unsupported"},
+		"truncated photo": {buildRotatedJPEG(t)[:700], http.StatusUnsupportedMediaType, "media_unsupported"},
+		"51 megapixels":   {buildPNGHeader(8500, 6000), http.StatusRequestEntityTooLarge, "photo_too_large"},
+		"overlong side":   {buildPNGHeader(40_000, 1), http.StatusRequestEntityTooLarge, "photo_too_large"},
+		"truncated clip":  {mediatest.ReadClip()[:500], http.StatusUnsupportedMediaType, "media_unsupported"},
+		"61-second clip":  {buildPortraitMOV(t, 61_000), http.StatusBadRequest, "clip_too_long"},
+		"no duration":     {buildPortraitMOV(t, 0), http.StatusUnsupportedMediaType, "media_unsupported"},
+		"fragmented clip": {buildPortraitMOV(t, 1000, buildBox("mvex")), http.StatusUnsupportedMediaType, "media_unsupported"},
+		"too many boxes":  {buildPortraitMOV(t, 1000, bytes.Repeat(buildBox("free"), 2000)), http.StatusUnsupportedMediaType, "media_unsupported"},
 	} {
 		t.Log(name)
 		mediatest.SendFile(fan, testCase.content).RequireProblem(testCase.expectedStatus, testCase.expectedCode)
@@ -130,9 +130,9 @@ func TestUnboundedUploadIsReadOnlyUpToItsLimit(t *testing.T) {
 		expectedStatus int
 		expectedCode   apitypes.ProblemCode
 	}{
-		{"%PDF-1.7", 0, 415, "media_unsupported"},
-		{jpegSignature, 15 << 20, 413, "photo_too_large"},
-		{string(buildPortraitMOV(t, 1000)), 100 << 20, 413, "clip_too_large"},
+		{"%PDF-1.7", 0, http.StatusUnsupportedMediaType, "media_unsupported"},
+		{jpegSignature, 15 << 20, http.StatusRequestEntityTooLarge, "photo_too_large"},
+		{string(buildPortraitMOV(t, 1000)), 100 << 20, http.StatusRequestEntityTooLarge, "clip_too_large"},
 	} {
 		padding := &zeroReader{}
 		form := mediatest.BuildForm(io.MultiReader(strings.NewReader(testCase.header), padding))
@@ -165,9 +165,9 @@ func TestMalformedFormIsRefused(t *testing.T) {
 	formClient := fan.WithHeader("Content-Type", mediatest.FormContentType)
 	interruptedForm := io.LimitReader(mediatest.BuildForm(io.MultiReader(strings.NewReader(jpegSignature), &zeroReader{})), 50_000)
 
-	fan.Post("/media", servertest.Body{"file": "text"}).RequireProblem(400, "invalid_request")
-	formClient.Post("/media", strings.NewReader("")).RequireProblem(400, "invalid_request")
-	formClient.Post("/media", interruptedForm).RequireProblem(400, "invalid_request")
+	fan.Post("/media", servertest.Body{"file": "text"}).RequireProblem(http.StatusBadRequest, "invalid_request")
+	formClient.Post("/media", strings.NewReader("")).RequireProblem(http.StatusBadRequest, "invalid_request")
+	formClient.Post("/media", interruptedForm).RequireProblem(http.StatusBadRequest, "invalid_request")
 }
 
 func TestMutedFanCannotUpload(t *testing.T) {
@@ -175,10 +175,10 @@ func TestMutedFanCannotUpload(t *testing.T) {
 	server, fan := startServer(t)
 	require.NoError(t, server.DB.Model(&profile.Profile{ID: fan.UserID}).Update("muted_until", server.Clock.Now().Add(time.Hour)).Error)
 
-	mediatest.SendFile(fan, buildRotatedJPEG(t)).RequireProblem(403, "muted")
+	mediatest.SendFile(fan, buildRotatedJPEG(t)).RequireProblem(http.StatusForbidden, "muted")
 }
 
 func TestUploadIsUnavailableWithoutAStore(t *testing.T) {
 	t.Parallel()
-	mediatest.SendFile(servertest.New(t).CreateFan(), buildRotatedJPEG(t)).RequireProblem(503, "service_unavailable")
+	mediatest.SendFile(servertest.New(t).CreateFan(), buildRotatedJPEG(t)).RequireProblem(http.StatusServiceUnavailable, "service_unavailable")
 }
