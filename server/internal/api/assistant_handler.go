@@ -22,7 +22,7 @@ func (h AssistantHandler) GetAssistantStatus(ctx context.Context, _ GetAssistant
 }
 
 func (h AssistantHandler) ListAssistantExchanges(ctx context.Context, request ListAssistantExchangesRequestObject) (ListAssistantExchangesResponseObject, error) {
-	page, err := h.Assistant.ListExchanges(ctx, getViewer(ctx).ID, pagination.Request(request.Params))
+	page, err := h.Assistant.ListExchanges(ctx, getViewerID(ctx), pagination.Request(request.Params))
 	return ListAssistantExchanges200JSONResponse(page), err
 }
 
@@ -42,6 +42,6 @@ func (h AssistantHandler) CreateCatchUp(ctx context.Context, _ CreateCatchUpRequ
 }
 
 func (h AssistantHandler) ReportActivity(ctx context.Context, _ ReportActivityRequestObject) (ReportActivityResponseObject, error) {
-	_, err := h.CatchUp.RecordActivity(ctx, getViewer(ctx).ID)
+	_, err := h.CatchUp.RecordActivity(ctx, getViewerID(ctx))
 	return ReportActivity204Response{}, err
 }

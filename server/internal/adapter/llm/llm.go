@@ -64,7 +64,7 @@ func (c *Client) CompleteChat(ctx context.Context, messages []prompt.Message) (s
 	if err != nil {
 		return "", fmt.Errorf("request chat completion: %w", err)
 	}
-	defer func() { _ = response.Body.Close() }()
+	defer response.Body.Close()
 	// An error body can quote the prompt or the API key, so it stays out of the log.
 	if response.StatusCode != http.StatusOK {
 		return "", fmt.Errorf("chat completion returned status %d", response.StatusCode)

@@ -15,7 +15,7 @@ import (
 )
 
 const (
-	questionCount = 5
+	questionCount = content.QuestionsPerGame
 	timeLimit     = 20 * time.Second
 	timeLimitMs   = int(timeLimit / time.Millisecond)
 	// latencyAllowance accepts an answer that was tapped in time and arrived after timeLimit.
