@@ -1,9 +1,6 @@
-import { act } from '@testing-library/react-native';
 import type { Board, BoardList, Reply, Thread, TicketListing } from '../api/schema';
-import type { Platform } from '../platform';
 import { buildProfile, buildUserSummary, TEST_TIME } from './fixtures';
 import { buildGame } from './gameFixtures';
-import { advanceTime } from './renderScreen';
 
 export const ownSummary = buildUserSummary('card_fan1', { id: buildProfile().id });
 
@@ -67,15 +64,4 @@ export function buildListingThread(overrides: Partial<TicketListing> = {}): Thre
       ...overrides,
     },
   });
-}
-
-export function getMenuActions({ dialogs }: Platform) {
-  return jest.mocked(dialogs.showActionSheet).mock.lastCall?.[0].actions ?? [];
-}
-
-export async function selectMenuAction(platform: Platform, label: string): Promise<void> {
-  const action = getMenuActions(platform).find(candidate => candidate.label === label);
-  if (!action) throw new Error(`the open action sheet has no action "${label}"`);
-  await act(async () => action.onSelect());
-  await advanceTime();
 }

@@ -1,3 +1,4 @@
+export * from './actionSheet';
 export * from './createTestPlatform';
 export * from './FakeServer';
 export * from './fixtures';

@@ -8,22 +8,18 @@ import { useReplyComposer } from '../../hooks/community/useReplyComposer';
 import {
   advanceTime,
   buildProfile,
+  getMenuActions,
   PREVIOUS_SCREEN_TEXT,
   pressControl,
   ProblemResponse,
   renderScreen,
+  selectMenuAction,
   setOnline,
   testOnPhone,
   typeText,
   type Responses,
 } from '../../testing';
-import {
-  buildReply,
-  buildThread,
-  getMenuActions,
-  ownSummary,
-  selectMenuAction,
-} from '../../testing/communityFixtures';
+import { buildReply, buildThread, ownSummary } from '../../testing/communityFixtures';
 import { buildGame } from '../../testing/gameFixtures';
 import { SECOND_MS } from '../../utils/time';
 import { ThreadScreen } from './ThreadScreen';

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { Video } from 'react-native-video';
 import type { FanPhoto } from '../../api/schema';
@@ -10,6 +10,7 @@ import {
   pressControl,
   PREVIOUS_SCREEN_TEXT,
   renderScreen,
+  selectMenuAction,
   setAppState,
   setOnline,
   TEST_TIME,
@@ -46,9 +47,7 @@ async function selectFromLongPressMenu(
   actionLabel: string,
 ) {
   fireEvent(screen.getByRole('button', { name: controlName }), 'longPress');
-  const actions = jest.mocked(platform.dialogs.showActionSheet).mock.lastCall?.[0].actions;
-  act(() => actions?.find(({ label }) => label === actionLabel)?.onSelect());
-  await advanceTime();
+  await selectMenuAction(platform, actionLabel);
 }
 
 testOnPhone(FanPhotosScreen, { responses });

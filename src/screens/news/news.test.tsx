@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Video } from 'react-native-video';
-import type { Platform } from '../../platform';
 import { loadDraft } from '../../services/draftStorage';
 import {
   advanceTime,
@@ -9,6 +8,7 @@ import {
   pressControl,
   ProblemResponse,
   renderScreen,
+  selectMenuAction,
   setAppState,
   setOnline,
   testOnPhone,
@@ -49,12 +49,6 @@ async function fillComposer() {
   await typeText('Title', 'A decision is close');
   await typeText('Body', 'Smith commits Friday');
   await pressControl('Recruiting');
-}
-
-async function selectMenuAction(platform: Platform, label: string) {
-  const actions = jest.mocked(platform.dialogs.showActionSheet).mock.lastCall?.[0].actions;
-  await act(async () => actions?.find(action => action.label === label)?.onSelect());
-  await advanceTime();
 }
 
 testOnPhone(InsiderFeedScreen, buildOptions());

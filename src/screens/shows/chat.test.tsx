@@ -1,14 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { io } from 'socket.io-client';
-import type { Platform } from '../../platform';
 import {
   advanceTime,
   buildProfile,
   buildUserSummary,
   findPhoneRuleViolations,
+  getMenuActions,
   pressControl,
   renderScreen,
+  selectMenuAction,
   setAppState,
   setOnline,
   testOnPhone,
@@ -48,15 +49,8 @@ async function sendMessage(text: string) {
   await pressControl('Send');
 }
 
-function openMenu({ dialogs }: Platform, messageText: string) {
-  fireEvent(screen.getByText(messageText), 'longPress');
-  return jest.mocked(dialogs.showActionSheet).mock.lastCall?.[0].actions ?? [];
-}
-
-async function selectMenuAction(platform: Platform, label: string) {
-  const action = openMenu(platform, 'Message 1').find(candidate => candidate.label === label);
-  await act(async () => action?.onSelect());
-  await advanceTime();
+function openFirstMessageMenu() {
+  fireEvent(screen.getByText('Message 1'), 'longPress');
 }
 
 testOnPhone(ShowScreen, defaultOptions);
@@ -98,6 +92,14 @@ test('a failed message is retried with the same key', async () => {
 
   const [firstAttempt, secondAttempt] = socket.emitWithAck.mock.calls;
   expect(secondAttempt).toEqual(firstAttempt);
+});
+
+test('a failed message follows the phone rules', async () => {
+  const { socket } = await joinChat();
+  socket.emitWithAck.mockRejectedValue(new Error('operation has timed out'));
+
+  await sendMessage('Go Cards');
+
   expect(findPhoneRuleViolations()).toEqual([]);
 });
 
@@ -198,14 +200,15 @@ test.each([
 ] as const)('removal is offered to %s: %j, %s', async (_, profile, expectedToRemove) => {
   const { platform } = await joinChat({ profile });
 
-  expect(openMenu(platform, 'Message 1').some(({ label }) => label === 'Remove message')).toBe(
-    expectedToRemove,
-  );
+  openFirstMessageMenu();
+
+  expect(getMenuActions(platform).some(({ label }) => label === 'Remove message')).toBe(expectedToRemove);
 });
 
 test('Report opens the report screen for the message', async () => {
   const { platform, onNavigate } = await joinChat();
 
+  openFirstMessageMenu();
   await selectMenuAction(platform, 'Report');
 
   expect(onNavigate).toHaveBeenCalledWith({ name: 'Report', params: { targetId: 'message-1' } });
@@ -218,6 +221,7 @@ test('blocking hides the messages that are already shown', async () => {
     'GET /me/blocked-users': { items: [buildUserSummary('pick6')] },
   });
 
+  openFirstMessageMenu();
   await selectMenuAction(platform, 'Block pick6');
 
   expect(screen.queryByText(/^Message/)).toBeNull();

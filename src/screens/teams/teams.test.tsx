@@ -167,13 +167,13 @@ test('a player with only a name follows the phone rules', async () => {
   expect(findPhoneRuleViolations()).toEqual([]);
 });
 
-test('a negative value hangs below the zero line', () => {
+test('the bar of a negative value is below the zero line', () => {
   expect(scaleBars([75, -25], 100)).toEqual([
     { top: 0, height: 75 },
     { top: 75, height: 25 },
   ]);
 });
 
-test('values that are all zero rest on the foot of the plot', () => {
+test('the bars are at the bottom when every value is zero', () => {
   expect(scaleBars([0], 100)).toEqual([{ top: 98, height: 2 }]);
 });
