@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 /** The server's clock at the start of every browser test: a Friday afternoon. */
-export const START_TIME = '2026-10-16T15:00:00-04:00';
+const START_TIME = '2026-10-16T15:00:00-04:00';
 
 /** Returns the dev server's settings for a free port and a database that is dropped when it stops. */
 export function buildScratchSettings() {

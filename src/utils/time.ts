@@ -11,7 +11,6 @@ const patterns = {
   time: 'h:mm a',
   weekday: 'EEE',
   weekdayLong: 'EEEE',
-  weekdayTime: 'EEE h:mm a',
   monthDay: 'MMM d',
   monthDayTime: 'MMM d, h:mm a',
   weekdayMonthDay: 'EEE, MMM d',

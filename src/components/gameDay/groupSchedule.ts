@@ -8,7 +8,7 @@ export const sectionTitles = {
   others: 'Around the country',
 };
 
-export type ScheduleSection = keyof typeof sectionTitles;
+type ScheduleSection = keyof typeof sectionTitles;
 
 export type ScheduleItem =
   { kind: 'header'; section: ScheduleSection } | { kind: 'game'; game: Game; index: number; count: number };
