@@ -1,10 +1,11 @@
 import { focusManager, type FetchStatus, type UseQueryResult } from '@tanstack/react-query';
 import { renderHook, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { Button, Text } from '../components/ui';
 import { loadDraft, saveDraft } from '../services/draftStorage';
 import { pressControl, renderScreen, testTokens } from '../testing';
 import { useVerifyEmailCode } from './auth/useSession';
+import { useAnnouncement } from './useAnnouncement';
 import { useHasPassed } from './useClock';
 import { useRevalidatedQuery } from './useRevalidatedQuery';
 import { useShareText } from './useShareText';
@@ -31,6 +32,15 @@ describe('useRevalidatedQuery', () => {
 
     expect(result.current.data).toBe('current');
   });
+});
+
+test('useAnnouncement speaks each new message once', () => {
+  const announceSpy = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  const { rerender } = renderHook(useAnnouncement, { initialProps: undefined });
+
+  for (const message of ['Not sent', 'Not sent', undefined, 'Sent']) rerender(message);
+
+  expect(announceSpy.mock.calls).toEqual([['Not sent'], ['Sent']]);
 });
 
 describe('a launch in the background', () => {

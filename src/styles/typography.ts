@@ -10,6 +10,9 @@ export const fonts = {
   condensedExtraBold: 'BarlowCondensed-ExtraBold',
 } as const;
 
+/** The most that Dynamic Type enlarges text and inputs. */
+export const MAX_FONT_SIZE_MULTIPLIER = 1.6;
+
 export const textVariants = {
   hero: { fontFamily: fonts.condensedExtraBold, fontSize: 60, lineHeight: 68, textTransform: 'uppercase' },
   displayLarge: {

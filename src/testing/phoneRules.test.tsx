@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, TextInput, View, type ViewStyle } from 'react-native';
+import { ScrollView, Switch, TextInput, View, type ViewStyle } from 'react-native';
 import { findPhoneRuleViolations, renderScreen } from '.';
 import { Button, Card, Screen, Sheet, Touchable } from '../components/ui';
 
@@ -24,6 +24,7 @@ test.each<[string, ReactNode]>([
     </Screen>,
   ],
   ['controls have a VoiceOver name', <Touchable onPress={jest.fn()} />],
+  ['switches and spinners use accessibilityLabel', <Switch aria-label="Alerts" />],
   [
     'VoiceOver reaches every control',
     <Card onPress={jest.fn()}>

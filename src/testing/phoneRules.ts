@@ -84,6 +84,12 @@ const phoneRules: Record<string, () => string[]> = {
       String(element.type),
     ),
 
+  'switches and spinners use accessibilityLabel, because iOS drops their aria-label': () =>
+    findHosts(
+      element =>
+        /^(RCTSwitch|ActivityIndicator)$/.test(String(element.type)) && 'aria-label' in element.props,
+    ).map(getName),
+
   'VoiceOver reaches every control': () =>
     findHosts(
       element =>

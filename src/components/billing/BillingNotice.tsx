@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { PurchaseOutcome, RestoreOutcome } from '../../hooks/billing/usePurchases';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ColorToken } from '../../styles';
 import { errorMessages } from '../../utils/errorMessages';
 import { Notice } from '../ui';
@@ -26,8 +25,6 @@ const notices: Partial<Record<Outcome, { color: ColorToken; message: string }>> 
 /** Explains a purchase or restore that did not unlock premium. */
 export function BillingNotice({ outcome }: { outcome: Outcome | undefined }) {
   const notice = outcome && notices[outcome];
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.message);
-  }, [notice]);
+  useAnnouncement(notice?.message);
   return notice ? <Notice color={notice.color}>{notice.message}</Notice> : null;
 }

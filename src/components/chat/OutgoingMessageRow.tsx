@@ -1,6 +1,6 @@
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { OutgoingMessage } from '../../services/ChatRoom';
 import { spacing } from '../../styles';
 import { getErrorMessage } from '../../utils/errors';
@@ -17,9 +17,7 @@ interface OutgoingMessageRowProps {
 
 export function OutgoingMessageRow({ message, canResend, onRetry, onEdit }: OutgoingMessageRowProps) {
   const failure = message.error === undefined ? undefined : `Not sent. ${getErrorMessage(message.error)}`;
-  useEffect(() => {
-    if (failure) AccessibilityInfo.announceForAccessibility(failure);
-  }, [failure]);
+  useAnnouncement(failure);
 
   return (
     <Column gap="xs" align="flex-end" style={styles.row}>

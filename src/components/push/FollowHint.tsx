@@ -1,7 +1,7 @@
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFollowWithAlerts } from '../../hooks/push/useFollows';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { spacing } from '../../styles';
 import { Button, Column } from '../ui';
 import { limitationMessages, LockScreenNotice, type LimitedCapability } from './LockScreenNotice';
@@ -16,10 +16,8 @@ interface FollowHintProps {
 export function FollowHint({ gameId, capability, isFollowing }: FollowHintProps) {
   const followWithAlerts = useFollowWithAlerts(gameId);
 
-  useEffect(() => {
-    // VoiceOver would otherwise report only that the switch went back off.
-    if (!isFollowing) AccessibilityInfo.announceForAccessibility(limitationMessages[capability]);
-  }, [capability, isFollowing]);
+  // VoiceOver would otherwise report only that the switch went back off.
+  useAnnouncement(isFollowing ? undefined : limitationMessages[capability]);
 
   return (
     <Column gap="sm" style={styles.hint}>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useClock } from '../../hooks/useClock';
 import { usePlatform } from '../../platform';
 import { formatCount } from '../../utils/text';
@@ -23,10 +23,10 @@ export function QuestionTimer({ deadlineMs, timeLimitMs }: { deadlineMs: number;
   const label = `${formatCount(remainingSeconds, 'second')} left`;
   const color = remainingSeconds > WARNING_SECONDS ? 'text' : 'danger';
 
+  useAnnouncement(remainingSeconds === WARNING_SECONDS ? label : undefined);
   useEffect(() => {
     if (remainingSeconds > 0 && remainingSeconds <= WARNING_SECONDS) triggerHaptic('selection');
-    if (remainingSeconds === WARNING_SECONDS) AccessibilityInfo.announceForAccessibility(label);
-  }, [remainingSeconds, label, triggerHaptic]);
+  }, [remainingSeconds, triggerHaptic]);
 
   return (
     <ProgressRing

@@ -1,10 +1,11 @@
 import type { ShowdownAnswer, ShowdownMatch, ShowdownQuestion } from '../../api/schema';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AnswerMark } from '../arcade/AnswerMark';
 import { AnswerOption, getJudgedState, type AnswerState } from '../arcade/AnswerOption';
 import { QuestionHeading } from '../arcade/QuestionHeading';
 import { Card, Column, Text } from '../ui';
 import { QuestionTimer, TIMER_SIZE } from './QuestionTimer';
-import { Scoreboard } from './Scoreboard';
+import { ShowdownScoreboard } from './ShowdownScoreboard';
 import { formatSeconds } from './showdownText';
 
 function describeVerdict({ optionIndex, isCorrect, timeMs }: ShowdownAnswer): string {
@@ -33,6 +34,8 @@ export function TimedQuestion({
 }: TimedQuestionProps) {
   const { summary, questions, timeLimitMs } = match;
   const { result } = question;
+  const verdict = result && describeVerdict(result.ownAnswer);
+  useAnnouncement(verdict);
 
   function getOptionState(optionIndex: number): AnswerState {
     if (result) return getJudgedState(optionIndex, result.ownAnswer.optionIndex, result.correctOptionIndex);
@@ -42,13 +45,13 @@ export function TimedQuestion({
 
   return (
     <>
-      <Scoreboard summary={summary}>
+      <ShowdownScoreboard summary={summary}>
         {result ? (
           <AnswerMark isCorrect={result.ownAnswer.isCorrect} size={TIMER_SIZE} />
         ) : (
           <QuestionTimer deadlineMs={deadlineMs} timeLimitMs={timeLimitMs} />
         )}
-      </Scoreboard>
+      </ShowdownScoreboard>
       <QuestionHeading
         verdicts={Array.from(
           { length: summary.questionCount },
@@ -68,11 +71,11 @@ export function TimedQuestion({
         />
       ))}
       {result && (
-        <Column role="alert" accessible onLayout={onFeedbackLayout}>
+        <Column accessible onLayout={onFeedbackLayout}>
           <Card>
             <Column gap="xs">
               <Text variant="bodyStrong" color={result.ownAnswer.isCorrect ? 'success' : 'danger'}>
-                {describeVerdict(result.ownAnswer)}
+                {verdict}
               </Text>
               <Text variant="caption" color="muted">
                 {result.explanation}

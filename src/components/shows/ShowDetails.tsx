@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { Show } from '../../api/schema';
 import { useIsKeyboardVisible } from '../../hooks/chat/useIsKeyboardVisible';
 import { useCanManageShow } from '../../hooks/shows/useShows';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStore } from '../../hooks/useStore';
 import type { ChatRoom } from '../../services/ChatRoom';
@@ -19,6 +20,8 @@ export function ShowDetails({ show, room }: { show: Show; room: ChatRoom }) {
   const isKeyboardVisible = useIsKeyboardVisible();
   const isOnline = useIsOnline();
   const isLive = show.state === 'live';
+  const connectionWarning = isLive && isOnline && isReconnecting ? 'Reconnecting to chat…' : undefined;
+  useAnnouncement(connectionWarning);
   return (
     <>
       {!isKeyboardVisible && (
@@ -42,9 +45,9 @@ export function ShowDetails({ show, room }: { show: Show; room: ChatRoom }) {
         </Row>
       )}
       <Divider />
-      {isLive && isOnline && isReconnecting && (
-        <Text variant="captionStrong" color="warning" align="center" role="alert" style={styles.reconnecting}>
-          Reconnecting to chat…
+      {connectionWarning !== undefined && (
+        <Text variant="captionStrong" color="warning" align="center" style={styles.reconnecting}>
+          {connectionWarning}
         </Text>
       )}
     </>

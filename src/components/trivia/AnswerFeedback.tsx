@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import type { TriviaResult } from '../../api/schema';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { durations } from '../../styles';
 import { Card, CoinAmount, Column, Row, Text } from '../ui';
 
@@ -13,7 +12,7 @@ function getVerdict({ voided, coinsAwarded }: TriviaResult): string {
 export function AnswerFeedback({ result, onLayout }: { result: TriviaResult; onLayout(): void }) {
   const verdict = getVerdict(result);
   const isPaid = result.coinsAwarded > 0;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(verdict), [verdict]);
+  useAnnouncement(verdict);
 
   return (
     <Animated.View entering={FadeIn.duration(durations.medium)} onLayout={onLayout}>

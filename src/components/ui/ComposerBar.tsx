@@ -2,7 +2,15 @@ import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import type { Ref } from 'react';
 import { ActivityIndicator, TextInput } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { createThemedStyles, fonts, sizes, spacing, textVariants, useTheme } from '../../styles';
+import {
+  createThemedStyles,
+  fonts,
+  MAX_FONT_SIZE_MULTIPLIER,
+  sizes,
+  spacing,
+  textVariants,
+  useTheme,
+} from '../../styles';
 import { findInputError, type InputRule } from '../../utils/validation';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
@@ -32,6 +40,7 @@ export function ComposerBar({ placeholder, value, rule, onChangeText, onSend, bu
           ref={ref}
           aria-label={placeholder}
           placeholder={placeholder}
+          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}
@@ -41,7 +50,12 @@ export function ComposerBar({ placeholder, value, rule, onChangeText, onSend, bu
           style={styles.input}
         />
         {busy ? (
-          <ActivityIndicator aria-label="Sending" color={colors.text} style={styles.spinner} />
+          <ActivityIndicator
+            accessible
+            accessibilityLabel="Sending"
+            color={colors.text}
+            style={styles.spinner}
+          />
         ) : (
           <IconButton
             icon={ArrowUpIcon}

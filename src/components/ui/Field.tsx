@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -15,9 +15,7 @@ export interface FieldProps {
 
 /** Puts a label above a form control, and its hint or error below. */
 export function Field({ label, hidesLabel, detail, hint, error, children }: FieldProps) {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <Column gap="sm">

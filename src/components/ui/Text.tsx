@@ -1,7 +1,11 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { textVariants, useTheme, type ColorToken, type TextVariant } from '../../styles';
-
-const MAX_FONT_SIZE_MULTIPLIER = 1.6;
+import {
+  MAX_FONT_SIZE_MULTIPLIER,
+  textVariants,
+  useTheme,
+  type ColorToken,
+  type TextVariant,
+} from '../../styles';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

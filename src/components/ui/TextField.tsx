@@ -1,7 +1,16 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { createThemedStyles, fonts, radii, sizes, spacing, textVariants, useTheme } from '../../styles';
+import {
+  createThemedStyles,
+  fonts,
+  MAX_FONT_SIZE_MULTIPLIER,
+  radii,
+  sizes,
+  spacing,
+  textVariants,
+  useTheme,
+} from '../../styles';
 import { countCharacters, formatNumber } from '../../utils/text';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconSource } from './Icon';
@@ -47,6 +56,7 @@ export function TextField({
         {icon && <Icon source={icon} size={20} color="muted" />}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,6 +1,7 @@
 import { useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Video, type VideoRef } from 'react-native-video';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useVideoPlayback } from '../../hooks/video/useVideoPlayback';
 import { usePlatform } from '../../platform';
 import { useTheme } from '../../styles';
@@ -8,6 +9,8 @@ import { resolveUrl } from '../../utils/resolveUrl';
 import { Button, Text } from '../ui';
 import { VideoControls } from './VideoControls';
 import { VideoFrame, VideoOverlay } from './VideoFrame';
+
+const FAILURE_MESSAGE = "This video won't play right now";
 
 interface VideoPlayerProps {
   /** An absolute URL, or a path on the API server. */
@@ -32,6 +35,7 @@ function SingleSourcePlayer({ url, isLive = false, autoPlays = false, poster, st
   const videoRef = useRef<VideoRef>(null);
   const playback = useVideoPlayback(videoRef, autoPlays);
   const hasFailed = playback.status === 'failed';
+  useAnnouncement(hasFailed ? FAILURE_MESSAGE : undefined);
   return (
     <VideoFrame style={style}>
       <Video
@@ -46,14 +50,12 @@ function SingleSourcePlayer({ url, isLive = false, autoPlays = false, poster, st
       {(playback.positionSeconds === 0 || hasFailed) && <View style={StyleSheet.absoluteFill}>{poster}</View>}
       {playback.status === 'buffering' && playback.isPlaying && (
         <VideoOverlay>
-          <ActivityIndicator aria-label="Buffering" size="large" color={colors.onDark} />
+          <ActivityIndicator accessible accessibilityLabel="Buffering" size="large" color={colors.onDark} />
         </VideoOverlay>
       )}
       {hasFailed ? (
         <VideoOverlay>
-          <Text variant="bodyStrong" role="alert">
-            This video won't play right now
-          </Text>
+          <Text variant="bodyStrong">{FAILURE_MESSAGE}</Text>
           <Button label="Retry" size="small" onPress={playback.reloadVideo} />
         </VideoOverlay>
       ) : (

@@ -15,7 +15,8 @@ export function WordStatusLine({ errorMessage, isSubmitting }: WordStatusLinePro
   const isSlow = useDebouncedValue(isSubmitting) && isSubmitting;
 
   function renderStatus() {
-    if (isSlow) return <ActivityIndicator aria-label="Checking your guess" color={colors.text} />;
+    if (isSlow)
+      return <ActivityIndicator accessible accessibilityLabel="Checking your guess" color={colors.text} />;
     if (!errorMessage)
       return (
         <Text variant="caption" align="center">

@@ -8,7 +8,7 @@ export function LaunchScreen() {
   const loadingView = (
     <Column fill align="center" justify="center" gap="xl">
       <Logo size={100} />
-      <ActivityIndicator aria-label="Loading" />
+      <ActivityIndicator accessible accessibilityLabel="Loading" />
     </Column>
   );
   return (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { ShowdownLobby, ShowdownMatch, ShowdownQuestion, ShowdownSummary } from '../../api/schema';
 import {
   advanceTime,
@@ -237,6 +238,16 @@ describe('a timed question', () => {
 
     expect(screen.getByText('Right in 4.2s')).toBeOnTheScreen();
     expect(platform.triggerHaptic).toHaveBeenCalledWith('success');
+  });
+
+  test('VoiceOver announces the verdict', async () => {
+    await renderMatch(runningMatch, {
+      [POST_ANSWER]: { match: buildMatch([answeredQuestion]), receipt: buildReceipt() },
+    });
+
+    await pressControl('Six');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Right in 4.2s');
   });
 
   test('answers are disabled offline', async () => {

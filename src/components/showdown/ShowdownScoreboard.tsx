@@ -6,7 +6,7 @@ import { Avatar, Column, Row, Text } from '../ui';
 import { getOpponentName } from './showdownText';
 
 /** The two fans above a question, with `children` between them. */
-export function Scoreboard({ summary, children }: { summary: ShowdownSummary; children: ReactNode }) {
+export function ShowdownScoreboard({ summary, children }: { summary: ShowdownSummary; children: ReactNode }) {
   const { handle, frameId } = useProfile();
   return (
     <Row gap="sm">
