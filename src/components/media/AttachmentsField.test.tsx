@@ -3,7 +3,13 @@ import { useState } from 'react';
 import { ApiError } from '../../api/ApiError';
 import { useAttachmentUploads, type Attachment } from '../../hooks/media/useAttachmentUploads';
 import type { PickedMedia } from '../../platform';
-import { findPhoneRuleViolations, pressControl, renderScreen, type Responses } from '../../testing';
+import {
+  advanceTime,
+  findPhoneRuleViolations,
+  pressControl,
+  renderScreen,
+  type Responses,
+} from '../../testing';
 import { buildPhoto, buildPickedMedia } from '../../testing/mediaFixtures';
 import { Button, Screen } from '../ui';
 import { AttachmentsField } from './AttachmentsField';
@@ -42,6 +48,19 @@ test('photos are posted in the order they were picked', async () => {
   await pressControl('Post');
 
   expect(sendPost).toHaveBeenCalledWith(['upload-1', 'upload-2']);
+});
+
+test('a post waits for the photo that the picker is still exporting', async () => {
+  const { platform } = await renderComposer();
+  jest
+    .mocked(platform.mediaLibrary.pickMedia)
+    .mockImplementation(() => new Promise(resolve => setTimeout(resolve, 2000, [photo])));
+  await pressControl('Add photos');
+
+  await pressControl('Post');
+  await advanceTime(2000);
+
+  expect(sendPost).toHaveBeenCalledWith(['upload-1']);
 });
 
 test('a removed photo is not posted', async () => {

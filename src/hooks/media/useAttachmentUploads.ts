@@ -37,6 +37,8 @@ export function useAttachmentUploads(
   const { progressById, uploadFile, cancelUpload } = useMediaUploader();
   const [pickError, setPickError] = useState<string>();
   const [uploadError, setUploadError] = useState<string>();
+  // The picker closes before it has exported its files, so the post can be sent in between.
+  const pendingPick = useRef(Promise.resolve());
 
   // Uploads finish between renders, and each must build on the result of the previous one.
   const latestAttachments = useRef(attachments);
@@ -75,7 +77,7 @@ export function useAttachmentUploads(
 
   const kinds = attachments.map(getAttachmentKind);
 
-  async function pickAttachments(kind: MediaKind, selectionLimit = countRemainingSlots(kinds, kind)) {
+  async function addPickedFiles(kind: MediaKind, selectionLimit: number) {
     try {
       const pickedFiles = await mediaLibrary.pickMedia(kind, selectionLimit);
       setPickError(pickedFiles.map(findLimitError).find(Boolean));
@@ -90,6 +92,11 @@ export function useAttachmentUploads(
     }
   }
 
+  function pickAttachments(kind: MediaKind, selectionLimit = countRemainingSlots(kinds, kind)) {
+    pendingPick.current = addPickedFiles(kind, selectionLimit);
+    return pendingPick.current;
+  }
+
   function removeAttachment(attachmentId: string) {
     updateAttachments(current => current.filter(({ id }) => id !== attachmentId));
     cancelUpload(attachmentId);
@@ -97,6 +104,7 @@ export function useAttachmentUploads(
 
   /** Completes every upload, then calls `sendPost` with the media IDs. */
   async function submit<Result>(sendPost: (mediaIds: string[]) => Promise<Result>): Promise<Result> {
+    await pendingPick.current;
     try {
       return await sendPost(await uploadAll());
     } catch (error) {
