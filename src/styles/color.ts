@@ -1,3 +1,5 @@
+import type { ColorToken, Theme } from './themes';
+
 function parseChannels(hexColor: string): number[] {
   return [1, 3, 5].map(offset => parseInt(hexColor.slice(offset, offset + 2), 16));
 }
@@ -18,6 +20,13 @@ export function mixColors(base: string, overlay: string, opacity: number): strin
     (value, index) => value + ((overlayChannels[index] ?? 0) - value) * opacity,
   );
   return `#${mixed.map(formatChannel).join('')}`;
+}
+
+/** Returns the ground of a selected or highlighted element. A light theme tints white, because its background would dull the hue. */
+export function getHighlightColor({ colors, fills, isDark }: Theme, color: ColorToken): string {
+  return isDark
+    ? mixColors(colors.background, fills[color], 0.16)
+    : mixColors(colors.surface, fills[color], 0.1);
 }
 
 /** Returns the WCAG contrast ratio, from 1 to 21. */

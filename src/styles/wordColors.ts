@@ -12,6 +12,9 @@ const standardColors = {
   present: { fill: '#9A6E08', text: '#FFFFFF' },
 };
 
+// On a light ground, the dark gold of `standardColors` reads as brown.
+const lightColors = { ...standardColors, present: { fill: '#FFC23C', text: '#0A0A0A' } };
+
 const highContrastColors = {
   correct: { fill: '#FF8A3D', text: '#0A0A0A' },
   present: { fill: '#8CC8FF', text: '#0A0A0A' },
@@ -22,7 +25,8 @@ export function getTileColors(
   state: WordLetterState,
   isHighContrast: boolean,
 ): LetterColors {
-  if (state !== 'absent') return (isHighContrast ? highContrastColors : standardColors)[state];
+  const themeColors = isDark ? standardColors : lightColors;
+  if (state !== 'absent') return (isHighContrast ? highContrastColors : themeColors)[state];
   return {
     fill: isDark ? mixColors(colors.background, colors.text, 0.18) : colors.muted,
     text: colors.onDark,

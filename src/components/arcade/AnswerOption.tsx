@@ -4,7 +4,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   applyOpacity,
   createThemedStyles,
-  mixColors,
+  getHighlightColor,
   radii,
   spacing,
   useTheme,
@@ -35,15 +35,17 @@ interface AnswerOptionProps {
 
 export function AnswerOption({ label, state, color, percent, onPress }: AnswerOptionProps) {
   const styles = useStyles();
-  const { colors, fills } = useTheme();
+  const theme = useTheme();
+  const { colors, fills } = theme;
   const isOnline = useIsOnline();
-  const hues: Partial<Record<AnswerState, string>> = {
-    pending: fills[color],
-    chosen: fills[color],
-    correct: fills.success,
-    wrong: fills.danger,
+  const hueTokens: Partial<Record<AnswerState, ColorToken>> = {
+    pending: color,
+    chosen: color,
+    correct: 'success',
+    wrong: 'danger',
   };
-  const hue = hues[state];
+  const hueToken = hueTokens[state];
+  const hue = hueToken && fills[hueToken];
   const percentText = percent === undefined ? undefined : `${percent}%`;
   const isDimmed = (state === 'passed' && !percentText) || (state === 'open' && !isOnline);
 
@@ -54,7 +56,7 @@ export function AnswerOption({ label, state, color, percent, onPress }: AnswerOp
       onPress={() => onPress?.()}
       style={[
         styles.option,
-        hue !== undefined && { borderColor: hue, backgroundColor: mixColors(colors.background, hue, 0.12) },
+        hueToken && { borderColor: hue, backgroundColor: getHighlightColor(theme, hueToken) },
       ]}
     >
       {percent !== undefined && (

@@ -12,11 +12,11 @@ interface QuestionHeadingProps {
 
 /** One bar per question, above the current question. */
 export function QuestionHeading({ verdicts, questionIndex, category, text }: QuestionHeadingProps) {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
 
   function getBarColor(isCorrect: boolean | undefined, index: number): string {
     if (isCorrect === undefined) return applyOpacity(colors.text, index === questionIndex ? 0.9 : 0.2);
-    return isCorrect ? colors.success : colors.danger;
+    return isCorrect ? fills.success : fills.danger;
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { Product } from '../../platform';
-import { createThemedStyles, mixColors, radii, spacing } from '../../styles';
+import { createThemedStyles, getHighlightColor, radii, spacing } from '../../styles';
 import { Badge, Grid, Row, Text, Touchable } from '../ui';
 import { getYearlySavingPercent, planLabels } from './plans';
 
@@ -42,15 +42,15 @@ export function PlanPicker({ products, selectedId, disabled, onSelect }: PlanPic
   );
 }
 
-const useStyles = createThemedStyles(({ colors, fills }) => ({
+const useStyles = createThemedStyles(theme => ({
   plan: {
     flexGrow: 1,
     gap: spacing.xxs,
     padding: spacing.md + spacing.xxs,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
   },
-  selected: { borderColor: fills.coin, backgroundColor: mixColors(colors.background, fills.coin, 0.14) },
+  selected: { borderColor: theme.fills.coin, backgroundColor: getHighlightColor(theme, 'coin') },
 }));

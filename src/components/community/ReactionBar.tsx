@@ -6,7 +6,7 @@ import { useMutedUntil } from '../../hooks/community/useMute';
 import { useReactions } from '../../hooks/community/useReactions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlatform } from '../../platform';
-import { createThemedStyles, mixColors, radii, sizes, spacing } from '../../styles';
+import { createThemedStyles, getHighlightColor, radii, sizes, spacing } from '../../styles';
 import { formatNumber } from '../../utils/text';
 import { Icon, Row, Text, Touchable } from '../ui';
 import { describeReactions } from './reactionEmojis';
@@ -68,7 +68,7 @@ export function ReactionBar({ post }: { post: Thread | Reply }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(theme => ({
   bar: { columnGap: spacing.xs + spacing.xxs },
   target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
   pill: {
@@ -76,12 +76,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.sm + spacing.xxs,
     borderRadius: radii.round,
     borderWidth: 1,
-    borderColor: colors.raised,
-    backgroundColor: colors.raised,
+    borderColor: theme.colors.raised,
+    backgroundColor: theme.colors.raised,
   },
   // The six choices and the close button share one line.
   pickerTarget: { flex: 1, minWidth: 0, maxWidth: sizes.button },
   pickerPill: { paddingHorizontal: 0, marginRight: spacing.xs },
-  reacted: { borderColor: colors.accent, backgroundColor: mixColors(colors.background, colors.accent, 0.2) },
+  reacted: { borderColor: theme.colors.accent, backgroundColor: getHighlightColor(theme, 'accent') },
   disabled: { opacity: 0.5 },
 }));

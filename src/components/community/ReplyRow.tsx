@@ -26,8 +26,10 @@ export function ReplyRow({ reply, isHighlighted, onOpenMenu }: ReplyRowProps) {
       <Divider />
       <Row gap="md" style={styles.header}>
         <UserAvatar user={reply.author} size={AVATAR_SIZE} />
-        <Row fill justify="space-between">
-          <PostByline author={reply.author} timestamp={reply.createdAt} />
+        <Row fill>
+          <Row fill style={styles.byline}>
+            <PostByline author={reply.author} timestamp={reply.createdAt} />
+          </Row>
           <IconButton
             icon={DotsThreeIcon}
             label={`Options for ${getDisplayName(reply.author)}'s reply`}
@@ -54,5 +56,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: applyOpacity(colors.accent, 0.1),
   },
   header: { marginTop: spacing.xs, marginRight: -spacing.md },
+  // Keeps a byline that wraps clear of the content's negative margin.
+  byline: { paddingVertical: spacing.sm },
   content: { marginLeft: AVATAR_SIZE + spacing.md, marginTop: -spacing.xs, marginBottom: spacing.xs },
 }));

@@ -35,7 +35,7 @@ export function NoGameCard() {
 
 const styles = StyleSheet.create({
   // Larger text grows the card downward, away from the art.
-  card: { paddingTop: 156, backgroundColor: fixedColors.black },
+  card: { paddingTop: 172, backgroundColor: fixedColors.black },
   art: { position: 'absolute', top: 0, left: 0, right: 0, height: 280 },
   action: { alignSelf: 'flex-start', marginTop: spacing.md },
 });

@@ -1,6 +1,6 @@
 import type { LeaderboardEntry, OwnLeaderboardEntry } from '../../api/schema';
 import { useProfile } from '../../hooks/profile/useProfile';
-import { createThemedStyles, mixColors, radii, spacing } from '../../styles';
+import { createThemedStyles, getHighlightColor, mixColors, radii, spacing } from '../../styles';
 import { formatCount, formatNumber } from '../../utils/text';
 import { UserAvatar } from '../profile/UserAvatar';
 import { UserBadge } from '../profile/UserLabel';
@@ -58,7 +58,7 @@ export function OwnLeaderboardRow({ entry, isFinal }: { entry: OwnLeaderboardEnt
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(theme => ({
   row: { minHeight: 52, paddingVertical: spacing.sm },
   rank: { minWidth: 20 },
   user: { columnGap: spacing.sm },
@@ -68,7 +68,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: mixColors(colors.background, colors.accent, 0.6),
-    backgroundColor: mixColors(colors.background, colors.accent, 0.2),
+    borderColor: mixColors(theme.colors.background, theme.colors.accent, 0.6),
+    backgroundColor: getHighlightColor(theme, 'accent'),
   },
 }));

@@ -34,7 +34,7 @@ export function Podium({ entries }: { entries: LeaderboardEntry[] }) {
             </Text>
             <Column align="center" style={[styles.step, { minHeight }]}>
               <Gradient
-                colors={[mixColors(colors.background, medalColor, isDark ? 0.32 : 0.5), colors.background]}
+                colors={[mixColors(colors.background, medalColor, isDark ? 0.32 : 0.85), colors.background]}
               />
               <Text variant="score" style={isDark && { color: medalColor }}>
                 {rank}

@@ -46,11 +46,11 @@ export function PickBadge({ outcome, coinsAwarded, isOpen, isSaving, locksAt, co
   }
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, fills }) => ({
   award: {
     paddingHorizontal: spacing.sm,
     paddingVertical: 3,
     borderRadius: radii.badge,
-    backgroundColor: mixColors(colors.surface, colors.success, 0.12),
+    backgroundColor: mixColors(colors.surface, fills.success, 0.12),
   },
 }));

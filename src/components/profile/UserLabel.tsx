@@ -33,6 +33,6 @@ export function UserLabel({ user, children }: { user: UserSummary | undefined; c
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 1, columnGap: spacing.sm },
+  label: { flexShrink: 1, columnGap: spacing.sm, rowGap: spacing.xxs },
   shrinkable: { flexShrink: 1 },
 });

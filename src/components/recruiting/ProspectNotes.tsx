@@ -1,7 +1,7 @@
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { Prospect } from '../../api/schema';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { createThemedStyles, radii, sizes, spacing } from '../../styles';
+import { createThemedStyles, mixColors, radii, sizes, spacing } from '../../styles';
 import { Age, Column, Icon, Row, Text, Touchable } from '../ui';
 
 export function ProspectNotes({ prospect }: { prospect: Prospect }) {
@@ -41,11 +41,11 @@ export function ProspectNotes({ prospect }: { prospect: Prospect }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, fills }) => ({
   panel: {
     minHeight: sizes.touchTarget,
     padding: spacing.md,
     borderRadius: radii.tile,
-    backgroundColor: colors.raised,
+    backgroundColor: mixColors(colors.surface, fills.coin, 0.1),
   },
 }));

@@ -32,7 +32,7 @@ function getStatusText({ state, costCoins, instructions }: Redemption): {
 
 /** Drawn in SVG, because iOS does not dash a border on one side only. */
 function DashedDivider() {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   return (
     <Svg width="100%" height={2 * NOTCH_RADIUS}>
       <Line
@@ -40,7 +40,7 @@ function DashedDivider() {
         x2="100%"
         y1={NOTCH_RADIUS}
         y2={NOTCH_RADIUS}
-        stroke={colors.background}
+        stroke={isDark ? colors.background : colors.border}
         strokeWidth={2}
         strokeDasharray="6 5"
       />

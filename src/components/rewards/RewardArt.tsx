@@ -24,10 +24,10 @@ export function RewardArt({ artId, height, style }: RewardArtProps) {
       justify="center"
       style={[{ height, backgroundColor, overflow: 'hidden' }, style]}
     >
-      <Column style={{ position: 'absolute', width: height * 1.7, height: height * 1.7 }}>
-        <Glow color={fills[color]} opacity={isDark ? 0.42 : 0.28} />
+      <Column style={{ position: 'absolute', width: '100%', minWidth: height * 1.7, height: height * 1.7 }}>
+        <Glow color={fills[color]} opacity={isDark ? 0.42 : 0.2} />
       </Column>
-      <Icon source={icon} size={height * 0.6} weight="duotone" />
+      <Icon source={icon} size={height * 0.6} color={isDark ? 'text' : color} weight="duotone" />
     </Column>
   );
 }

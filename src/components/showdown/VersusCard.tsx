@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import type { ShowdownScore, ShowdownSummary, UserSummary } from '../../api/schema';
 import { useProfile } from '../../hooks/profile/useProfile';
-import { radii, spacing, themes } from '../../styles';
+import { radii, spacing, textVariants, themes } from '../../styles';
 import { Avatar, CoinAmount, Column, DarkSurface, Row, Text, Touchable } from '../ui';
 import { formatSeconds, getOpponentName } from './showdownText';
+
+const MAX_FULL_SIZE_NAME_LENGTH = 14;
 
 const { colors } = themes.blackout;
 
@@ -31,7 +33,12 @@ function Side({ name, user, score, missingScoreLabel, isWinner }: SideProps) {
         size={62}
         ringColor={isWinner ? colors.coin : undefined}
       />
-      <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+      <Text
+        variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'captionStrong' : 'bodyStrong'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.name}
+      >
         {name}
       </Text>
       {caption ? (
@@ -116,7 +123,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.raised,
   },
-  name: { marginTop: spacing.xs, paddingHorizontal: spacing.sm, maxWidth: '100%' },
+  name: { marginTop: spacing.xs, lineHeight: textVariants.bodyStrong.lineHeight, maxWidth: '100%' },
   score: { marginVertical: -spacing.xxs },
   versus: { alignSelf: 'center' },
   status: {

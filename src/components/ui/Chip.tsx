@@ -70,15 +70,17 @@ export function ChipPicker<Value>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center', maxWidth: '100%' },
   chip: {
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: spacing.md + spacing.xxs,
     borderRadius: radii.round,
-    backgroundColor: colors.raised,
+    borderWidth: isDark ? 0 : 1,
+    borderColor: colors.border,
+    backgroundColor: isDark ? colors.raised : colors.surface,
   },
-  selected: { backgroundColor: colors.text },
+  selected: { borderColor: colors.text, backgroundColor: colors.text },
   label: { flexShrink: 1 },
   wrapped: { columnGap: spacing.sm },
   scroller: {

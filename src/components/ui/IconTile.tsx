@@ -1,4 +1,4 @@
-import { applyOpacity, useTheme, type ColorToken } from '../../styles';
+import { applyOpacity, mixColors, useTheme, type ColorToken } from '../../styles';
 import { Icon, type IconSource } from './Icon';
 import { Column } from './Layout';
 
@@ -9,7 +9,11 @@ interface IconTileProps {
 }
 
 export function IconTile({ icon, color, size = 40 }: IconTileProps) {
-  const backgroundColor = applyOpacity(useTheme().fills[color], 0.16);
+  const { colors, fills, isDark } = useTheme();
+  // On a light theme, a translucent tile would blend with the screen's tint.
+  const backgroundColor = isDark
+    ? applyOpacity(fills[color], 0.16)
+    : mixColors(colors.surface, fills[color], 0.16);
   return (
     <Column
       align="center"

@@ -20,18 +20,18 @@ export function LiveIndicator({ label }: { label: string }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ fills }) => ({
   halo: {
     width: 13,
     height: 13,
     borderRadius: radii.round,
-    backgroundColor: applyOpacity(colors.success, 0.3),
+    backgroundColor: applyOpacity(fills.success, 0.3),
   },
   dot: {
     position: 'absolute',
     width: 7,
     height: 7,
     borderRadius: radii.round,
-    backgroundColor: colors.success,
+    backgroundColor: fills.success,
   },
 }));

@@ -4,6 +4,9 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** With more segments than this, each one's width follows its label. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 export function SegmentedControl<Value>({ options, value, onChange }: PickerProps<Value>) {
   const styles = useStyles();
   return (
@@ -17,7 +20,11 @@ export function SegmentedControl<Value>({ options, value, onChange }: PickerProp
             aria-selected={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              options.length > MAX_EQUAL_SEGMENT_COUNT && styles.proportional,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant="segment"
@@ -37,11 +44,14 @@ export function SegmentedControl<Value>({ options, value, onChange }: PickerProp
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { padding: spacing.xs, borderRadius: radii.round, backgroundColor: colors.surface },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minHeight: sizes.touchTarget - 2 * spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
   },
+  proportional: { flexBasis: 'auto' },
   selected: { backgroundColor: colors.text },
 }));

@@ -9,7 +9,7 @@ interface SwitchRowProps extends Omit<ListRowProps, 'trailing' | 'onPress'> {
 }
 
 export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const { colors, fills } = useTheme();
   return (
     <ListRow
       {...rowProps}
@@ -19,7 +19,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
           value={value}
           onValueChange={onChange}
           disabled={disabled}
-          trackColor={{ true: colors.success, false: colors.border }}
+          trackColor={{ true: fills.success, false: colors.border }}
           ios_backgroundColor={colors.border}
           style={{ alignSelf: 'center' }}
         />

@@ -1,7 +1,7 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { View } from 'react-native';
 import { usePlatform } from '../../platform';
-import { createThemedStyles, mixColors, radii, spacing } from '../../styles';
+import { createThemedStyles, getHighlightColor, radii, spacing } from '../../styles';
 import { Grid } from './Grid';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
@@ -54,7 +54,7 @@ export function TilePicker<Value extends string>({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(theme => ({
   tile: {
     flexGrow: 1,
     minHeight: 112,
@@ -64,12 +64,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.lg + spacing.xs,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    borderColor: theme.colors.border,
+    backgroundColor: theme.colors.surface,
   },
   selected: {
-    borderColor: colors.accent,
-    backgroundColor: mixColors(colors.background, colors.accent, 0.16),
+    borderColor: theme.colors.accent,
+    backgroundColor: getHighlightColor(theme, 'accent'),
   },
   checkmark: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

@@ -4,6 +4,7 @@ import { getSportAppearance } from '../../components/sports/sportAppearance';
 import { Divider, IconTile, QueryView, Screen, Text } from '../../components/ui';
 import { useHistoryNote } from '../../hooks/assistant/useAssistant';
 import type { ScreenProps } from '../../navigation/types';
+import { preventScoreLineBreaks } from '../../utils/text';
 import { formatDate } from '../../utils/time';
 
 export function HistoryNoteScreen({ route }: ScreenProps<'HistoryNote'>) {
@@ -18,7 +19,7 @@ export function HistoryNoteScreen({ route }: ScreenProps<'HistoryNote'>) {
               {title}
             </Text>
             <Text variant="reading" selectable>
-              {text}
+              {preventScoreLineBreaks(text)}
             </Text>
             <Divider />
             <Text variant="caption" color="muted">

@@ -19,7 +19,7 @@ function PaywallHero({ title, message }: { title: string; message: string }) {
   const isCompact = useIsCompactHeight();
   return (
     <Column align="center" style={!isCompact && styles.hero}>
-      {!isCompact && <Logo size={64} />}
+      <Logo size={isCompact ? 36 : 64} />
       <Text
         variant={isCompact ? 'display' : 'displayLarge'}
         role="heading"
