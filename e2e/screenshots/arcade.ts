@@ -49,6 +49,9 @@ test('arcade query states', async ({ camera }) => {
   await camera.captureQueryStates('arcade-state-tab', user, '/arcade', '/arcade');
   await camera.captureQueryStates('arcade-state-trivia', user, '/arcade/trivia', '/arcade/trivia');
   await camera.captureQueryStates('arcade-state-leaderboard', user, '/leaderboard', '/leaderboards/weekly');
+  await camera.captureQueryStates('arcade-state-poll', user, '/arcade/poll', '/arcade/poll');
+  await camera.captureQueryStates('arcade-state-coins', user, '/coins', '/me/coin-transactions');
+  await camera.captureQueryStates('arcade-state-streak', user, '/arcade/streak', '/arcade/statistics');
 });
 
 test.describe('on an empty database', () => {

@@ -26,6 +26,13 @@ test('assistant', async ({ phone, server, camera }) => {
   await phone.tap('The Lakeview rivalry');
   await camera.capture('assistant-history-note');
 
+  await camera.captureQueryStates(
+    'assistant-history-note',
+    sampleUsers.fan,
+    '/assistant',
+    /^\/history-notes\//,
+    () => phone.tap('The Lakeview rivalry'),
+  );
   await camera.captureQueryStates('assistant', sampleUsers.fan, '/assistant', '/assistant/messages');
   await spendQuestions(server, sampleUsers.fan, 8);
   await phone.launch(sampleUsers.fan, '/assistant');
@@ -38,10 +45,19 @@ test('catch-up', async ({ phone, server, camera }) => {
   await camera.capture('assistant-catch-up');
   await phone.tap('Done');
 
-  await phone.page.route(`${server.url}/catch-up`, route => route.abort(), { times: 1 });
+  await phone.page.route(
+    `${server.url}/catch-up`,
+    route => camera.captureSkeleton('assistant-catch-up-loading').then(() => route.abort()),
+    { times: 1 },
+  );
   await phone.tap('Catch me up');
   await expect(phone.getControl('Retry')).toBeVisible();
   await camera.capture('assistant-catch-up-error');
+  await phone.setOffline(true);
+  await phone.relaunch('/catch-up');
+  await expect(phone.getText("You're offline")).toBeVisible();
+  await camera.capture('assistant-catch-up-offline');
+  await phone.setOffline(false);
 
   // Two steps end the live game, which would otherwise be listed.
   await server.send('POST', '/dev/games/football-live/advance');

@@ -1,4 +1,4 @@
-import { expect, test } from '../support/screenshotTest';
+import { expect, sampleUsers, test } from '../support/screenshotTest';
 import { requestEmailCode } from '../support/signIn';
 
 test('sign-in and onboarding', async ({ phone, camera }) => {
@@ -12,9 +12,12 @@ test('sign-in and onboarding', async ({ phone, camera }) => {
   await phone.getByLabel('Email').fill('casey@example');
   await phone.tap('Send code');
   await camera.capture('auth-email-invalid');
+  await phone.getByLabel('Email').fill('casey@example.com');
+  await camera.captureSubmitStates('auth-email', /^\/auth\//, () => phone.tap('Send code'));
   await phone.tap('Back');
 
   const code = await requestEmailCode(phone, 'new.fan@example.com');
+  await camera.capture('auth-code');
   await phone.getByLabel('Sign-in code').fill(code === '123456' ? '654321' : '123456');
   await expect(phone.getText(/isn't right/)).toBeVisible();
   await camera.capture('auth-code-wrong');
@@ -30,4 +33,16 @@ test('sign-in and onboarding', async ({ phone, camera }) => {
   await phone.tap('Continue');
   await phone.tap('Alum', 'radio');
   await camera.capture('auth-onboarding-flair');
+});
+
+test('launch', async ({ phone, server, camera }) => {
+  await phone.page.route(`${server.url}/me`, route => route.abort());
+  await phone.page.route(
+    `${server.url}/me`,
+    route => camera.captureSkeleton('auth-launch-loading').then(() => route.abort()),
+    { times: 1 },
+  );
+  await phone.launch(sampleUsers.fan);
+  await expect(phone.getControl('Retry')).toBeVisible();
+  await camera.capture('auth-launch-error');
 });

@@ -44,7 +44,9 @@ test('composer and premium rooms', async ({ phone, camera }) => {
   await phone.getByLabel('Post').fill('The receivers were still out there when the lights came on.');
   await pickSampleFiles(phone, 'Add photos', 'sunset.jpg', 'band.jpg');
   await camera.capture('community-composer');
+  await camera.captureSubmitStates('community-composer', /\/threads$/, () => phone.tap('Post thread'));
   await phone.tap('Post thread');
+  await camera.capture('community-thread-no-replies');
   await phone.tap('Thread options');
   await phone.tap('Edit');
   await camera.capture('community-edit-thread');
@@ -63,6 +65,8 @@ test('a long thread, for a muted fan', async ({ phone, camera, server, themeId }
   });
   await phone.launch(sampleUsers.fan, path);
   await camera.capture('community-long-thread-muted');
+  await phone.relaunch('/boards/tailgate');
+  await camera.capture('community-long-title-muted');
 });
 
 test('ticket exchange', async ({ phone, camera }) => {
@@ -78,6 +82,9 @@ test('ticket exchange', async ({ phone, camera }) => {
     await camera.capture(`tickets-state-${state.toLowerCase()}`);
     await phone.tap('Back');
   }
+  await phone.tap(/ Rejected /);
+  await phone.tap(/^Edit/);
+  await camera.capture('tickets-edit');
 });
 
 test('listing form', async ({ phone, camera }) => {
@@ -90,6 +97,17 @@ test('listing form', async ({ phone, camera }) => {
   await phone.getByLabel('Section').fill('117');
   await phone.getByLabel('Face value').fill('$55 each');
   await camera.capture('tickets-form');
+});
+
+test('query states', async ({ phone, server, camera }) => {
+  const { fan } = sampleUsers;
+  const { path } = await createLongThread(server, 3);
+  await camera.captureQueryStates('community-boards', fan, '/community', '/boards');
+  await camera.captureQueryStates('community-thread', fan, path, path);
+  await camera.captureQueryStates('tickets-exchange', fan, '/boards/ticket-exchange', '/ticket-listings');
+  await camera.captureQueryStates('tickets-form', fan, '/tickets/new', '/ticket-games');
+  await phone.relaunch('/threads/00000000-0000-4000-8000-000000000000');
+  await camera.capture('community-thread-removed');
 });
 
 test.describe('without posts', () => {
@@ -105,5 +123,7 @@ test.describe('without posts', () => {
     await phone.relaunch('/boards/ticket-exchange');
     await expect(phone.getText('No tickets listed')).toBeVisible();
     await camera.capture('tickets-empty');
+    await phone.tap('My listings', 'tab');
+    await camera.capture('tickets-own-empty');
   });
 });

@@ -38,4 +38,16 @@ test('banks and editors', async ({ phone, camera }) => {
 
 test('query states', async ({ camera }) => {
   await camera.captureQueryStates('content', insider, '/arcade-content', '/arcade-content');
+  await camera.captureQueryStates(
+    'content-bank',
+    insider,
+    '/arcade-content/polls',
+    '/arcade-content/banks/polls/items',
+  );
+  await camera.captureQueryStates(
+    'content-trivia',
+    insider,
+    '/arcade-content/recent-trivia',
+    '/arcade-content/trivia',
+  );
 });

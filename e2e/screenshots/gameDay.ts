@@ -51,11 +51,34 @@ test('scorekeeping', async ({ phone, camera, server }) => {
   await camera.capture('gameDay-game-stale');
 });
 
+test('query states', async ({ phone, camera }) => {
+  const { fan, insider } = sampleUsers;
+  const gamePath = '/games/football-next';
+  await camera.captureQueryStates('gameDay-all-games', fan, '/sports/football/games', '/games');
+  await camera.captureQueryStates(
+    'gameDay-standings',
+    fan,
+    `${gamePath}?segment=Standings`,
+    `${gamePath}/preview`,
+  );
+  await camera.captureQueryStates(
+    'gameDay-weather',
+    fan,
+    `${gamePath}?segment=Weather`,
+    `${gamePath}/preview`,
+  );
+  await camera.captureQueryStates('gameDay-score', insider, `${gamePath}/score`, gamePath);
+  await phone.launch(fan, `${gamePath}/score`);
+  await camera.capture('gameDay-score-locked');
+});
+
 test.describe('without a season', () => {
   test.use({ hasSampleSeason: false });
 
   test('empty Game Day tab', async ({ phone, camera }) => {
     await phone.launch({ handle: 'new_fan' }, '/game-day');
     await camera.capture('gameDay-schedule-empty');
+    await phone.relaunch('/sports/football/games');
+    await camera.capture('gameDay-all-games-empty');
   });
 });

@@ -15,6 +15,7 @@ test('fan photos', async ({ phone, camera }) => {
   await camera.capture('media-viewer-denied');
   await phone.relaunch('/fan-photos/removed');
   await camera.capture('media-viewer-missing');
+  await camera.captureQueryStates('media-viewer', sampleUsers.fan, '/fan-photos/removed', '/fan-photos');
 });
 
 test('adding a photo', async ({ phone, server, camera }) => {

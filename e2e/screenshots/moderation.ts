@@ -24,6 +24,8 @@ test('queue', async ({ phone, camera }) => {
   }
   await phone.tap(/^Listings/, 'tab');
   await camera.capture('moderation-listings');
+  await phone.getControl('Reject').first().click();
+  await camera.capture('moderation-listings-reject');
 });
 
 test('report sheet', async ({ phone, camera }) => {
@@ -37,6 +39,25 @@ test('report sheet', async ({ phone, camera }) => {
   await camera.capture('moderation-report-other');
 });
 
+test('query states of the other lists', async ({ phone, camera }) => {
+  await camera.captureQueryStates(
+    'moderation-listings',
+    moderator,
+    '/moderation?section=listings',
+    '/pending-ticket-listings',
+  );
+  await camera.captureQueryStates('moderation-muted', moderator, '/moderation/muted', '/moderation/mutes');
+  await camera.captureQueryStates(
+    'moderation-terms',
+    moderator,
+    '/moderation/terms',
+    '/moderation/blocked-terms',
+  );
+  await camera.captureQueryStates('moderation-log', moderator, '/moderation/log', '/moderation/actions');
+  await phone.launch(fan, '/moderation');
+  await camera.capture('moderation-locked');
+});
+
 test.describe('without content', () => {
   const newModerator = { ...moderator, role: 'moderator' } as const;
   test.use({ hasSampleSeason: false });
@@ -46,6 +67,8 @@ test.describe('without content', () => {
       await phone.launch(newModerator, `/moderation${path}`);
       await camera.capture(`moderation${path.replace('/', '-')}-empty`);
     }
+    await phone.relaunch('/moderation?section=listings');
+    await camera.capture('moderation-listings-empty');
   });
 
   test('query states', async ({ camera }) => {

@@ -77,6 +77,19 @@ test('desk and composer', async ({ phone, camera }) => {
   await camera.capture('news-composer-cover');
 });
 
+test('query states', async ({ phone, server, camera }) => {
+  const { fan, insider } = sampleUsers;
+  const { items } = await server.sendAs<InsiderItemPage>(insider, 'GET', '/insider-desk');
+  const { id } = items[0];
+  await camera.captureQueryStates('news-reader', insider, `/news/${id}`, `/insider-items/${id}`);
+  await camera.captureQueryStates('news-editor', insider, `/news/${id}/edit`, `/insider-items/${id}`);
+  await camera.captureQueryStates('news-desk', insider, '/desk', '/insider-desk');
+  await camera.captureQueryStates('news-articles', fan, '/media', '/insider-items');
+  await camera.captureQueryStates('news-podcasts', fan, '/media', '/insider-items', () =>
+    phone.tap('Podcasts', 'tab'),
+  );
+});
+
 test.describe('empty database', () => {
   test.use({ hasSampleSeason: false });
 

@@ -1,3 +1,4 @@
+import type { ManagedPredictionList } from '../../src/api/schema';
 import type { Phone } from '../support/Phone';
 import {
   finishGame,
@@ -63,13 +64,33 @@ test('predictions', async ({ phone, camera }) => {
   await camera.capture('predictions-editor-errors');
 });
 
-test("pick'em query states", async ({ camera }) => {
+test("pick'em query states", async ({ phone, camera }) => {
+  const weekPath = '/arcade/pickem/weeks/2026-10-05';
   await camera.captureQueryStates('pickem-state', sampleUsers.fan, '/arcade/pickem', '/arcade/pickem');
+  await camera.captureQueryStates('pickem-past-week', sampleUsers.fan, weekPath, weekPath);
+  await camera.captureQueryStates(
+    'pickem-results',
+    sampleUsers.fan,
+    '/arcade/pickem',
+    '/arcade/pickem/weeks',
+    () => phone.tap('Results', 'tab'),
+  );
 });
 
-test('predictions query states', async ({ camera }) => {
+test('predictions query states', async ({ server, camera }) => {
   const path = '/arcade/predictions';
   await camera.captureQueryStates('predictions-state', sampleUsers.fan, path, path);
+
+  const { insider } = sampleUsers;
+  const { items } = await server.sendAs<ManagedPredictionList>(insider, 'GET', '/managed-predictions');
+  const editorPath = `/manage-predictions/editor/${items[0].prediction.id}`;
+  await camera.captureQueryStates(
+    'predictions-manage',
+    insider,
+    '/manage-predictions',
+    '/managed-predictions',
+  );
+  await camera.captureQueryStates('predictions-editor', insider, editorPath, '/managed-predictions');
 });
 
 test.describe('on an empty database', () => {

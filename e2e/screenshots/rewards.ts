@@ -24,6 +24,9 @@ test('catalog and request', async ({ phone, camera }) => {
   await phone.tap('Browse the catalog');
   await phone.tap('Redeem Felt pennant');
   await camera.capture('rewards-confirmation');
+  await camera.captureSubmitStates('rewards-confirmation', /\/redemptions$/, () =>
+    phone.tap('Redeem for 450 coins'),
+  );
   await phone.tap('Redeem for 450 coins');
   await expect(phone.getText('Request sent')).toBeVisible();
   await camera.capture('rewards-status-requested');
@@ -59,6 +62,9 @@ test('redemption queue', async ({ phone, camera, server }) => {
   await phone.getControl('Reject').first().click();
   await camera.capture('rewards-queue-reject');
   await phone.tap('Close sheet');
+  await phone.getControl('Approve').first().click();
+  await camera.capture('rewards-queue-approve');
+  await phone.tap('Close sheet');
   await phone.tap('Awaiting pickup');
   await camera.capture('rewards-queue-pickup');
   await phone.getByLabel('Find a claim code').fill('0000');
@@ -77,8 +83,23 @@ test('catalog editor', async ({ phone, camera }) => {
   await camera.capture('rewards-manage-invalid');
 });
 
-test('catalog query states', async ({ camera }) => {
+test('query states', async ({ phone, server, camera }) => {
+  const redemptionPath = await createRedemption(server, 'Sticker pack');
+  const { items } = await server.sendAs<RewardList>(fan, 'GET', '/rewards');
+  const editorPath = `/moderation/rewards/edit/${items[0].id}`;
   await camera.captureQueryStates('rewards-catalog', fan, '/rewards', '/rewards');
+  await camera.captureQueryStates('rewards-own', fan, '/rewards', '/me/redemptions', () =>
+    phone.tap('My rewards', 'tab'),
+  );
+  await camera.captureQueryStates('rewards-status', fan, redemptionPath, redemptionPath);
+  await camera.captureQueryStates(
+    'rewards-queue',
+    moderator,
+    '/moderation?section=redemptions',
+    '/moderation/redemptions',
+  );
+  await camera.captureQueryStates('rewards-manage', moderator, '/moderation/rewards', '/moderation/rewards');
+  await camera.captureQueryStates('rewards-manage-edit', moderator, editorPath, '/moderation/rewards');
 });
 
 test.describe('without rewards', () => {

@@ -19,6 +19,13 @@ test('More and account', async ({ phone, camera }) => {
   await phone.launch(sampleUsers.moderator, '/more');
   await phone.getControl('Arcade content').scrollIntoViewIfNeeded();
   await camera.capture('settings-more-staff');
+
+  await phone.launch(
+    { handle: 'WWWWWWWWWWWWWWWWWWWW', flairId: 'alum', coins: 128_450, streakDays: 120 },
+    '/more',
+  );
+  await camera.capture('settings-more-extremes');
+  await camera.captureQueryStates('settings-edit-profile', sampleUsers.fan, '/account/profile', '/sports');
 });
 
 test('paywall and appearance', async ({ phone, camera }) => {
@@ -50,7 +57,12 @@ test('profiles and blocked users', async ({ phone, server, camera }) => {
   await expect(phone.getControl('Unblock')).toBeVisible();
   await camera.capture('settings-profile-blocked');
 
-  await phone.relaunch('/blocked-users');
+  await camera.captureQueryStates(
+    'settings-blocked-users',
+    sampleUsers.fan,
+    '/blocked-users',
+    '/me/blocked-users',
+  );
   await camera.capture('settings-blocked-users');
   await phone.tap(/^Unblock/);
   await camera.capture('settings-blocked-users-empty');

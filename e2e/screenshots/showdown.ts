@@ -45,8 +45,30 @@ test('a first showdown', async ({ phone, camera }) => {
   await camera.capture('showdown-first-waiting');
   await phone.tap('Back');
   await camera.capture('showdown-first-lobby-waiting');
+  await phone.relaunch('/arcade/showdown/history');
+  await camera.capture('showdown-first-history');
 });
 
-test('showdown query states', async ({ camera }) => {
-  await camera.captureQueryStates('showdown-state', sampleUsers.fan, '/arcade/showdown', '/arcade/showdown');
+test('showdown query states', async ({ phone, camera }) => {
+  const { fan } = sampleUsers;
+  await camera.captureQueryStates('showdown-state', fan, '/arcade/showdown', '/arcade/showdown');
+  await camera.captureQueryStates(
+    'showdown-challenge',
+    fan,
+    '/arcade/showdown/challenge',
+    '/arcade/showdown/opponents',
+  );
+  await camera.captureQueryStates(
+    'showdown-history',
+    fan,
+    '/arcade/showdown/history',
+    '/arcade/showdown/matches',
+  );
+  await camera.captureQueryStates(
+    'showdown-match',
+    fan,
+    '/arcade/showdown/history',
+    /^\/arcade\/showdown\/matches\//,
+    () => phone.tap(/Lost$/),
+  );
 });

@@ -1,3 +1,4 @@
+import type { ShowListing } from '../../src/api/schema';
 import { expect, sampleUsers, test } from '../support/screenshotTest';
 import { openMessageMenu, scrollToOldestMessage, sendChatMessage, watchShow } from '../support/shows';
 
@@ -58,6 +59,15 @@ test('shows for hosts', async ({ phone, camera }) => {
   await phone.tap('End show');
   await expect(phone.getText("That's a wrap")).toBeVisible();
   await camera.capture('shows-ended');
+});
+
+test('query states', async ({ server, camera }) => {
+  const { fan, insider } = sampleUsers;
+  const { upcomingShows } = await server.sendAs<ShowListing>(insider, 'GET', '/managed-shows');
+  const { id } = upcomingShows[0];
+  await camera.captureQueryStates('shows-room', fan, `/shows/${id}`, `/shows/${id}`);
+  await camera.captureQueryStates('shows-manage', insider, '/manage-shows', '/managed-shows');
+  await camera.captureQueryStates('shows-manage-edit', insider, `/manage-shows/editor/${id}`, `/shows/${id}`);
 });
 
 test.describe('without shows', () => {

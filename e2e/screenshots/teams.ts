@@ -39,11 +39,22 @@ test('recruiting board', async ({ phone, camera }) => {
   await camera.capture('teams-recruiting-new-invalid');
 });
 
-test('query states', async ({ camera }) => {
+test('query states', async ({ phone, camera }) => {
   const playerPath = '/players/marcus-oyelaran';
   await camera.captureQueryStates('teams-roster', sampleUsers.fan, '/teams', '/sports/football/roster');
   await camera.captureQueryStates('teams-player', sampleUsers.fan, playerPath, playerPath);
   await camera.captureQueryStates('teams-recruiting', sampleUsers.premium, '/recruiting', '/prospects');
+  await camera.captureQueryStates(
+    'teams-recruiting-edit',
+    sampleUsers.insider,
+    '/recruiting',
+    /^\/prospects\//,
+    () => phone.tap('Edit Jaylen Thornquist'),
+  );
+
+  await phone.setOffline(true);
+  await phone.relaunch(playerPath);
+  await camera.capture('teams-player-offline-uncached');
 });
 
 test.describe('without data', () => {

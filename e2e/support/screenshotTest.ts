@@ -15,8 +15,21 @@ export interface ScreenshotOptions {
 interface Camera {
   /** Waits for skeletons and animations to end, then saves `screenshots/<project>/<name>.png`. */
   capture(name: string): Promise<void>;
-  /** Captures the screen at `path` while the requests to `apiPath` hang, while they fail, and offline. */
-  captureQueryStates(name: string, user: TestUser, path: string, apiPath: string): Promise<void>;
+  /** Captures the skeleton that is on screen. */
+  captureSkeleton(name: string): Promise<void>;
+  /** Runs `submit`, captures the screen while its request to `apiPath` hangs, and again after that has failed. */
+  captureSubmitStates(name: string, apiPath: RegExp, submit: () => Promise<void>): Promise<void>;
+  /**
+   * Captures the screen at `path` while the requests to `apiPath` hang, while they fail, and offline.
+   * `openSection` goes on from `path` to a part that has no deep link.
+   */
+  captureQueryStates(
+    name: string,
+    user: TestUser,
+    path: string,
+    apiPath: string | RegExp,
+    openSection?: () => Promise<void>,
+  ): Promise<void>;
 }
 
 /** Runs in the page. Scales each text element once. */
@@ -72,26 +85,56 @@ export const test = browserTest.extend<ScreenshotOptions & { camera: Camera }>({
       await saveScreenshot(name);
     }
 
+    async function captureSkeleton(name: string): Promise<void> {
+      await expect(phone.getByLabel('Loading').first()).toBeVisible();
+      await saveScreenshot(name);
+    }
+
+    /** Makes the requests to `apiPath` hang until `fail`, and fail until `restore`. */
+    async function holdRequests(apiPath: string | RegExp) {
+      const matchesApiPath = ({ origin, pathname }: URL) =>
+        origin === server.url &&
+        (typeof apiPath === 'string' ? pathname === apiPath : apiPath.test(pathname));
+      let fail = () => {};
+      const failure = new Promise<void>(resolveFailure => (fail = resolveFailure));
+      await page.route(matchesApiPath, route => failure.then(() => route.abort()));
+      return { fail, restore: () => page.unroute(matchesApiPath) };
+    }
+
+    async function captureSubmitStates(
+      name: string,
+      apiPath: RegExp,
+      submit: () => Promise<void>,
+    ): Promise<void> {
+      const requests = await holdRequests(apiPath);
+      await submit();
+      await saveScreenshot(`${name}-busy`);
+
+      requests.fail();
+      await expect(phone.getText(/can't reach Redcrest/).first()).toBeVisible();
+      await saveScreenshot(`${name}-failed`);
+      await requests.restore();
+    }
+
     async function captureQueryStates(
       name: string,
       user: TestUser,
       path: string,
-      apiPath: string,
+      apiPath: string | RegExp,
+      openSection?: () => Promise<void>,
     ): Promise<void> {
-      const matchesApiPath = (url: URL) => url.origin === server.url && url.pathname === apiPath;
-      let failRequests = () => {};
-      const failure = new Promise<void>(resolveFailure => (failRequests = resolveFailure));
-      await page.route(matchesApiPath, route => failure.then(() => route.abort()));
+      const requests = await holdRequests(apiPath);
       await phone.launch(user, path);
-      await waitForNavigation();
-      await saveScreenshot(`${name}-loading`);
+      await openSection?.();
+      await captureSkeleton(`${name}-loading`);
 
-      failRequests();
+      requests.fail();
       await expect(phone.getControl('Retry').first()).toBeVisible();
       await saveScreenshot(`${name}-error`);
 
-      await page.unroute(matchesApiPath);
+      await requests.restore();
       await phone.relaunch(path);
+      await openSection?.();
       await waitForNavigation();
       await expect(phone.getByLabel('Loading')).toHaveCount(0);
       await phone.setOffline(true);
@@ -99,7 +142,7 @@ export const test = browserTest.extend<ScreenshotOptions & { camera: Camera }>({
       await phone.setOffline(false);
     }
 
-    await provide({ capture, captureQueryStates });
+    await provide({ capture, captureSkeleton, captureSubmitStates, captureQueryStates });
   },
 });
 
