@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"log/slog"
 	"slices"
+	"sync"
 
 	"gorm.io/gorm"
 
@@ -21,6 +22,8 @@ type FeedPoller struct {
 	clock  *calendar.Calendar
 	feed   GameFeed
 	logger *slog.Logger
+	// pollMutex serializes the jobs that poll. Overlapping polls could apply their responses out of order.
+	pollMutex sync.Mutex
 }
 
 // NewFeedPoller returns a poller.
@@ -43,6 +46,8 @@ func (p *FeedPoller) PollFeedIfActive(ctx context.Context) error {
 // PollFeed fetches the feed and applies it in one transaction. A response that fails as a whole changes nothing.
 // It skips and logs the entries that are invalid, out of date or name an unknown game or team.
 func (p *FeedPoller) PollFeed(ctx context.Context) error {
+	p.pollMutex.Lock()
+	defer p.pollMutex.Unlock()
 	entries, err := p.feed.FetchGames(ctx)
 	if err != nil {
 		return fmt.Errorf("fetch game feed: %w", err)

@@ -1,12 +1,14 @@
 package sports_test
 
 import (
+	"context"
 	"fmt"
 	"io"
 	"log/slog"
 	"net/http"
 	"net/http/httptest"
 	"strings"
+	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
@@ -18,6 +20,7 @@ import (
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/app"
 	"redcrest/server/internal/servertest"
+	"redcrest/server/internal/sports"
 	"redcrest/server/internal/sports/sportstest"
 )
 
@@ -172,6 +175,28 @@ func TestOutOfDateFeedEntryIsLoggedAndIgnored(t *testing.T) {
 
 	assert.Equal(t, 14, fetchGame(fixture.insider, "game").HomeScore)
 	assert.Contains(t, fixture.log.String(), "out of date")
+}
+
+// advancingFeed reports "game" at a later time on each fetch.
+type advancingFeed struct{ server *servertest.Server }
+
+func (f advancingFeed) FetchGames(context.Context) ([]sports.FeedGame, error) {
+	f.server.FakeClock.Advance(time.Minute)
+	return []sports.FeedGame{{ID: "game", UpdatedAt: f.server.Clock.Now(), Status: apitypes.GameStatusScheduled}}, nil
+}
+
+func TestConcurrentPollsSkipNoEntry(t *testing.T) {
+	t.Parallel()
+	fixture := newFeedFixture(t)
+	poller := sports.NewFeedPoller(fixture.DB, fixture.Clock, advancingFeed{fixture.Server}, slog.New(slog.NewTextHandler(&fixture.log, nil)))
+
+	var polls sync.WaitGroup
+	for range 10 {
+		polls.Go(func() { assert.NoError(t, poller.PollFeed(t.Context())) })
+	}
+	polls.Wait()
+
+	assert.NotContains(t, fixture.log.String(), "out of date")
 }
 
 func TestUnknownFeedGamesDoNotBlockTheOthers(t *testing.T) {
