@@ -86,6 +86,17 @@ func TestCurrentOpponentIsSentWithEveryQuestion(t *testing.T) {
 	assert.Contains(t, strings.Join(listLastRecordTexts(t, model), ""), "Lakeview at Cardinals, Saturday, October 17, 2026 at 3:30 PM EDT")
 }
 
+func TestHistoryNoteIsSentWithQuestionThatSharesNoWord(t *testing.T) {
+	t.Parallel()
+	server, model := assistanttest.NewServer(t)
+	_, err := servertest.GetApp(server).Importers.Import(t.Context(), "history", strings.NewReader("title,text\nBowl record,Eleven wins.\n"))
+	require.NoError(t, err)
+
+	getAnswer(server.CreateFan(), "How do we do in the postseason?")
+
+	assert.Contains(t, listLastRecordTexts(t, model), "Bowl record: Eleven wins.")
+}
+
 func TestSuggestionsNameCurrentOpponent(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)

@@ -32,6 +32,7 @@ var (
 	liveRole     = gameRole{"Live", "live score winning current opponent", true}
 	nextRole     = gameRole{"Next", "next upcoming week weekend opponent", true}
 	nextHomeRole = gameRole{"Next home", "next upcoming", false}
+	lastHomeRole = gameRole{"Last scheduled home", "final finale season year senior day night", false}
 	latestRole   = gameRole{"Latest", "last latest recent previous week weekend score", false}
 )
 
@@ -59,8 +60,8 @@ func (b *sportRecordBuilder) addGames() error {
 	if len(universityGames) > 0 {
 		b.nearestGame = &universityGames[0]
 	}
-	b.addGameList("upcoming schedule", "remaining rest left season games", universityGames, b.isUpcoming)
-	b.addGameList("recent results", "season record streak win won beat lose lost loss", universityGames,
+	b.addGameList("upcoming schedule", "remaining rest left season year games home away road finale", universityGames, b.isUpcoming)
+	b.addGameList("recent results", "season year opener first game record streak win won beat lose lost loss", universityGames,
 		func(game sports.Game) bool { return game.Status == apitypes.GameStatusFinal })
 	return nil
 }
@@ -88,7 +89,14 @@ func (b *sportRecordBuilder) assignRoles(games []sports.Game) map[string]gameRol
 			roles[games[index].ID] = role
 		}
 	}
-	assignRole(nextHomeRole, func(game sports.Game) bool { return b.isUpcoming(game) && game.Home.IsUniversity })
+	isUpcomingAtHome := func(game sports.Game) bool { return b.isUpcoming(game) && game.Home.IsUniversity }
+	for _, game := range slices.Backward(games) {
+		if isUpcomingAtHome(game) {
+			roles[game.ID] = lastHomeRole
+			break
+		}
+	}
+	assignRole(nextHomeRole, isUpcomingAtHome)
 	assignRole(nextRole, b.isUpcoming)
 	assignRole(liveRole, func(game sports.Game) bool { return game.Status == apitypes.GameStatusLive })
 	assignRole(latestRole, func(game sports.Game) bool { return game.Status == apitypes.GameStatusFinal })
@@ -160,9 +168,10 @@ func (b *sportRecordBuilder) addGameList(title, keywords string, games []sports.
 		return day + ", " + game.FormatMatchup()
 	})
 	b.addRecord(Record{
-		Text:     fmt.Sprintf("%s: %s.", heading, strings.Join(lines, "; ")),
-		Source:   b.buildSource(apitypes.AssistantSourceKindSchedule, b.sport.Name+" schedule", "sports/"+b.sport.ID+"/games", updatedAt),
-		subject:  title,
-		keywords: keywords,
+		Text:      fmt.Sprintf("%s: %s.", heading, strings.Join(lines, "; ")),
+		Source:    b.buildSource(apitypes.AssistantSourceKindSchedule, b.sport.Name+" schedule", "sports/"+b.sport.ID+"/games", updatedAt),
+		subject:   title,
+		keywords:  keywords,
+		isSummary: true,
 	})
 }

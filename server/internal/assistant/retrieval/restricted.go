@@ -42,7 +42,7 @@ func (r *Retriever) loadRestrictedRecords(ctx context.Context, viewer profile.Pr
 func (r *Retriever) buildProspectRecord(prospect apitypes.Prospect) Record {
 	positionName := sports.GetPositionName(prospect.SportID, prospect.Position)
 	facts := []string{positionName, fmt.Sprintf("class of %d", prospect.ClassYear), prospect.School, prospect.Hometown}
-	keywords := []string{"recruit prospect", string(prospect.Status), prospect.Position, positionName}
+	keywords := []string{"recruit prospect", string(prospect.Status), prospect.Position, positionName, getStateName(prospect.Hometown)}
 	if prospect.Stars > 0 {
 		facts = append(facts, fmt.Sprintf("%d-star", prospect.Stars))
 		keywords = append(keywords, starCountNames[prospect.Stars], "star")

@@ -31,6 +31,8 @@ type Record struct {
 	sportID                    string
 	// isPinned marks the records that are sent with every question.
 	isPinned bool
+	// isSummary marks the records that are sent with every question about their sport.
+	isSummary bool
 }
 
 // Retriever builds records from the other domains.

@@ -62,7 +62,7 @@ func (b *sportRecordBuilder) addPlayer(player sports.Player, seasons []sports.Pl
 		Text:     joinWords(joinNonEmpty(": ", introduction, joinNonEmpty(", ", facts...))+".", describeSeasons(seasons), player.Bio),
 		Source:   source,
 		subject:  player.Name,
-		keywords: joinWords(player.Number, player.Position, positionName, player.ClassYear, player.Hometown),
+		keywords: joinWords(player.Number, player.Position, positionName, player.ClassYear, player.Hometown, getStateName(player.Hometown)),
 		details:  "player roster stats number jersey wears position tall height weigh weight hometown year " + player.Bio,
 	})
 }
@@ -88,11 +88,12 @@ func (b *sportRecordBuilder) addDepthChart(playersByID map[string]sports.Player)
 		position := positionSlots[0].Position
 		positionName := sports.GetPositionName(b.sport.ID, position)
 		b.addRecord(Record{
-			Text:     fmt.Sprintf("%s depth chart at %s, starter first: %s.", b.sport.Name, positionName, strings.Join(lines, "; ")),
-			Source:   b.buildSource(apitypes.AssistantSourceKindRoster, firstPlayer.Name, getPlayerPath(firstPlayer), firstPlayer.UpdatedAt),
-			subject:  joinWords(position, positionName),
-			keywords: joinWords("depth chart starter starting backup lineup", firstPlayer.Position, sports.GetPositionName(b.sport.ID, firstPlayer.Position)),
-			details:  joinWords(append(names, positionSlots[0].Unit)...),
+			Text:      fmt.Sprintf("%s depth chart at %s, starter first: %s.", b.sport.Name, positionName, strings.Join(lines, "; ")),
+			Source:    b.buildSource(apitypes.AssistantSourceKindRoster, firstPlayer.Name, getPlayerPath(firstPlayer), firstPlayer.UpdatedAt),
+			subject:   joinWords(position, positionName),
+			keywords:  joinWords("depth chart starter starting backup lineup", firstPlayer.Position, sports.GetPositionName(b.sport.ID, firstPlayer.Position)),
+			details:   joinWords(append(names, positionSlots[0].Unit)...),
+			isSummary: true,
 		})
 	}
 	return nil

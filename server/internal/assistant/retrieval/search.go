@@ -19,9 +19,11 @@ import (
 
 const (
 	// MaxContextBytes bounds the text of the records that are sent with one question.
-	MaxContextBytes    = maxMatchBytes + maxBackgroundBytes
+	MaxContextBytes    = maxMatchBytes + maxBackgroundBytes + maxSummaryBytes + maxNoteBytes
 	maxMatchBytes      = 4000
 	maxBackgroundBytes = 2000
+	maxSummaryBytes    = 5000
+	maxNoteBytes       = 3000
 	maxRecordBytes     = 1500
 
 	maxCandidateCount   = 25
@@ -34,7 +36,8 @@ const (
 type Result struct {
 	// Matches share words with the question, best first.
 	Matches []Record
-	// Background holds this week's games and standings, and what the previous exchange was about.
+	// Background holds this week's games and standings, and what the previous exchange was about. It continues with
+	// summaries and history notes, in which the model can recognize a paraphrase that shares no word with its record.
 	Background []Record
 }
 
@@ -79,7 +82,7 @@ type recordScore struct {
 // Search selects the context of a question. previousExchange is the text of the exchange before it, or empty.
 func (r *Retriever) Search(ctx context.Context, corpus Corpus, question, previousExchange string) (Result, error) {
 	db := r.db.WithContext(ctx)
-	notes, err := history.FindClosestNotes(db, question, noteCandidateCount)
+	notes, err := history.FindClosestNotes(db, normalizeQuestion(question), noteCandidateCount)
 	if err != nil {
 		return Result{}, err
 	}
@@ -97,7 +100,16 @@ func (r *Retriever) Search(ctx context.Context, corpus Corpus, question, previou
 	}
 
 	matches := selectWithinBudget(listMatches(records, scores), nil, maxMatchBytes)
-	return Result{Matches: matches, Background: selectWithinBudget(listBackground(records, scores), matches, maxBackgroundBytes)}, nil
+	var background []Record
+	addBackground := func(candidates []Record, maxBytes int) {
+		background = append(background, selectWithinBudget(candidates, slices.Concat(matches, background), maxBytes)...)
+	}
+	addBackground(listBackground(records, scores), maxBackgroundBytes)
+	// scores omits the records that share no word, so all records follow. selectWithinBudget skips the repeats.
+	rankedRecords := append(sliceutil.Map(scores, func(score recordScore) Record { return records[score.RecordIndex] }), records...)
+	addBackground(listSummaries(rankedRecords), maxSummaryBytes)
+	addBackground(listNotes(rankedRecords), maxNoteBytes)
+	return Result{Matches: matches, Background: background}, nil
 }
 
 // listMatches discounts each further record of a kind, so that an opponent's games leave room for its history.
@@ -130,6 +142,23 @@ func listBackground(records []Record, scores []recordScore) []Record {
 	}
 	// The first pinned record is the current opponent's game, which long follow-up records must not displace.
 	return slices.Insert(pinned, min(len(pinned), 1), followUps...)
+}
+
+// listSummaries returns the summaries of one sport: that of the best record that has a sport.
+func listSummaries(rankedRecords []Record) []Record {
+	var sportID string
+	var summaries []Record
+	for _, record := range rankedRecords {
+		sportID = cmp.Or(sportID, record.sportID)
+		if record.isSummary && record.sportID == sportID {
+			summaries = append(summaries, record)
+		}
+	}
+	return summaries
+}
+
+func listNotes(records []Record) []Record {
+	return slices.DeleteFunc(slices.Clone(records), func(record Record) bool { return record.Source.Kind != apitypes.AssistantSourceKindHistory })
 }
 
 func scoreRecords(db *gorm.DB, records []Record, question, previousExchange string) ([]recordScore, error) {

@@ -56,10 +56,11 @@ func (b *sportRecordBuilder) addLeaders(playersByID map[string]sports.Player, se
 		})
 		leader := playersByID[leaders[0].PlayerID]
 		b.addRecord(Record{
-			Text:     fmt.Sprintf("%s leaders in %s, %s: %s.", b.sport.Name, formatStatName(statID), leaders[0].Season, strings.Join(lines, ", ")),
-			Source:   b.buildSource(apitypes.AssistantSourceKindStatistics, leader.Name, getPlayerPath(leader), leaders[0].UpdatedAt),
-			keywords: formatStatName(statID) + " leader leads top best",
-			details:  "team stats",
+			Text:      fmt.Sprintf("%s leaders in %s, %s: %s.", b.sport.Name, formatStatName(statID), leaders[0].Season, strings.Join(lines, ", ")),
+			Source:    b.buildSource(apitypes.AssistantSourceKindStatistics, leader.Name, getPlayerPath(leader), leaders[0].UpdatedAt),
+			keywords:  formatStatName(statID) + " leader leads top best",
+			details:   joinWords("team stats", sports.GetPositionName(b.sport.ID, leader.Position)),
+			isSummary: true,
 		})
 	}
 }
