@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import type { LeaderboardPeriod } from '../../api/schema';
 import { getQueryKey, useApi, useApiQuery, usePagedQuery } from '../api';
 import { profileQueryKey } from '../profile/useProfile';
+import { useBalanceRefresh } from './useBalanceRefresh';
 import { useHasPassed } from '../useClock';
 
 export const overviewQueryKey = getQueryKey('/arcade', {});
@@ -22,8 +23,11 @@ export function useArcadeOverview() {
 
   const isDayOver = useHasPassed(data?.resetsAt);
   useEffect(() => {
-    if (isDayOver) void refetch();
-  }, [isDayOver, refetch]);
+    if (!isDayOver) return;
+    void refetch();
+    // Midnight ends the streak of a fan who did not play.
+    void queryClient.invalidateQueries({ queryKey: profileQueryKey });
+  }, [isDayOver, refetch, queryClient]);
 
   return query;
 }
@@ -33,7 +37,9 @@ export function useArcadeStatistics() {
 }
 
 export function useCoinHistory() {
-  return usePagedQuery('/me/coin-transactions', {});
+  const query = usePagedQuery('/me/coin-transactions', {});
+  useBalanceRefresh(query.dataUpdatedAt);
+  return query;
 }
 
 export function useLeaderboard(period: LeaderboardPeriod) {

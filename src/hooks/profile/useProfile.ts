@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import type { Profile, ProfileInput } from '../../api/schema';
-import { getQueryKey, useApi } from '../api';
+import { getQueryKey, useApi, useApiQuery } from '../api';
 import { useSessionStatus } from '../auth/useSession';
 
 export const profileQueryKey = getQueryKey('/me', {});
@@ -22,6 +22,11 @@ export function useProfileQuery() {
     queryFn: () => api.get('/me'),
     enabled: useSessionStatus() === 'signedIn',
   });
+}
+
+/** Refetches a stale profile whenever the calling screen comes into focus. */
+export function useProfileRefresh(): void {
+  useApiQuery('/me', {});
 }
 
 export function useUpdateProfile() {

@@ -10,7 +10,7 @@ import { usePlatform } from '../../platform';
 import { spacing } from '../../styles';
 import { formatSignedNumber } from '../../utils/text';
 
-/** Announces the coins that settled while the fan was away. */
+/** Announces the coins that settled since the last announcement. */
 export function SettledCoinsScreen({ route, navigation }: ScreenProps<'SettledCoins'>) {
   const { announcements } = route.params;
   const { triggerHaptic } = usePlatform();
@@ -35,9 +35,7 @@ export function SettledCoinsScreen({ route, navigation }: ScreenProps<'SettledCo
         <Text variant="displayLarge" role="heading">
           {formatSignedNumber(total)} coins
         </Text>
-        <Text color="muted">
-          {total > 0 ? 'Results came in while you were away.' : 'A result was corrected while you were away.'}
-        </Text>
+        <Text color="muted">{total > 0 ? 'Your results are in.' : 'A result was corrected.'}</Text>
       </Column>
       <RowGroup raised>
         {announcements.map(({ gameId, kind, title, amount }) => (

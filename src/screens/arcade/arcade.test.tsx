@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { CoinAnnouncement, CoinTxn, LeaderboardPage } from '../../api/schema';
 import {
   advanceTime,
+  buildProfile,
   buildUserSummary,
   pressControl,
   renderScreen,
@@ -11,7 +12,7 @@ import {
   testOnPhone,
   type Responses,
 } from '../../testing';
-import { buildOverview, testStatistics } from '../../testing/arcadeFixtures';
+import { buildOverview, TEST_MIDNIGHT, testStatistics } from '../../testing/arcadeFixtures';
 import { MINUTE_MS } from '../../utils/time';
 import { ArcadeRulesScreen } from './ArcadeRulesScreen';
 import { ArcadeScreen } from './ArcadeScreen';
@@ -83,6 +84,16 @@ describe('the Arcade tab', () => {
     expect(screen.getByText('#20 this week')).toBeOnTheScreen();
   });
 
+  test('midnight reloads the profile, whose streak may have ended', async () => {
+    const { server } = await renderScreen(ArcadeScreen, { responses });
+    const requestCount = server.getRequests('GET /me').length;
+
+    jest.setSystemTime(Date.parse(TEST_MIDNIGHT));
+    await advanceTime(2000);
+
+    expect(server.getRequests('GET /me')).toHaveLength(requestCount + 1);
+  });
+
   test('Retry loads it after a failure', async () => {
     const { server } = await renderScreen(ArcadeScreen, { responses: { 'GET /arcade': 'networkError' } });
     await advanceTime(2000);
@@ -117,6 +128,21 @@ test('a shown announcement is dismissed on the server', async () => {
   expect(server.getRequests('POST /arcade/announcements/dismissals').map(({ body }) => body)).toEqual([
     { gameIds: ['pickem-1'] },
   ]);
+});
+
+test('an announcement does not assume that the fan was away', async () => {
+  await renderScreen(SettledCoinsScreen, { responses, params: { announcements } });
+
+  expect(screen.getByText('Your results are in.')).toBeOnTheScreen();
+});
+
+test('the coin history shows the balance that includes its newest row', async () => {
+  const balances = [100];
+  const loadProfile = () => buildProfile({ coins: balances.shift() ?? 85 });
+
+  await renderScreen(CoinHistoryScreen, { responses: { ...responses, 'GET /me': loadProfile } });
+
+  expect(screen.getByText('85')).toBeOnTheScreen();
 });
 
 test('the pinned row shows the coins needed to pass the next fan', async () => {

@@ -9,12 +9,13 @@ import { StaffLinks } from '../../components/more/StaffLinks';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { RowGroup, Screen } from '../../components/ui';
 import { useInvalidateQueries } from '../../hooks/api';
-import { useProfile } from '../../hooks/profile/useProfile';
+import { useProfile, useProfileRefresh } from '../../hooks/profile/useProfile';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export function MoreScreen() {
   const { navigate } = useAppNavigation();
-  const { isPremium } = useProfile();
+  const { isPremium, role } = useProfile();
+  useProfileRefresh();
   const invalidateQueries = useInvalidateQueries();
   return (
     <Screen kind="tab" title="More" onRefresh={() => invalidateQueries('/me')}>
@@ -29,7 +30,7 @@ export function MoreScreen() {
       ) : (
         <PremiumBanner
           title="Go Premium"
-          subtitle="The insider feed, rooms and themes"
+          subtitle={role === 'fan' ? 'The insider feed, rooms and themes' : 'Themes, frames and app icons'}
           onPress={() => navigate('Paywall')}
         />
       )}

@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderScreen, testOnPhone } from '../../testing';
+import { useState } from 'react';
+import { Button } from '../../components/ui';
+import { advanceTime, buildProfile, pressControl, renderScreen, testOnPhone } from '../../testing';
+import { MINUTE_MS } from '../../utils/time';
 import { MoreScreen } from './MoreScreen';
 
 const staffLinks = ['Moderation queue', 'Manage rewards', 'Insider desk', 'Arcade content'];
@@ -25,4 +28,24 @@ test.each([
   await pressControl(/Premium/);
 
   expect(onNavigate).toHaveBeenCalledWith({ name });
+});
+
+test('staff are not offered the content that their role unlocks', async () => {
+  await renderScreen(MoreScreen, { profile: { role: 'insider' } });
+
+  expect(screen.getByText('Themes, frames and app icons')).toBeOnTheScreen();
+});
+
+test('opening the tab shows coins that settled since the profile loaded', async () => {
+  function LazyMoreTab() {
+    const [isOpen, setIsOpen] = useState(false);
+    return isOpen ? <MoreScreen /> : <Button label="More" onPress={() => setIsOpen(true)} />;
+  }
+  const { server } = await renderScreen(LazyMoreTab);
+  server.setResponses({ 'GET /me': buildProfile({ coins: 50 }) });
+  await advanceTime(MINUTE_MS);
+
+  await pressControl('More');
+
+  expect(screen.getByText('50 coins · 0 day streak')).toBeOnTheScreen();
 });
