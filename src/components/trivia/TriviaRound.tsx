@@ -49,12 +49,8 @@ export function TriviaRound({ game, loadNewGame }: { game: TriviaGame; loadNewGa
   }
 
   function getOptionState(optionIndex: number): AnswerState {
-    if (result)
-      return getJudgedState(
-        optionIndex,
-        result.optionIndex,
-        result.voided ? result.optionIndex : result.correctOptionIndex,
-      );
+    if (result?.voided) return optionIndex === result.optionIndex ? 'chosen' : 'passed';
+    if (result) return getJudgedState(optionIndex, result.optionIndex, result.correctOptionIndex);
     return move.isPending && move.variables.optionIndex === optionIndex ? 'pending' : 'open';
   }
 

@@ -166,3 +166,13 @@ describe('the poll', () => {
     expect(screen.getByText('Best snack?')).toBeOnTheScreen();
   });
 });
+
+test('a voided question marks no option as the right answer', async () => {
+  const voidedResult = { ...wrongResult, voided: true, coinsAwarded: 10 };
+  await renderTrivia({ 'GET /arcade/trivia': buildTrivia(Array(5).fill(voidedResult)) });
+
+  await pressControl(/^Review question 1/);
+
+  expect(screen.getByRole('button', { name: 'Seven, your choice' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /right answer/ })).toBeNull();
+});
