@@ -6,10 +6,11 @@ import { ActivityIndicator, StyleSheet, View, type NativeScrollEvent } from 'rea
 import type { Reply, Thread } from '../../api/schema';
 import { useReplyMenu } from '../../hooks/community/usePostMenu';
 import type { Replies } from '../../hooks/community/useReplies';
+import { useBlockedUsers } from '../../hooks/profile/useBlockedUsers';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing, useTheme } from '../../styles';
-import { Button, Column, IconButton } from '../ui';
+import { Button, Column, IconButton, Text } from '../ui';
 import { OpeningPost } from './OpeningPost';
 import { ReplyRow } from './ReplyRow';
 
@@ -22,6 +23,16 @@ function isReply(post: Thread | Reply): post is Reply {
 
 function hasScreenfulBelow({ contentSize, contentOffset, layoutMeasurement }: NativeScrollEvent): boolean {
   return contentSize.height - contentOffset.y > 2 * layoutMeasurement.height;
+}
+
+/** Checks for a block, because a reply count can also be ahead of the list while both reload. */
+function BlockedRepliesNote() {
+  if (!useBlockedUsers().data?.pages[0]?.items.length) return null;
+  return (
+    <Text variant="caption" color="muted" align="center" style={styles.footer}>
+      Replies from fans you blocked are hidden.
+    </Text>
+  );
 }
 
 interface ReplyListProps {
@@ -46,6 +57,9 @@ export function ReplyList({ thread, replies, onQuote }: ReplyListProps) {
     const loadedReplies = data?.pages.flatMap(page => page.items) ?? [];
     return hasPreviousPage ? loadedReplies : [thread, ...loadedReplies];
   }, [data, hasPreviousPage, thread]);
+
+  const hasUnlistedReplies =
+    !hasPreviousPage && !hasNextPage && posts.filter(isReply).length < thread.replyCount;
 
   useEffect(() => {
     if (scrollRequestCount > 0) listRef.current?.scrollToEnd();
@@ -80,7 +94,11 @@ export function ReplyList({ thread, replies, onQuote }: ReplyListProps) {
         onEndReachedThreshold={PREFETCH_THRESHOLD}
         onScroll={event => setIsFarFromEnd(hasScreenfulBelow(event.nativeEvent))}
         ListFooterComponent={
-          query.isFetchingNextPage ? <ActivityIndicator color={colors.muted} style={styles.spinner} /> : null
+          query.isFetchingNextPage ? (
+            <ActivityIndicator color={colors.muted} style={styles.footer} />
+          ) : hasUnlistedReplies ? (
+            <BlockedRepliesNote />
+          ) : null
         }
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
@@ -122,7 +140,7 @@ const styles = StyleSheet.create({
   // The list spans the gutters, so that it clips neither avatar frames nor the highlight.
   container: { flex: 1, marginHorizontal: -spacing.gutter },
   content: { paddingHorizontal: spacing.gutter },
-  spinner: { padding: spacing.md },
+  footer: { padding: spacing.md },
   floatingControls: {
     position: 'absolute',
     right: spacing.gutter,

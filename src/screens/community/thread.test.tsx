@@ -8,6 +8,7 @@ import { useReplyComposer } from '../../hooks/community/useReplyComposer';
 import {
   advanceTime,
   buildProfile,
+  buildUserSummary,
   getMenuActions,
   PREVIOUS_SCREEN_TEXT,
   pressControl,
@@ -216,4 +217,13 @@ test('a reply draft stays with its game when the page changes to another', async
 
   await pressControl('Switch game');
   expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue('Run the ball');
+});
+
+test('replies that are counted but blocked are explained', async () => {
+  await renderThread({
+    'GET /threads/{threadId}/replies': { items: [] },
+    'GET /me/blocked-users': { items: [buildUserSummary('tailgate_ty')] },
+  });
+
+  expect(screen.getByText('Replies from fans you blocked are hidden.')).toBeOnTheScreen();
 });
