@@ -67,7 +67,7 @@ export function formatTeamDetail({ game, crowd }: PickemMatchup, side: GameSide)
 }
 
 /** Returns a text that names no team, or undefined for a week without picks. */
-export function buildShareMessage({ weekStart, matchups, record }: PickemWeek): string | undefined {
+export function buildPickemShareMessage({ weekStart, matchups, record }: PickemWeek): string | undefined {
   const squares = matchups.flatMap(({ pick }) => (pick ? [outcomeSquares[pick.outcome]] : []));
   if (squares.length === 0) return undefined;
   const summary =

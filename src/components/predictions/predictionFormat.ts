@@ -9,7 +9,11 @@ export function getPredictionOutcome({ answer, correctOptionIndex }: Prediction)
 }
 
 /** Returns a text that names no answer, or undefined before the first answer. */
-export function buildShareMessage({ pickCount, correctCount, wrongCount }: PickRecord): string | undefined {
+export function buildPredictionShareMessage({
+  pickCount,
+  correctCount,
+  wrongCount,
+}: PickRecord): string | undefined {
   if (pickCount === 0) return undefined;
   const judgedCount = correctCount + wrongCount;
   const summary =

@@ -39,7 +39,7 @@ export function useSaveReward() {
 }
 
 /** Retires a reward after confirmation, or restores a retired one. */
-export function useToggleRetirement() {
+export function useToggleRewardRetirement() {
   const api = useApi();
   const queryClient = useQueryClient();
   const { dialogs } = usePlatform();

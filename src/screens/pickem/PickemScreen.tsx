@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ArcadeGameLayout } from '../../components/arcade/ArcadeGameLayout';
 import { ResultActions } from '../../components/arcade/ResultActions';
-import { buildShareMessage } from '../../components/pickem/pickemFormat';
+import { buildPickemShareMessage } from '../../components/pickem/pickemFormat';
 import { WeekSlateSkeleton } from '../../components/pickem/PickemSkeletons';
 import { SeasonResults } from '../../components/pickem/SeasonResults';
 import { WeekSlate } from '../../components/pickem/WeekSlate';
@@ -29,7 +29,7 @@ export function PickemScreen() {
       footer={
         query.data &&
         segment === 'week' &&
-        !hasPicksToMake && <ResultActions kind="pickem" shareMessage={buildShareMessage(query.data)} />
+        !hasPicksToMake && <ResultActions kind="pickem" shareMessage={buildPickemShareMessage(query.data)} />
       }
     >
       <SegmentedControl options={segments} value={segment} onChange={setSegment} />

@@ -1,7 +1,7 @@
 import { FootballHelmetIcon } from 'phosphor-react-native/src/icons/FootballHelmet';
 import { ResultActions } from '../../components/arcade/ResultActions';
 import { MatchupCard } from '../../components/pickem/MatchupCard';
-import { buildShareMessage, formatWeekRange } from '../../components/pickem/pickemFormat';
+import { buildPickemShareMessage, formatWeekRange } from '../../components/pickem/pickemFormat';
 import { PastWeekSkeleton } from '../../components/pickem/PickemSkeletons';
 import { RecordStats } from '../../components/pickem/RecordStats';
 import { EmptyState, QueryView, Screen } from '../../components/ui';
@@ -18,7 +18,7 @@ export function PickemWeekScreen({ route }: ScreenProps<'PickemWeek'>) {
       title={week ? formatWeekRange(week.weekStart) : "Pick'em"}
       tint="blue"
       onRefresh={query.refetch}
-      footer={week && <ResultActions kind="pickem" shareMessage={buildShareMessage(week)} />}
+      footer={week && <ResultActions kind="pickem" shareMessage={buildPickemShareMessage(week)} />}
     >
       <QueryView query={query} skeleton={<PastWeekSkeleton />}>
         {({ matchups, record }) =>

@@ -1,7 +1,7 @@
 import { ArcadeGameLayout } from '../../components/arcade/ArcadeGameLayout';
 import { ResultActions } from '../../components/arcade/ResultActions';
 import { PredictionBoard } from '../../components/predictions/PredictionBoard';
-import { buildShareMessage } from '../../components/predictions/predictionFormat';
+import { buildPredictionShareMessage } from '../../components/predictions/predictionFormat';
 import { PredictionsSkeleton } from '../../components/predictions/PredictionsSkeleton';
 import { QueryView } from '../../components/ui';
 import { useAnswerPrediction, usePredictions } from '../../hooks/predictions/usePredictions';
@@ -19,7 +19,7 @@ export function PredictionsScreen() {
       footer={
         query.data &&
         !hasUnansweredQuestions && (
-          <ResultActions kind="prediction" shareMessage={buildShareMessage(query.data.record)} />
+          <ResultActions kind="prediction" shareMessage={buildPredictionShareMessage(query.data.record)} />
         )
       }
     >

@@ -3,13 +3,13 @@ import type { Reward } from '../../api/schema';
 import { RewardFields } from '../../components/rewards/RewardFields';
 import { Button, EmptyState, FormSkeleton, OfflineNotice, QueryView, Screen } from '../../components/ui';
 import { useRewardForm } from '../../hooks/rewards/useRewardForm';
-import { useManagedRewards, useToggleRetirement } from '../../hooks/rewards/useRewards';
+import { useManagedRewards, useToggleRewardRetirement } from '../../hooks/rewards/useRewards';
 import { useRevalidatedQuery } from '../../hooks/useRevalidatedQuery';
 import type { ScreenProps } from '../../navigation/types';
 
 function RewardEditor({ reward }: { reward: Reward | undefined }) {
   const { control, submitForm, stockError, isSaving } = useRewardForm(reward);
-  const toggleRetirement = useToggleRetirement();
+  const toggleRetirement = useToggleRewardRetirement();
   return (
     <Screen
       title={reward ? 'Edit reward' : 'New reward'}
