@@ -47,6 +47,7 @@ export const previewPlatform: Platform = {
   secureStorage: fakeSecureStorage,
   hideSplashScreen() {},
   openSettings: () => showSystemAlert('Settings', "On a phone, this opens Redcrest's page in Settings."),
+  setColorScheme() {},
   shareText: message => showSystemAlert('Share', message),
   triggerHaptic() {},
   DatePicker: FakeDatePicker,

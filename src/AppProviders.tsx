@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createApiClient } from './api/createApiClient';
 import { createPersistOptions } from './api/createPersistOptions';
@@ -14,10 +14,11 @@ import { ThemeContext, themes } from './styles';
 
 function ProfileProvider({ children }: { children: ReactNode }) {
   useAppLifecycle();
-  const { StatusBar } = usePlatform();
+  const { setColorScheme, StatusBar } = usePlatform();
   const { data } = useProfileQuery();
   const profile = useSessionStatus() === 'signedIn' ? data : undefined;
   const theme = (profile && themes[profile.themeId]) ?? themes.blackout;
+  useEffect(() => setColorScheme(theme.isDark ? 'dark' : 'light'), [setColorScheme, theme.isDark]);
   return (
     <ProfileContext value={profile}>
       <ThemeContext value={theme}>

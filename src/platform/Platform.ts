@@ -87,6 +87,8 @@ export interface Platform {
   secureStorage: SecureStorage;
   hideSplashScreen(): void;
   openSettings(): Promise<void>;
+  /** Styles what the system draws: alerts, action sheets, the share sheet and pickers. */
+  setColorScheme(scheme: 'light' | 'dark'): void;
   shareText(message: string): Promise<void>;
   triggerHaptic(kind: HapticKind): void;
   DatePicker: ComponentType<DatePickerProps>;

@@ -46,6 +46,7 @@ export function createTestPlatform(): Platform {
     secureStorage: createMemoryStorage(),
     hideSplashScreen: jest.fn(),
     openSettings: mockResult(),
+    setColorScheme: jest.fn(),
     shareText: mockResult(),
     triggerHaptic: jest.fn(),
     DatePicker: props => <View accessible {...props} />,

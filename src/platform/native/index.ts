@@ -1,4 +1,4 @@
-import { StatusBar } from 'react-native';
+import { Appearance, StatusBar } from 'react-native';
 import type { Platform } from '../Platform';
 import { getApiBaseUrl } from './apiBaseUrl';
 import { appIcon } from './appIcon';
@@ -28,6 +28,7 @@ export const nativePlatform: Platform = {
   secureStorage,
   hideSplashScreen,
   openSettings,
+  setColorScheme: scheme => Appearance.setColorScheme(scheme),
   shareText,
   triggerHaptic,
   DatePicker,

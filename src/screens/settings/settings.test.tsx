@@ -52,6 +52,14 @@ describe('appearance', () => {
     expect(screen.getByText('Appearance')).toHaveStyle({ color: themes.whiteout.colors.text });
   });
 
+  test("a light theme makes the system's dialogs light", async () => {
+    const { platform } = await renderScreen(AppearanceScreen, { profile: { isPremium: true }, responses });
+
+    await pressControl('Whiteout theme', 'radio');
+
+    expect(platform.setColorScheme).toHaveBeenLastCalledWith('light');
+  });
+
   test('a failed save restores the previous selection', async () => {
     await renderScreen(AppearanceScreen, { responses: { 'PATCH /me': 'networkError' } });
 
