@@ -14,6 +14,12 @@ export function useConfirmDiscard(): () => Promise<boolean> {
     });
 }
 
+/** Returns a function that asks whether to delete a stored draft. */
+export function useConfirmDraftDiscard(): () => Promise<boolean> {
+  const { dialogs } = usePlatform();
+  return () => dialogs.confirm({ title: 'Discard this draft?', confirmLabel: 'Discard', destructive: true });
+}
+
 /** Asks before leaving a screen with unsaved changes. Returns a function that goes back without asking. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const navigation = useNavigation();

@@ -38,7 +38,8 @@ const isPressable = (element: Element) =>
   element.props.accessible === true && element.props.onClick !== undefined;
 const isControl = (element: Element) =>
   isPressable(element) || isInput(element) || hasHostType(element, 'RCTSwitch');
-const isModal = (element: Element) => hasHostType(element, 'Modal') || element.props['aria-modal'] === true;
+const isModal = (element: Element) =>
+  hasHostType(element, 'Modal') || element.props.accessibilityViewIsModal === true;
 const isVerticalScrollView = (element: Element) =>
   hasHostType(element, 'RCTScrollView') && !element.props.horizontal;
 

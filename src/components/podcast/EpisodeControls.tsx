@@ -15,7 +15,7 @@ import {
   toggleEpisode,
 } from '../../services/podcastPlayer';
 import { sizes } from '../../styles';
-import { Column, Icon, IconButton, Notice, Row, Text, Touchable } from '../ui';
+import { Column, ErrorNotice, Icon, IconButton, Row, Text, Touchable } from '../ui';
 import { SeekSlider } from '../video/SeekSlider';
 import { EpisodePlayButton } from './EpisodePlayButton';
 
@@ -71,9 +71,10 @@ export function EpisodeControls({ episode }: { episode: InsiderItem }) {
         <IconButton icon={StopIcon} label="Stop" weight="fill" disabled={!isCurrent} onPress={stopPodcast} />
       </Row>
       {hasFailed && (
-        <Notice color="danger" action={{ label: 'Retry', onPress: () => toggleEpisode(episode) }}>
-          This episode won't play right now.
-        </Notice>
+        <ErrorNotice
+          message="This episode won't play right now."
+          action={{ label: 'Retry', onPress: () => toggleEpisode(episode) }}
+        />
       )}
     </Column>
   );

@@ -1,6 +1,8 @@
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { mixColors, radii, spacing, useTheme, type ColorToken } from '../../styles';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconSource } from './Icon';
@@ -29,6 +31,16 @@ export function Notice({ children, color = 'warning', icon = InfoIcon, action }:
       </Text>
       {action && <Button size="small" {...action} />}
     </Row>
+  );
+}
+
+/** A notice about a failed action. VoiceOver speaks it when it appears. */
+export function ErrorNotice({ message, action }: { message: string; action?: ButtonProps }) {
+  useAnnouncement(message);
+  return (
+    <Notice color="danger" icon={WarningCircleIcon} action={action}>
+      {message}
+    </Notice>
   );
 }
 

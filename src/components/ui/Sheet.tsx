@@ -7,6 +7,7 @@ import Animated, {
   SlideInDown,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -62,15 +63,19 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
     },
     onDeactivate: () => {
       'worklet';
-      if (dragOffset.get() > DISMISS_DISTANCE) scheduleOnRN(onClose);
-      else dragOffset.set(withTiming(0, { duration: durations.short }));
+      const isDismissal = dragOffset.get() > DISMISS_DISTANCE;
+      if (isDismissal) scheduleOnRN(onClose);
+      // onClose can keep the sheet open, so the panel returns once an exit would have ended.
+      const delayMs = isDismissal ? SHEET_EXIT_DURATION_MS : 0;
+      dragOffset.set(withDelay(delayMs, withTiming(0, { duration: durations.short })));
     },
   });
 
   return (
     <View
       role="dialog"
-      aria-modal={!isClosing}
+      // iOS ignores aria-modal on a View.
+      accessibilityViewIsModal={!isClosing}
       aria-hidden={isClosing}
       onAccessibilityEscape={onClose}
       style={[styles.overlay, isClosing && styles.inert]}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import {
+  AccessibilityInfo,
   DeviceEventEmitter,
   Keyboard,
   KeyboardAvoidingView,
@@ -9,10 +10,13 @@ import {
   TextInput,
   type HostInstance,
 } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import { showToast } from '../../services/toast';
 import { advanceTime, PREVIOUS_SCREEN_TEXT, renderScreen } from '../../testing';
 import { ArcadeGameLayout } from '../arcade/ArcadeGameLayout';
-import { ListRow, Screen, Sheet, SheetPresence, SheetRoute, Text } from '.';
+import { ErrorNotice, ListRow, Screen, Sheet, SheetPresence, SheetRoute, Text } from '.';
 
 const VIEWPORT = { y: 100, height: 300 };
 const INPUT_HEIGHT = 104;
@@ -49,6 +53,31 @@ test('a screen does not scroll to an input that is already visible', async () =>
   const scrollTo = await focusInputAt(40);
 
   expect(scrollTo).not.toHaveBeenCalled();
+});
+
+test('VoiceOver speaks an error notice', async () => {
+  await renderScreen(() => <ErrorNotice message="Not saved" />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Not saved');
+});
+
+test('VoiceOver stays inside a sheet', async () => {
+  await renderScreen(() => <Sheet onClose={jest.fn()}>{null}</Sheet>);
+
+  expect(screen.UNSAFE_getByProps({ role: 'dialog' }).props.accessibilityViewIsModal).toBe(true);
+});
+
+test('a dragged sheet returns when onClose keeps it open', async () => {
+  await renderScreen(() => <Sheet onClose={jest.fn()}>{null}</Sheet>);
+  const panel = screen.UNSAFE_root.findAll(({ props }) => props.jestAnimatedStyle?.value?.transform)[0];
+  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props;
+
+  fireGestureHandler(gesture, Array(4).fill({ translationY: 200 }));
+  await advanceTime(100);
+  expect(getAnimatedStyle(panel).transform).toEqual([{ translateY: 200 }]);
+  await advanceTime();
+
+  expect(getAnimatedStyle(panel).transform).toEqual([{ translateY: 0 }]);
 });
 
 test('a sheet dismisses the keyboard of the screen under it', async () => {

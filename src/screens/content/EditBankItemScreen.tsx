@@ -1,7 +1,7 @@
 import { BankItemFields } from '../../components/content/BankItemFields';
 import { banks } from '../../components/content/banks';
 import { ScheduleFields } from '../../components/content/ScheduleFields';
-import { Button, Notice, OfflineNotice, Screen } from '../../components/ui';
+import { Button, ErrorNotice, Notice, OfflineNotice, Screen } from '../../components/ui';
 import { useBankItemForm } from '../../hooks/content/useBankItemForm';
 import { useToggleItemRetirement } from '../../hooks/content/useBanks';
 import type { ScreenProps } from '../../navigation/types';
@@ -23,7 +23,7 @@ export function EditBankItemScreen({ navigation, route }: ScreenProps<'EditBankI
       tint={color}
       footer={
         <>
-          {saveError && <Notice color="danger">{getErrorMessage(saveError)}</Notice>}
+          {saveError && <ErrorNotice message={getErrorMessage(saveError)} />}
           <OfflineNotice action="save" />
           <Button label={`Save ${itemName}`} requiresNetwork busy={isSaving} onPress={submitForm} />
         </>

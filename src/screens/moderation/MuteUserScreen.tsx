@@ -4,9 +4,9 @@ import {
   Avatar,
   Button,
   ChipPicker,
+  ErrorNotice,
   Field,
   ListRow,
-  Notice,
   OfflineNotice,
   RowGroup,
   Sheet,
@@ -37,7 +37,7 @@ export function MuteUserScreen({ navigation, route }: ScreenProps<'MuteUser'>) {
       onClose={navigation.goBack}
       footer={
         <>
-          {muteUser.error && <Notice color="danger">{getErrorMessage(muteUser.error)}</Notice>}
+          {muteUser.error && <ErrorNotice message={getErrorMessage(muteUser.error)} />}
           <OfflineNotice action="mute" />
           <Button
             label={`Mute until ${endText}`}

@@ -6,7 +6,15 @@ import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { WarningOctagonIcon } from 'phosphor-react-native/src/icons/WarningOctagon';
 import { useController, useForm } from 'react-hook-form';
 import { inputRules } from '../../api/inputRules';
-import { Button, FormTextField, Notice, OfflineNotice, Sheet, Text, TilePicker } from '../../components/ui';
+import {
+  Button,
+  ErrorNotice,
+  FormTextField,
+  OfflineNotice,
+  Sheet,
+  Text,
+  TilePicker,
+} from '../../components/ui';
 import { useCreateReport, useRemoveContent } from '../../hooks/moderation/useReports';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useFormDraft } from '../../hooks/useFormDraft';
@@ -56,7 +64,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
       onClose={navigation.goBack}
       footer={
         <>
-          {createReport.error && <Notice color="danger">{getErrorMessage(createReport.error)}</Notice>}
+          {createReport.error && <ErrorNotice message={getErrorMessage(createReport.error)} />}
           <OfflineNotice action="send a report" />
           <Button
             label="Send report"

@@ -3,13 +3,13 @@ import { ItemFields } from '../../components/news/ItemFields';
 import { Button, HeaderIcons, IconButton, OfflineNotice, Screen } from '../../components/ui';
 import { useItemForm } from '../../hooks/news/useItemForm';
 import { usePublishItem } from '../../hooks/news/useItemMutations';
+import { useConfirmDraftDiscard } from '../../hooks/useDiscardGuard';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import type { ScreenProps } from '../../navigation/types';
-import { usePlatform } from '../../platform';
 import { showToast } from '../../services/toast';
 
 export function InsiderComposerScreen({ navigation }: ScreenProps<'InsiderComposer'>) {
-  const { dialogs } = usePlatform();
+  const confirmDiscard = useConfirmDraftDiscard();
   const itemForm = useItemForm();
   const deleteDraft = useFormDraft('insider-item', itemForm.form);
   const publishItem = usePublishItem(itemForm.uploads, deleteDraft);
@@ -24,10 +24,7 @@ export function InsiderComposerScreen({ navigation }: ScreenProps<'InsiderCompos
   );
 
   async function discardDraft() {
-    if (
-      !(await dialogs.confirm({ title: 'Discard this draft?', confirmLabel: 'Discard', destructive: true }))
-    )
-      return;
+    if (!(await confirmDiscard())) return;
     await deleteDraft();
     navigation.goBack();
   }
