@@ -45,7 +45,7 @@ func hasScore(status apitypes.GameStatus) bool {
 	return status == apitypes.GameStatusLive || status == apitypes.GameStatusFinal
 }
 
-// Game is a row of games. Only SaveGame writes it.
+// Game is a row of games. Only SaveGames writes it.
 type Game struct {
 	ID string
 	GameSchedule

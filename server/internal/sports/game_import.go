@@ -1,7 +1,7 @@
 package sports
 
 import (
-	"cmp"
+	"maps"
 	"slices"
 
 	"gorm.io/gorm"
@@ -57,25 +57,23 @@ func (s *GameService) importSchedule(tx *gorm.DB, table *csvimport.Table) error 
 	if err := table.Err(); err != nil {
 		return err
 	}
-	// Every writer of several games locks them in ID order.
-	slices.SortFunc(rows, func(first, second scheduleRow) int { return cmp.Compare(first.gameID, second.gameID) })
-	for _, row := range rows {
-		err := SaveGame(tx, s.clock, row.gameID, func(game *Game) error {
-			row.applySchedule(game, table)
-			if row.shouldReplaceState(*game) {
-				game.GameState = row.state
-				// An old file may predate a postponement, so "scheduled" does not outdate the feed.
-				if game.Status != apitypes.GameStatusScheduled {
-					game.ReportedAt = new(s.clock.Now())
-				}
-			} else if row.differsFromState(game.GameState) {
-				table.AddNote("Row %d: game %s keeps its status and score, because it has started or staff keep its score.", row.Number, game.ID)
+	rowsByGameID := sliceutil.IndexBy(rows, func(row scheduleRow) string { return row.gameID })
+	err = SaveGames(tx, s.clock, slices.Collect(maps.Keys(rowsByGameID)), func(game *Game) error {
+		row := rowsByGameID[game.ID]
+		row.applySchedule(game, table)
+		if row.shouldReplaceState(*game) {
+			game.GameState = row.state
+			// An old file may predate a postponement, so "scheduled" does not outdate the feed.
+			if game.Status != apitypes.GameStatusScheduled {
+				game.ReportedAt = new(s.clock.Now())
 			}
-			return nil
-		})
-		if err != nil {
-			return err
+		} else if row.differsFromState(game.GameState) {
+			table.AddNote("Row %d: game %s keeps its status and score, because it has started or staff keep its score.", row.Number, game.ID)
 		}
+		return nil
+	})
+	if err != nil {
+		return err
 	}
 	return table.Err()
 }

@@ -4,6 +4,7 @@ import (
 	"errors"
 	"fmt"
 	"regexp"
+	"slices"
 	"time"
 	"unicode/utf8"
 
@@ -13,6 +14,7 @@ import (
 	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/problem"
+	"redcrest/server/internal/sliceutil"
 )
 
 const (
@@ -26,20 +28,50 @@ const (
 // Game IDs appear in URLs and deep links.
 var gameIDPattern = regexp.MustCompile(`^[A-Za-z0-9_-]{1,120}$`)
 
-// SaveGame is the one write path for games: the feed, imports and staff edits all use it.
-// It locks the row until tx ends, applies change and stores the result if it differs.
-// For a game that does not exist yet, change receives a scheduled game with revision 0.
+// SaveGame is SaveGames for one game.
 func SaveGame(tx *gorm.DB, clock *calendar.Calendar, gameID string, change func(*Game) error) error {
-	var stored Game
-	if err := tx.Clauses(database.ForUpdate).Where("id = ?", gameID).Find(&stored).Error; err != nil {
-		return fmt.Errorf("lock game %s: %w", gameID, err)
+	return SaveGames(tx, clock, []string{gameID}, change)
+}
+
+// SaveGames is the one write path for games: the feed, imports and staff edits all use it. gameIDs must be distinct.
+// It locks the rows in ID order until tx ends, applies change to each game and stores those that differ.
+// For a game that does not exist yet, change receives a scheduled game with revision 0.
+func SaveGames(tx *gorm.DB, clock *calendar.Calendar, gameIDs []string, change func(*Game) error) error {
+	var storedGames, createdGames []Game
+	err := tx.Clauses(database.ForUpdate).Where("id = ANY(?)", database.Array(gameIDs)).Order(`id COLLATE "C"`).Find(&storedGames).Error
+	if err != nil {
+		return fmt.Errorf("lock %d games: %w", len(gameIDs), err)
 	}
-	if stored.Revision == 0 {
-		stored = Game{ID: gameID, GameState: GameState{Status: apitypes.GameStatusScheduled}}
+	storedByID := sliceutil.IndexBy(storedGames, func(game Game) string { return game.ID })
+	for _, gameID := range slices.Sorted(slices.Values(gameIDs)) {
+		stored, exists := storedByID[gameID]
+		if !exists {
+			stored = Game{ID: gameID, GameState: GameState{Status: apitypes.GameStatusScheduled}}
+		}
+		game, err := applyChange(stored, clock, change)
+		switch {
+		case err != nil:
+			return err
+		case game == stored:
+		case !exists:
+			createdGames = append(createdGames, game)
+		default:
+			if err := tx.Save(&game).Error; err != nil {
+				return fmt.Errorf("save game %s: %w", gameID, err)
+			}
+		}
 	}
+	if err := tx.CreateInBatches(createdGames, gameDayBatchSize).Error; err != nil {
+		return fmt.Errorf("create %d games: %w", len(createdGames), err)
+	}
+	return nil
+}
+
+// applyChange returns the changed game with its derived fields and revision.
+func applyChange(stored Game, clock *calendar.Calendar, change func(*Game) error) (Game, error) {
 	game := stored
 	if err := change(&game); err != nil {
-		return err
+		return game, err
 	}
 	// This undoes a start by mistake. A game that was suspended and rescheduled keeps StartedAt, and so its pick lock.
 	if game.Status == apitypes.GameStatusScheduled && hasScore(stored.Status) {
@@ -47,23 +79,12 @@ func SaveGame(tx *gorm.DB, clock *calendar.Calendar, gameID string, change func(
 	}
 	game.deriveFields(clock)
 	if err := game.validateFields(); err != nil {
-		return problem.Invalid("invalid_request", "game %s: %v", gameID, err)
-	}
-	if game == stored {
-		return nil
+		return game, problem.Invalid("invalid_request", "game %s: %v", game.ID, err)
 	}
 	if game.GameSchedule != stored.GameSchedule || game.GameState != stored.GameState || game.IsOverridden != stored.IsOverridden {
 		game.Revision++
 	}
-
-	writeRow := tx.Save
-	if stored.Revision == 0 {
-		writeRow = tx.Create
-	}
-	if err := writeRow(&game).Error; err != nil {
-		return fmt.Errorf("save game %s: %w", gameID, err)
-	}
-	return nil
+	return game, nil
 }
 
 // deriveFields sets the fields that follow from the others, and clears those that the status or sport rules out.

@@ -10,6 +10,7 @@ import (
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/csvimport"
+	"redcrest/server/internal/database"
 	"redcrest/server/internal/sliceutil"
 )
 
@@ -33,14 +34,17 @@ func importSports(tx *gorm.DB, table *csvimport.Table) error {
 	if err := table.Err(); err != nil {
 		return err
 	}
-	for _, sport := range sports {
-		err := tx.Exec(`
-			INSERT INTO sports (id, name, season, sort_order) SELECT ?, ?, ?, coalesce(max(sort_order), 0) + 1 FROM sports
-			ON CONFLICT (id) DO UPDATE SET name = excluded.name, season = excluded.season`,
-			sport.ID, sport.Name, sport.Season).Error
-		if err != nil {
-			return fmt.Errorf("store sport %s: %w", sport.ID, err)
-		}
+	err = tx.Exec(`
+		INSERT INTO sports (id, name, season, sort_order)
+		SELECT id, name, season, (SELECT coalesce(max(sort_order), 0) FROM sports) + ordinality
+		FROM unnest(?::text[], ?::text[], ?::text[]) WITH ORDINALITY AS imported (id, name, season)
+		ON CONFLICT (id) DO UPDATE SET name = excluded.name, season = excluded.season`,
+		database.MapArray(sports, func(sport apitypes.Sport) string { return sport.ID }),
+		database.MapArray(sports, func(sport apitypes.Sport) string { return sport.Name }),
+		database.MapArray(sports, func(sport apitypes.Sport) string { return sport.Season }),
+	).Error
+	if err != nil {
+		return fmt.Errorf("store %d sports: %w", len(sports), err)
 	}
 	return nil
 }
