@@ -7,14 +7,11 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/csvimport"
 	"redcrest/server/internal/database"
-	"redcrest/server/internal/problem"
-	"redcrest/server/internal/sliceutil"
 )
 
 // Material is the type of content that a bank holds.
@@ -61,24 +58,6 @@ func (i Item[Content]) toAPI(today calendar.Date) apitypes.BankItem {
 	return view
 }
 
-// DrawItems takes count items for the day: first those scheduled for it, then the least recently used.
-// An item is drawn at most once a day.
-func (b Bank[Content]) DrawItems(tx *gorm.DB, date calendar.Date, count int) ([]Item[Content], error) {
-	return b.drawWhere(tx, date, count, gorm.Expr("scheduled_on IS NULL OR scheduled_on <= ?", date))
-}
-
-// Draw is DrawItems for a game that needs only the content.
-func (b Bank[Content]) Draw(tx *gorm.DB, date calendar.Date, count int) ([]Content, error) {
-	items, err := b.DrawItems(tx, date, count)
-	return listContents(items), err
-}
-
-// DrawUnscheduled is Draw for a second game on the same bank. It leaves the day's scheduled items to the first.
-func (b Bank[Content]) DrawUnscheduled(tx *gorm.DB, date calendar.Date, count int) ([]Content, error) {
-	items, err := b.drawUnscheduledItems(tx, date, count)
-	return listContents(items), err
-}
-
 // SetRetired takes an item out of future draws or returns it to them. It changes nothing when the item is in that state.
 func (b Bank[Content]) SetRetired(tx *gorm.DB, itemID uuid.UUID, isRetired bool) error {
 	if err := b.lock(tx); err != nil {
@@ -91,32 +70,6 @@ func (b Bank[Content]) SetRetired(tx *gorm.DB, itemID uuid.UUID, isRetired bool)
 	return nil
 }
 
-func (b Bank[Content]) drawUnscheduledItems(tx *gorm.DB, date calendar.Date, count int) ([]Item[Content], error) {
-	return b.drawWhere(tx, date, count, gorm.Expr("scheduled_on IS NULL OR scheduled_on < ?", date))
-}
-
-// drawWhere returns the items as they were before the draw.
-func (b Bank[Content]) drawWhere(tx *gorm.DB, date calendar.Date, count int, isEligible clause.Expr) ([]Item[Content], error) {
-	if err := b.lock(tx); err != nil {
-		return nil, err
-	}
-	var items []Item[Content]
-	drawOrder := clause.OrderBy{Expression: gorm.Expr("scheduled_on IS DISTINCT FROM ?, last_used_on NULLS FIRST, position", date)}
-	err := b.selectItems(tx).Where("NOT retired AND last_used_on IS DISTINCT FROM ?", date).Where(isEligible).
-		Order(drawOrder).Limit(count).Find(&items).Error
-	if err != nil {
-		return nil, fmt.Errorf("draw from bank %s: %w", b.name, err)
-	}
-	if len(items) < count {
-		return nil, problem.Conflict("game_unavailable", "bank %s has %d of the %d items needed for %s", b.name, len(items), count, date)
-	}
-	itemIDs := sliceutil.Map(items, func(drawn Item[Content]) uuid.UUID { return drawn.ID })
-	if err := b.selectItems(tx).Where("id = ANY(?)", database.Array(itemIDs)).Update("last_used_on", date).Error; err != nil {
-		return nil, fmt.Errorf("mark items of bank %s as used: %w", b.name, err)
-	}
-	return items, nil
-}
-
 // lock serializes draws and edits, so that nothing is scheduled for a day while that day is being drawn.
 func (b Bank[Content]) lock(tx *gorm.DB) error {
 	return database.LockKey(tx, "bank:"+string(b.name))
@@ -124,10 +77,6 @@ func (b Bank[Content]) lock(tx *gorm.DB) error {
 
 func (b Bank[Content]) selectItems(db *gorm.DB) *gorm.DB {
 	return db.Model(&Item[Content]{}).Where("bank = ?", b.name)
-}
-
-func listContents[Content Material](items []Item[Content]) []Content {
-	return sliceutil.Map(items, func(item Item[Content]) Content { return item.Content })
 }
 
 func isDate(nullableDate *calendar.Date, date calendar.Date) bool {

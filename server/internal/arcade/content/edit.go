@@ -12,24 +12,35 @@ import (
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/pagination"
 	"redcrest/server/internal/problem"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 	"redcrest/server/internal/textfilter"
 )
 
 const searchCondition = "(strpos(content_key, ?) > 0 OR EXISTS (SELECT FROM jsonb_each_text(content) WHERE strpos(lower(value), lower(?)) > 0))"
 
-func (b Bank[Content]) listItems(db *gorm.DB, params apitypes.ListBankItemsParams, today calendar.Date) (apitypes.BankItemPage, error) {
+func (b Bank[Content]) buildPageQuery(db *gorm.DB, params apitypes.ListBankItemsParams, today calendar.Date) (sharedpage.Query[apitypes.BankItemPage], error) {
 	page := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
 	lastPosition, err := pagination.DecodeCursor[int64](page)
-	if err != nil {
-		return apitypes.BankItemPage{}, err
+	selectPage := func(db *gorm.DB) *gorm.DB {
+		query := filterItems(b.selectItems(db), params, today)
+		if lastPosition != nil {
+			query = query.Where("position < ?", *lastPosition)
+		}
+		return query.Order("position DESC").Limit(page.Size() + 1)
 	}
-	query := filterItems(b.selectItems(db), params, today)
-	if lastPosition != nil {
-		query = query.Where("position < ?", *lastPosition)
-	}
+	return sharedpage.Query[apitypes.BankItemPage]{
+		Key:  []any{b.name, params, today},
+		Rows: selectPage(db).Select(sharedpage.VersionColumns),
+		Load: func(db *gorm.DB, _ uuid.UUID) (apitypes.BankItemPage, error) {
+			return b.findPage(selectPage(db), page, today)
+		},
+	}, err
+}
+
+func (b Bank[Content]) findPage(query *gorm.DB, page pagination.Request, today calendar.Date) (apitypes.BankItemPage, error) {
 	var items []Item[Content]
-	if err := query.Order("position DESC").Limit(page.Size() + 1).Find(&items).Error; err != nil {
+	if err := query.Find(&items).Error; err != nil {
 		return apitypes.BankItemPage{}, fmt.Errorf("list items of bank %s: %w", b.name, err)
 	}
 	items, nextCursor, err := pagination.TrimPage(items, page, func(item Item[Content]) int64 { return item.Position })

@@ -1,87 +1,71 @@
 package content
 
 import (
-	"errors"
-	"fmt"
 	"slices"
 
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/calendar"
-	"redcrest/server/internal/problem"
 )
 
 const previewDayCount = 7
 
-var errPreviewRollback = errors.New("roll back the draws of the preview")
-
 func (b Bank[Content]) buildOverview(db *gorm.DB, today calendar.Date) (apitypes.BankOverview, error) {
-	var counts struct{ ActiveCount, UnusedCount int }
-	err := b.selectItems(db).Where("NOT retired").
-		Select("count(*) AS active_count, count(*) FILTER (WHERE last_used_on IS NULL) AS unused_count").Scan(&counts).Error
+	overview := apitypes.BankOverview{Bank: b.name}
+	candidates, err := b.listCandidates(db)
 	if err != nil {
-		return apitypes.BankOverview{}, fmt.Errorf("count items of bank %s: %w", b.name, err)
+		return overview, err
 	}
-	days, err := b.previewDays(db, today)
-	return apitypes.BankOverview{
-		Bank: b.name, ActiveCount: counts.ActiveCount, UnusedCount: counts.UnusedCount,
-		UnusedDayCount: counts.UnusedCount / (b.itemsPerGame * len(b.gameKinds)), Days: days,
-	}, err
+	for _, current := range candidates {
+		if !current.Retired {
+			overview.ActiveCount++
+			if current.LastUsedOn == "" {
+				overview.UnusedCount++
+			}
+		}
+	}
+	overview.UnusedDayCount = overview.UnusedCount / (b.itemsPerGame * len(b.gameKinds))
+	overview.Days, err = b.previewDays(db, candidates, today)
+	return overview, err
 }
 
-// previewDays runs the real draws and rolls them back, so that the preview cannot differ from the games.
-func (b Bank[Content]) previewDays(db *gorm.DB, today calendar.Date) (days []apitypes.BankDay, err error) {
-	err = db.Transaction(func(tx *gorm.DB) error {
-		if err := b.lock(tx); err != nil {
-			return err
-		}
-		slots, err := b.loadSchedule(tx, today)
-		if err != nil {
-			return err
-		}
-		for dayOffset := range previewDayCount {
-			date := today.AddDays(dayOffset)
-			items, err := b.drawDay(tx, date)
-			if err != nil {
-				return err
-			}
-			days = append(days, apitypes.BankDay{
-				Date: date, IsDrawn: slots.isDrawn(date), CanSchedule: slots.requireFreeSlot(date) == nil, Items: buildViews(items, today),
-			})
-		}
-		return errPreviewRollback
-	})
-	if !errors.Is(err, errPreviewRollback) {
+// previewDays runs the draws of the coming days on candidates, in memory.
+func (b Bank[Content]) previewDays(db *gorm.DB, candidates []candidate, today calendar.Date) ([]apitypes.BankDay, error) {
+	slots, err := b.loadSchedule(db, today)
+	if err != nil {
 		return nil, err
+	}
+	takenByDay := [][]candidate{b.previewDay(candidates, today, slots.drawnKinds)}
+	for dayOffset := 1; dayOffset < previewDayCount; dayOffset++ {
+		takenByDay = append(takenByDay, b.previewDay(candidates, today.AddDays(dayOffset), nil))
+	}
+	items, err := b.loadItems(db, slices.Concat(takenByDay...))
+	if err != nil {
+		return nil, err
+	}
+	days := make([]apitypes.BankDay, previewDayCount)
+	for dayOffset, taken := range takenByDay {
+		date := today.AddDays(dayOffset)
+		days[dayOffset] = apitypes.BankDay{
+			Date: date, IsDrawn: slots.isDrawn(date), CanSchedule: slots.requireFreeSlot(date) == nil, Items: buildViews(items[:len(taken)], today),
+		}
+		items = items[len(taken):]
 	}
 	return days, nil
 }
 
-// drawDay returns the items that the day's games have taken, and draws for those that do not exist yet.
-func (b Bank[Content]) drawDay(tx *gorm.DB, date calendar.Date) (items []Item[Content], err error) {
-	drawnKinds, err := b.listDrawnKinds(tx, date)
-	if err != nil {
-		return nil, err
-	}
-	if len(drawnKinds) > 0 {
-		if err := b.selectItems(tx).Where("last_used_on = ?", date).Order("position").Find(&items).Error; err != nil {
-			return nil, fmt.Errorf("read items drawn from bank %s on %s: %w", b.name, date, err)
+// previewDay returns the candidates that the games of drawnKinds have taken, and draws for the day's other games.
+func (b Bank[Content]) previewDay(candidates []candidate, date calendar.Date, drawnKinds []apitypes.ArcadeGameKind) (taken []candidate) {
+	for _, current := range candidates {
+		if current.LastUsedOn == date {
+			taken = append(taken, current)
 		}
 	}
 	for index, kind := range b.gameKinds {
-		if slices.Contains(drawnKinds, kind) {
-			continue
+		if !slices.Contains(drawnKinds, kind) {
+			taken = append(taken, takeCandidates(candidates, date, b.itemsPerGame, index == 0)...)
 		}
-		drawItems := b.DrawItems
-		if index > 0 {
-			drawItems = b.drawUnscheduledItems
-		}
-		drawn, err := drawItems(tx, date, b.itemsPerGame)
-		if err != nil && !problem.HasCode(err, "game_unavailable") {
-			return nil, err
-		}
-		items = append(items, drawn...)
 	}
-	return items, nil
+	return taken
 }

@@ -11,9 +11,11 @@ import (
 	"redcrest/server/internal/problem"
 )
 
-// schedule tracks the slots that are taken on each day of one bank. Use it under the bank's lock.
+// schedule tracks the slots that are taken on each day of one bank. Reserving one needs the bank's lock.
 type schedule struct {
-	today        calendar.Date
+	today calendar.Date
+	// drawnKinds lists those of the bank's games that exist for today.
+	drawnKinds   []apitypes.ArcadeGameKind
 	isTodayDrawn bool
 	slotsPerDay  int
 	takenCounts  map[calendar.Date]int
@@ -28,7 +30,10 @@ func (b Bank[Content]) loadSchedule(tx *gorm.DB, today calendar.Date) (*schedule
 	if err := b.selectItems(tx).Where("scheduled_on >= ?", today).Pluck("scheduled_on", &dates).Error; err != nil {
 		return nil, fmt.Errorf("read schedule of bank %s: %w", b.name, err)
 	}
-	loaded := &schedule{today: today, isTodayDrawn: slices.Contains(drawnKinds, b.gameKinds[0]), slotsPerDay: b.itemsPerGame, takenCounts: map[calendar.Date]int{}}
+	loaded := &schedule{
+		today: today, drawnKinds: drawnKinds, isTodayDrawn: slices.Contains(drawnKinds, b.gameKinds[0]),
+		slotsPerDay: b.itemsPerGame, takenCounts: map[calendar.Date]int{},
+	}
 	for _, date := range dates {
 		loaded.takenCounts[date]++
 	}

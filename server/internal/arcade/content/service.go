@@ -2,6 +2,8 @@ package content
 
 import (
 	"context"
+	"database/sql"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -9,13 +11,14 @@ import (
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/moderatorlog"
+	"redcrest/server/internal/sharedpage"
 )
 
 // editableBank is a Bank without its content type. Its writes need the bank's lock.
 type editableBank interface {
 	lock(tx *gorm.DB) error
 	buildOverview(db *gorm.DB, today calendar.Date) (apitypes.BankOverview, error)
-	listItems(db *gorm.DB, params apitypes.ListBankItemsParams, today calendar.Date) (apitypes.BankItemPage, error)
+	buildPageQuery(db *gorm.DB, params apitypes.ListBankItemsParams, today calendar.Date) (sharedpage.Query[apitypes.BankItemPage], error)
 	getItemView(db *gorm.DB, itemID uuid.UUID, today calendar.Date) (apitypes.BankItem, error)
 	createItem(tx *gorm.DB, input apitypes.BankItemInput, today calendar.Date) (apitypes.BankItem, error)
 	updateItem(tx *gorm.DB, itemID uuid.UUID, input apitypes.BankItemInput, today calendar.Date) (apitypes.BankItem, error)
@@ -26,31 +29,54 @@ var banksByName = map[apitypes.BankName]editableBank{Questions.name: Questions, 
 
 // Service lets staff browse, edit and schedule the banks.
 type Service struct {
-	db    *gorm.DB
-	clock *calendar.Calendar
+	db        *gorm.DB
+	clock     *calendar.Calendar
+	overviews *sharedpage.Cache[apitypes.ArcadeContentOverview]
+	itemPages *sharedpage.Cache[apitypes.BankItemPage]
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, clock *calendar.Calendar) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, clock *calendar.Calendar, cacheLifetime time.Duration) *Service {
+	return &Service{
+		db: db, clock: clock,
+		overviews: sharedpage.NewCache[apitypes.ArcadeContentOverview](db, cacheLifetime),
+		itemPages: sharedpage.NewCache[apitypes.BankItemPage](db, cacheLifetime),
+	}
 }
 
 // GetOverview returns the supply of each bank and what it draws on the coming days.
-func (s *Service) GetOverview(ctx context.Context) (overview apitypes.ArcadeContentOverview, err error) {
+// It is shared until an item changes, which a draw also causes.
+func (s *Service) GetOverview(ctx context.Context) (apitypes.ArcadeContentOverview, error) {
 	today := s.clock.Today()
-	for _, bank := range []editableBank{Questions, Words, Polls} {
-		bankOverview, err := bank.buildOverview(s.db.WithContext(ctx), today)
-		if err != nil {
-			return overview, err
+	return s.overviews.GetPage(ctx, uuid.Nil, sharedpage.Query[apitypes.ArcadeContentOverview]{
+		Key:  today,
+		Rows: s.db.Table("bank_items").Select(sharedpage.VersionColumns),
+		Load: func(db *gorm.DB, _ uuid.UUID) (apitypes.ArcadeContentOverview, error) { return loadOverview(db, today) },
+	})
+}
+
+// loadOverview reads one snapshot, so that a concurrent draw shows wholly or not at all.
+func loadOverview(db *gorm.DB, today calendar.Date) (overview apitypes.ArcadeContentOverview, err error) {
+	err = db.Transaction(func(tx *gorm.DB) error {
+		for _, bank := range []editableBank{Questions, Words, Polls} {
+			bankOverview, err := bank.buildOverview(tx, today)
+			if err != nil {
+				return err
+			}
+			overview.Banks = append(overview.Banks, bankOverview)
 		}
-		overview.Banks = append(overview.Banks, bankOverview)
-	}
-	return overview, nil
+		return nil
+	}, &sql.TxOptions{Isolation: sql.LevelRepeatableRead, ReadOnly: true})
+	return overview, err
 }
 
 // ListItems returns a page of the bank's matching items, newest first.
 func (s *Service) ListItems(ctx context.Context, name apitypes.BankName, params apitypes.ListBankItemsParams) (apitypes.BankItemPage, error) {
-	return banksByName[name].listItems(s.db.WithContext(ctx), params, s.clock.Today())
+	query, err := banksByName[name].buildPageQuery(s.db, params, s.clock.Today())
+	if err != nil {
+		return apitypes.BankItemPage{}, err
+	}
+	return s.itemPages.GetPage(ctx, uuid.Nil, query)
 }
 
 // CreateItem adds an item to the bank.

@@ -1,0 +1,2 @@
+-- +goose Up
+CREATE INDEX ON bank_items (bank, position);
