@@ -21,11 +21,11 @@ type pickemServices struct {
 func (a *App) wirePickem(gameDeps entry.Dependencies) {
 	a.Pickem = pickem.NewService(gameDeps)
 	a.handlers.PickemHandler = api.PickemHandler{Pickem: a.Pickem}
-	a.Arcade.AddGame(apitypes.ArcadeGameKindPickem, a.Pickem.BuildTile)
+	a.Arcade.AddPickGame(apitypes.ArcadeGameKindPickem, a.Pickem)
 	a.Jobs.Register(jobs.Job{Name: "settle-picks", Interval: pickSettlementInterval, Run: a.Pickem.SettlePicks})
 
 	a.Predictions = prediction.NewService(gameDeps)
 	a.handlers.PredictionsHandler = api.PredictionsHandler{Predictions: a.Predictions}
-	a.Arcade.AddGame(apitypes.ArcadeGameKindPrediction, a.Predictions.BuildTile)
+	a.Arcade.AddPickGame(apitypes.ArcadeGameKindPrediction, a.Predictions)
 	a.Jobs.Register(jobs.Job{Name: "settle-predictions", Interval: pickSettlementInterval, Run: a.Predictions.SettlePredictions})
 }

@@ -9,7 +9,6 @@ import (
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/arcade/entry"
 	"redcrest/server/internal/leaderboard"
-	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/reward"
 	"redcrest/server/internal/streak"
@@ -18,18 +17,12 @@ import (
 // Service reads across every kind of game.
 type Service struct {
 	entry.Dependencies
-	kinds        []apitypes.ArcadeGameKind
-	tileBuilders map[apitypes.ArcadeGameKind]entry.TileFunc
+	tileSources []tileSource
 }
 
 // NewService returns a Service without games.
 func NewService(deps entry.Dependencies) *Service {
-	return &Service{Dependencies: deps, tileBuilders: map[apitypes.ArcadeGameKind]entry.TileFunc{}}
-}
-
-// AddGame puts a kind on the Arcade tab.
-func (s *Service) AddGame(kind apitypes.ArcadeGameKind, buildTile entry.TileFunc) {
-	s.kinds, s.tileBuilders[kind] = append(s.kinds, kind), buildTile
+	return &Service{Dependencies: deps}
 }
 
 // GetOverview returns the whole Arcade tab.
@@ -67,21 +60,4 @@ func (s *Service) GetStatistics(ctx context.Context, user profile.Profile) (stat
 // DismissAnnouncements records that the user has seen the settled coins of the games.
 func (s *Service) DismissAnnouncements(ctx context.Context, userID uuid.UUID, gameIDs []string) error {
 	return entry.DismissAnnouncements(s.DB.WithContext(ctx), userID, gameIDs)
-}
-
-func (s *Service) buildTiles(ctx context.Context, userID uuid.UUID) ([]apitypes.ArcadeTile, error) {
-	progress, err := entry.LoadDailyProgress(s.DB.WithContext(ctx), userID, s.Clock.Today(), s.kinds)
-	if err != nil {
-		return nil, err
-	}
-	tiles := make([]apitypes.ArcadeTile, len(s.kinds))
-	for index, kind := range s.kinds {
-		tiles[index], err = s.tileBuilders[kind](ctx, userID, progress[kind])
-		if problem.HasCode(err, "game_unavailable") {
-			tiles[index] = apitypes.ArcadeTile{ID: string(kind), Kind: kind, State: apitypes.ArcadeTileStateUnavailable, Detail: "No game today"}
-		} else if err != nil {
-			return nil, err
-		}
-	}
-	return tiles, nil
 }

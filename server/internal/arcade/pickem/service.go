@@ -60,22 +60,27 @@ func (s *Service) SavePick(ctx context.Context, userID uuid.UUID, matchupID, tea
 	return apitypes.PickemMove{Pick: buildPick(state.Game, state.Entry), Receipt: receipt}, err
 }
 
-// BuildTile implements entry.TileFunc.
-func (s *Service) BuildTile(ctx context.Context, userID uuid.UUID, _ entry.Progress) (apitypes.ArcadeTile, error) {
-	matchups, picks, err := s.readSlateWithPicks(ctx, userID, s.store.Clock.Today().WeekStart())
-	tile := apitypes.ArcadeTile{
-		ID: string(apitypes.ArcadeGameKindPickem), Kind: apitypes.ArcadeGameKindPickem,
-		State: apitypes.ArcadeTileStateDone, Detail: fmt.Sprintf("%d of %d picked", len(picks), len(matchups)),
-	}
-	now := s.store.Clock.Now()
+// ListTileGameIDs implements overview.PickGame.
+func (s *Service) ListTileGameIDs(ctx context.Context) ([]string, error) {
+	matchups, err := s.slates.Get(ctx, s.store.Clock.Today().WeekStart(), s.loadSlate)
+	return sliceutil.Map(matchups, matchup.getID), err
+}
+
+// BuildTile implements overview.PickGame.
+func (s *Service) BuildTile(ctx context.Context, progress map[string]entry.Progress) (apitypes.ArcadeTile, error) {
+	matchups, err := s.slates.Get(ctx, s.store.Clock.Today().WeekStart(), s.loadSlate)
+	tile := apitypes.ArcadeTile{ID: string(apitypes.ArcadeGameKindPickem), Kind: apitypes.ArcadeGameKindPickem, State: apitypes.ArcadeTileStateDone}
+	pickCount, now := 0, s.store.Clock.Now()
 	for _, m := range matchups {
-		picked := picks[m.getID()]
-		tile.CoinsEarned += picked.CoinsAwarded
-		if !picked.IsStored() && m.isOpen(now) {
+		if picked, isPicked := progress[m.getID()]; isPicked {
+			pickCount++
+			tile.CoinsEarned += picked.CoinsAwarded
+		} else if m.isOpen(now) {
 			tile.State = apitypes.ArcadeTileStatePlayable
 		}
 	}
-	if tile.State == apitypes.ArcadeTileStateDone && len(picks) == 0 {
+	tile.Detail = fmt.Sprintf("%d of %d picked", pickCount, len(matchups))
+	if tile.State == apitypes.ArcadeTileStateDone && pickCount == 0 {
 		tile.State, tile.Detail = apitypes.ArcadeTileStateUnavailable, "No games to pick"
 	}
 	return tile, err

@@ -13,6 +13,7 @@ import (
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/arcade/entry"
+	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/moderatorlog"
 	"redcrest/server/internal/problem"
@@ -23,30 +24,48 @@ import (
 
 const maxOpenYearCount = 2
 
-type answerCountRow struct {
-	GameID string
-	Count  int
-}
-
-// ListManagedPredictions returns the listed predictions for staff, without the cache.
+// ListManagedPredictions returns the listed predictions for staff. Only their answer counts can be a few seconds old.
 func (s *Service) ListManagedPredictions(ctx context.Context) (list apitypes.ManagedPredictionList, err error) {
-	games, err := s.loadListedGames(ctx, s.store.Clock.Today())
+	today, now := s.store.Clock.Today(), s.store.Clock.Now()
+	games, err := s.loadListedGames(ctx, today)
 	if err != nil {
 		return list, err
 	}
-	var rows []answerCountRow
+	hasAnswers, err := entry.HasPicks(s.store.DB.WithContext(ctx), sliceutil.Map(games, getGameID)...)
+	if err != nil {
+		return list, err
+	}
+	answerCounts, err := s.answerCounts.Get(ctx, today, s.loadAnswerCounts)
+	list.Items = sliceutil.Map(games, func(game arcadeGame) apitypes.ManagedPrediction {
+		item := apitypes.ManagedPrediction{Prediction: buildView(game, now), IsEditable: isEditable(game, hasAnswers[game.ID])}
+		if hasAnswers[game.ID] {
+			item.AnswerCount = max(1, answerCounts[game.ID])
+		}
+		return item
+	})
+	return list, err
+}
+
+// loadAnswerCounts returns the number of answers to each listed prediction by its ID.
+func (s *Service) loadAnswerCounts(ctx context.Context, today calendar.Date) (map[string]int, error) {
+	games, err := s.loadListedGames(ctx, today)
+	if err != nil {
+		return nil, err
+	}
+	var rows []struct {
+		GameID string
+		Count  int
+	}
 	err = s.store.DB.WithContext(ctx).
 		Raw("SELECT game_id, count(*) FROM arcade_entries WHERE game_id IN ? GROUP BY game_id", sliceutil.Map(games, getGameID)).Scan(&rows).Error
 	if err != nil {
-		return list, fmt.Errorf("count answers to predictions: %w", err)
+		return nil, fmt.Errorf("count answers to predictions: %w", err)
 	}
-	rowsByGameID := sliceutil.IndexBy(rows, func(row answerCountRow) string { return row.GameID })
-	now := s.store.Clock.Now()
-	list.Items = sliceutil.Map(games, func(game arcadeGame) apitypes.ManagedPrediction {
-		answerCount := rowsByGameID[game.ID].Count
-		return apitypes.ManagedPrediction{Prediction: buildView(game, now), AnswerCount: answerCount, IsEditable: isEditable(game, answerCount > 0)}
-	})
-	return list, nil
+	counts := make(map[string]int, len(rows))
+	for _, row := range rows {
+		counts[row.GameID] = row.Count
+	}
+	return counts, nil
 }
 
 // CreatePrediction opens a prediction. A repeated idempotency key returns the first one, or a 409 problem if input differs.

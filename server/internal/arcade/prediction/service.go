@@ -23,23 +23,29 @@ const resolvedListedDayCount = 365
 
 // Service runs season predictions.
 type Service struct {
-	store       *entry.Store[question, resolution, choice]
-	crowd       *entry.Tally[choice, choice]
-	listedGames *cache.Cache[calendar.Date, []arcadeGame]
+	store        *entry.Store[question, resolution, choice]
+	crowd        *entry.Tally[choice, choice]
+	listedGames  *cache.Cache[calendar.Date, []arcadeGame]
+	answerCounts *cache.Cache[calendar.Date, map[string]int]
 }
 
 // NewService returns a Service.
 func NewService(deps entry.Dependencies) *Service {
 	return &Service{
-		store:       entry.NewStore[question, resolution, choice](deps, apitypes.ArcadeGameKindPrediction),
-		crowd:       entry.NewLockedTally[choice](deps),
-		listedGames: cache.New[calendar.Date, []arcadeGame](deps.CacheLifetime),
+		store:        entry.NewStore[question, resolution, choice](deps, apitypes.ArcadeGameKindPrediction),
+		crowd:        entry.NewLockedTally[choice](deps),
+		listedGames:  cache.New[calendar.Date, []arcadeGame](deps.CacheLifetime),
+		answerCounts: cache.NewRefreshing[calendar.Date, map[string]int](deps.CacheLifetime),
 	}
 }
 
 // ListPredictions returns the predictions as the user may see them.
 func (s *Service) ListPredictions(ctx context.Context, userID uuid.UUID) (list apitypes.PredictionList, err error) {
-	games, answers, err := s.readGamesWithAnswers(ctx, userID)
+	games, err := s.getListedGames(ctx)
+	if err != nil {
+		return list, err
+	}
+	answers, err := s.store.FindPicks(s.store.DB.WithContext(ctx), userID, sliceutil.Map(games, getGameID))
 	if err != nil {
 		return list, err
 	}
@@ -68,15 +74,21 @@ func (s *Service) SaveAnswer(ctx context.Context, userID uuid.UUID, gameID strin
 	return apitypes.PredictionMove{Answer: buildAnswer(state.Entry), Record: record, Receipt: receipt}, err
 }
 
-// BuildTile implements entry.TileFunc.
-func (s *Service) BuildTile(ctx context.Context, userID uuid.UUID, _ entry.Progress) (apitypes.ArcadeTile, error) {
-	games, answers, err := s.readGamesWithAnswers(ctx, userID)
+// ListTileGameIDs implements overview.PickGame.
+func (s *Service) ListTileGameIDs(ctx context.Context) ([]string, error) {
+	games, err := s.getListedGames(ctx)
+	return sliceutil.Map(games, getGameID), err
+}
+
+// BuildTile implements overview.PickGame.
+func (s *Service) BuildTile(ctx context.Context, progress map[string]entry.Progress) (apitypes.ArcadeTile, error) {
+	games, err := s.getListedGames(ctx)
 	gameCounts, answerCounts := map[apitypes.PredictionState]int{}, map[apitypes.PredictionState]int{}
 	now := s.store.Clock.Now()
 	for _, game := range games {
 		state := getState(game, now)
 		gameCounts[state]++
-		if answers[game.ID].IsStored() {
+		if _, isAnswered := progress[game.ID]; isAnswered {
 			answerCounts[state]++
 		}
 	}
@@ -125,14 +137,9 @@ func (s *Service) buildFanView(ctx context.Context, game arcadeGame, answered en
 	return view, nil
 }
 
-// readGamesWithAnswers returns the read-only listed predictions and the user's answers by game ID.
-func (s *Service) readGamesWithAnswers(ctx context.Context, userID uuid.UUID) ([]arcadeGame, map[string]entry.Entry[choice], error) {
-	games, err := s.listedGames.Get(ctx, s.store.Clock.Today(), s.loadListedGames)
-	if err != nil {
-		return nil, nil, err
-	}
-	answers, err := s.store.FindPicks(s.store.DB.WithContext(ctx), userID, sliceutil.Map(games, getGameID))
-	return games, answers, err
+// getListedGames returns the shared, read-only list.
+func (s *Service) getListedGames(ctx context.Context) ([]arcadeGame, error) {
+	return s.listedGames.Get(ctx, s.store.Clock.Today(), s.loadListedGames)
 }
 
 func (s *Service) loadListedGames(ctx context.Context, today calendar.Date) ([]arcadeGame, error) {

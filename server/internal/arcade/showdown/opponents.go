@@ -23,10 +23,11 @@ type candidate struct {
 
 // selectCandidates selects the fans that the user may see. A fan who has blocked the user looks like one who has a match.
 func selectCandidates(db *gorm.DB, userID uuid.UUID, gameID string) *gorm.DB {
-	hasNoMatch := gorm.Expr(`NOT EXISTS (
-		SELECT FROM showdown_participants
-		WHERE user_id = profiles.id AND game_id = ? AND (opponent_id IS NOT NULL OR result IS NOT NULL))`, gameID)
-	return db.Table("profiles").Select("profiles.*, ? AND ? AS is_available", hasNoMatch, profile.NotBlocking(userID, "id")).
+	// With NOT EXISTS, PostgreSQL would read all of the day's participants instead of one for each fan.
+	hasNoMatch := gorm.Expr(`coalesce((
+		SELECT opponent_id IS NULL AND result IS NULL FROM showdown_participants WHERE user_id = profiles.id AND game_id = ?), true)`, gameID)
+	return db.Table("profiles").
+		Select("id, handle, role, flair_id, frame_id, premium_until, ? AND ? AS is_available", hasNoMatch, profile.NotBlocking(userID, "id")).
 		Where("id <> ?", userID).Where(profile.NotBlockedBy(userID, "id"))
 }
 
@@ -53,8 +54,9 @@ func (s *Service) SearchOpponents(ctx context.Context, userID uuid.UUID, prefix 
 			SELECT opponent_id, max(played_on) AS last_played_on FROM showdown_participants WHERE user_id = ? GROUP BY opponent_id
 		) past ON past.opponent_id = profiles.id`, userID).Order("last_played_on DESC")
 	} else {
-		// The underscore is the only LIKE wildcard that the parameter's pattern allows.
-		query = query.Where("lower(handle) LIKE ?", strings.ReplaceAll(strings.ToLower(*prefix), "_", `\_`)+"%")
+		// Unlike LIKE, a range needs no new plan for each prefix. The tilde sorts after every character of a handle.
+		lowerPrefix := strings.ToLower(*prefix)
+		query = query.Where("lower(handle) ~>=~ (SELECT ?) AND lower(handle) ~<~ (SELECT ?)", lowerPrefix, lowerPrefix+"~")
 		// ~<~ is the order of the handle index, so the scan stops at the limit.
 		query = query.Order("lower(handle) USING ~<~")
 	}
