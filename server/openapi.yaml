@@ -1401,7 +1401,7 @@ paths:
         - $ref: "#/components/parameters/Limit"
       responses:
         "200":
-          description: The content with open reports, longest waiting first.
+          description: The content with open reports, longest waiting first, 10 a page by default.
           content:
             application/json:
               schema:
@@ -3245,7 +3245,7 @@ paths:
             $ref: "#/components/schemas/GameId"
       responses:
         "200":
-          description: The approved listings of games that have not started, by latest activity.
+          description: The approved listings of games that have not started, by latest activity, 20 a page by default.
           content:
             application/json:
               schema:
@@ -3363,7 +3363,7 @@ paths:
         - $ref: "#/components/parameters/Limit"
       responses:
         "200":
-          description: The listings that await review, longest waiting first, with their full text.
+          description: The listings that await review, longest waiting first, with their full text, 10 a page by default.
           content:
             application/json:
               schema:
@@ -3524,7 +3524,7 @@ components:
     Limit:
       name: limit
       in: query
-      description: The page size, 50 when omitted.
+      description: The page size. When omitted it is 50, unless the response names another default.
       schema:
         type: integer
         minimum: 1
@@ -6147,6 +6147,7 @@ components:
           $ref: "#/components/schemas/Prediction"
         answerCount:
           type: integer
+          description: It can be five seconds old. isEditable is current.
         isEditable:
           type: boolean
     ManagedPredictionList:

@@ -25,7 +25,7 @@ components:
     Limit:
       name: limit
       in: query
-      description: The page size, 50 when omitted.
+      description: The page size. When omitted it is 50, unless the response names another default.
       schema: { type: integer, minimum: 1, maximum: 100 }
     IdempotencyKey:
       name: Idempotency-Key

@@ -30,7 +30,7 @@ paths:
         - $ref: '#/components/parameters/Limit'
       responses:
         '200':
-          description: The content with open reports, longest waiting first.
+          description: The content with open reports, longest waiting first, 10 a page by default.
           content: { application/json: { schema: { $ref: '#/components/schemas/ReportedContentPage' } } }
   /moderation/targets/{targetId}/approval:
     post:

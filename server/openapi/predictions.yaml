@@ -176,7 +176,7 @@ components:
       required: [prediction, answerCount, isEditable]
       properties:
         prediction: { $ref: '#/components/schemas/Prediction' }
-        answerCount: { type: integer }
+        answerCount: { type: integer, description: It can be five seconds old. isEditable is current. }
         isEditable: { type: boolean }
     ManagedPredictionList:
       type: object

@@ -9,7 +9,7 @@ paths:
         - { name: gameId, in: query, schema: { $ref: '#/components/schemas/GameId' } }
       responses:
         '200':
-          description: The approved listings of games that have not started, by latest activity.
+          description: The approved listings of games that have not started, by latest activity, 20 a page by default.
           content: { application/json: { schema: { $ref: '#/components/schemas/ThreadPage' } } }
     post:
       operationId: createTicketListing
@@ -69,7 +69,7 @@ paths:
         - $ref: '#/components/parameters/Limit'
       responses:
         '200':
-          description: The listings that await review, longest waiting first, with their full text.
+          description: The listings that await review, longest waiting first, with their full text, 10 a page by default.
           content: { application/json: { schema: { $ref: '#/components/schemas/PendingTicketListingPage' } } }
   /ticket-listings/{threadId}/approval:
     post:

@@ -10,8 +10,8 @@ type moderationServices struct {
 }
 
 func (a *App) wireModeration() {
-	a.Moderation = &moderation.Service{
+	a.Moderation = moderation.NewService(moderation.Dependencies{
 		DB: a.DB, Clock: a.Clock, Limiter: a.limiter, Media: a.Media, FanPhotos: a.FanPhotos, Shows: a.Shows,
-	}
+	}, a.deps.CacheLifetime)
 	a.handlers.ModerationHandler = api.ModerationHandler{Moderation: a.Moderation}
 }

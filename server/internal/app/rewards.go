@@ -10,6 +10,6 @@ type rewardServices struct {
 }
 
 func (a *App) wireRewards() {
-	a.Rewards = reward.NewService(a.DB, a.Clock)
+	a.Rewards = reward.NewService(a.DB, a.Clock, a.deps.CacheLifetime)
 	a.handlers.RewardsHandler = api.RewardsHandler{Rewards: a.Rewards}
 }

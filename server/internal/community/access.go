@@ -11,6 +11,7 @@ import (
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/problem"
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/visibility"
 )
 
@@ -27,15 +28,20 @@ func selectThreads(db *gorm.DB) *gorm.DB {
 		Select("threads.*, boards.name AS board_name, boards.kind AS board_kind, boards.premium AS board_premium")
 }
 
+// selectThreadVersions selects threads as sharedpage.Query.Rows.
+func selectThreadVersions(db *gorm.DB) *gorm.DB {
+	return db.Table("threads").Select(sharedpage.VersionColumns)
+}
+
 // filterListed keeps the discussions and game threads that lists show the viewer. The caller checks premium access.
 func filterListed(query *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return query.Where(publicThreadCondition).Where("threads.board_id <> ?", ticketBoardID).
 		Where(profile.NotBlockedBy(viewerID, "threads.author_id"))
 }
 
-// selectAvailableListings selects the threads that the ticket exchange shows the viewer.
-func selectAvailableListings(db *gorm.DB, viewerID uuid.UUID, now time.Time) *gorm.DB {
-	return selectThreads(db).Where(publicThreadCondition).Where("threads.board_id = ?", ticketBoardID).
+// filterAvailableListings keeps the threads that the ticket exchange shows the viewer.
+func filterAvailableListings(query *gorm.DB, viewerID uuid.UUID, now time.Time) *gorm.DB {
+	return query.Where(publicThreadCondition).Where("threads.board_id = ?", ticketBoardID).
 		Where(profile.NotBlockedBy(viewerID, "threads.author_id")).
 		Where(hasUnexpiredListing(now, apitypes.TicketListingStateApproved))
 }
@@ -46,12 +52,15 @@ func isUpcomingGame(now time.Time) clause.Expr {
 		now, now.Add(-timeTBAAllowance))
 }
 
-// hasUnexpiredListing is a WHERE condition on threads. A listing also expires with its seller's account.
+// isUnexpired is a WHERE condition on the threads of listings. A listing also expires with its seller's account.
+func isUnexpired(now time.Time) clause.Expr {
+	return gorm.Expr("(threads.author_id IS NOT NULL AND EXISTS (SELECT FROM games WHERE games.id = threads.game_id AND ?))", isUpcomingGame(now))
+}
+
+// hasUnexpiredListing is a WHERE condition on threads.
 func hasUnexpiredListing(now time.Time, states ...apitypes.TicketListingState) clause.Expr {
-	return gorm.Expr(`(threads.author_id IS NOT NULL
-		AND EXISTS (SELECT FROM ticket_listings WHERE ticket_listings.thread_id = threads.id AND ticket_listings.state IN ?)
-		AND EXISTS (SELECT FROM games WHERE games.id = threads.game_id AND ?))`,
-		states, isUpcomingGame(now))
+	return gorm.Expr("(? AND EXISTS (SELECT FROM ticket_listings WHERE ticket_listings.thread_id = threads.id AND ticket_listings.state IN ?))",
+		isUnexpired(now), states)
 }
 
 // getReadableThread returns the thread behind a direct link. Beyond what lists show,

@@ -17,13 +17,18 @@ import (
 	"redcrest/server/internal/sports"
 )
 
-// maxTicketGameCount exceeds a year of games in every sport.
-const maxTicketGameCount = 500
+const (
+	// maxTicketGameCount exceeds a year of games in every sport.
+	maxTicketGameCount = 500
+	// Each listing holds its game, which makes it twice the size of a discussion thread.
+	listingPageSize = 20
+)
 
 // ListAvailableListings returns a page of the approved, unexpired listings, of one game when gameID is set.
 func (s *Service) ListAvailableListings(ctx context.Context, viewer profile.Profile, gameID *string, page pagination.Request) (apitypes.ThreadPage, error) {
-	return s.getSharedThreadPage(ctx, viewer.ID, []any{ticketBoardID, gameID}, page, func(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-		query := selectAvailableListings(db, viewerID, s.clock.Now())
+	page = page.WithDefaultSize(listingPageSize)
+	return s.getSharedThreadPage(ctx, viewer.ID, []any{ticketBoardID, gameID}, page, func(query *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+		query = filterAvailableListings(query, viewerID, s.clock.Now())
 		if gameID != nil {
 			query = query.Where("threads.game_id = ?", *gameID)
 		}
@@ -68,7 +73,7 @@ func (s *Service) loadListingCounts(db *gorm.DB, viewerID uuid.UUID) (listingCou
 		GameID string
 		Count  int
 	}
-	if err := selectAvailableListings(db, viewerID, s.clock.Now()).Select("game_id, count(*)").Group("game_id").Find(&rows).Error; err != nil {
+	if err := filterAvailableListings(db.Table("threads"), viewerID, s.clock.Now()).Select("game_id, count(*)").Group("game_id").Find(&rows).Error; err != nil {
 		return listingCounts{}, fmt.Errorf("count listings by game: %w", err)
 	}
 	counts := listingCounts{byGameID: map[string]int{}}

@@ -34,13 +34,14 @@ func (s *Service) ListReplies(ctx context.Context, viewer profile.Profile, threa
 
 // getSharedReplyPage uses the thread's row version, which changes with any of its replies, and so also with a quoted one.
 func (s *Service) getSharedReplyPage(ctx context.Context, viewerID, threadID uuid.UUID, page pagination.Request, isBackward bool) (apitypes.ReplyPage, error) {
-	rows, err := selectReplyPage(s.db, uuid.Nil, threadID, page, isBackward)
+	versions := selectVisibleReplies(s.db, uuid.Nil).Select("id, (SELECT xmin FROM threads WHERE id = ?) AS version", threadID)
+	rows, err := filterReplyPage(versions, threadID, page, isBackward)
 	if err != nil {
 		return apitypes.ReplyPage{}, err
 	}
 	return s.replyPages.GetPage(ctx, viewerID, sharedpage.Query[apitypes.ReplyPage]{
 		Key:        []any{threadID, page, isBackward},
-		Rows:       rows.Select("id, (SELECT xmin FROM threads WHERE id = ?) AS version", threadID),
+		Rows:       rows,
 		IsPersonal: hasReactedToRows(viewerID),
 		Load: func(db *gorm.DB, viewerID uuid.UUID) (apitypes.ReplyPage, error) {
 			return s.findReplyPage(db, viewerID, threadID, page, isBackward)
@@ -48,25 +49,27 @@ func (s *Service) getSharedReplyPage(ctx context.Context, viewerID, threadID uui
 	})
 }
 
-// selectReplyPage selects the replies of a page and the first one beyond it.
-func selectReplyPage(db *gorm.DB, viewerID, threadID uuid.UUID, page pagination.Request, isBackward bool) (*gorm.DB, error) {
+// filterReplyPage keeps the replies of a page and the first one beyond it. The result takes no further clauses.
+func filterReplyPage(query *gorm.DB, threadID uuid.UUID, page pagination.Request, isBackward bool) (*gorm.DB, error) {
 	condition, order := "sequence >= ?", "sequence"
 	if isBackward {
 		condition, order = "sequence < ?", "sequence DESC"
 	}
-	query := selectVisibleReplies(db, viewerID).Where("thread_id = ?", threadID).Order(order).Limit(page.Size() + 1)
-	if page.Cursor == nil {
-		return query, nil
+	query = query.Where("thread_id = ?", threadID).Order(order)
+	if page.Cursor != nil {
+		sequence, err := strconv.ParseInt(*page.Cursor, 10, 64)
+		if err != nil {
+			return nil, problem.Invalid("invalid_request", "cursor %q is not a cursor of replies", *page.Cursor)
+		}
+		query = query.Where(condition, sequence)
 	}
-	sequence, err := strconv.ParseInt(*page.Cursor, 10, 64)
-	if err != nil {
-		return nil, problem.Invalid("invalid_request", "cursor %q is not a cursor of replies", *page.Cursor)
-	}
-	return query.Where(condition, sequence), nil
+	// The limit is a parameter. With a literal, PostgreSQL's generic plan expects the average thread to fit on the page,
+	// and sorts all replies of a long one instead of reading the index in order.
+	return query.Session(&gorm.Session{NewDB: true}).Raw("? LIMIT ?", query, page.Size()+1), nil
 }
 
 func (s *Service) findReplyPage(db *gorm.DB, viewerID, threadID uuid.UUID, page pagination.Request, isBackward bool) (result apitypes.ReplyPage, err error) {
-	query, err := selectReplyPage(db, viewerID, threadID, page, isBackward)
+	query, err := filterReplyPage(selectVisibleReplies(db, viewerID), threadID, page, isBackward)
 	if err != nil {
 		return result, err
 	}

@@ -36,6 +36,7 @@ type Service struct {
 
 	threadPages   *sharedpage.Cache[apitypes.ThreadPage]
 	replyPages    *sharedpage.Cache[apitypes.ReplyPage]
+	pendingPages  *sharedpage.Cache[apitypes.PendingTicketListingPage]
 	listingCounts *sharedpage.Cache[listingCounts]
 	ticketGames   *cache.Cache[struct{}, []apitypes.Game]
 }
@@ -46,6 +47,7 @@ func NewService(db *gorm.DB, clock *calendar.Calendar, mediaService *media.Servi
 		db: db, clock: clock, media: mediaService, limiter: limiter,
 		threadPages:   sharedpage.NewCache[apitypes.ThreadPage](db, cacheLifetime),
 		replyPages:    sharedpage.NewCache[apitypes.ReplyPage](db, cacheLifetime),
+		pendingPages:  sharedpage.NewCache[apitypes.PendingTicketListingPage](db, cacheLifetime),
 		listingCounts: sharedpage.NewCache[listingCounts](db, cacheLifetime),
 		ticketGames:   cache.New[struct{}, []apitypes.Game](cacheLifetime),
 	}

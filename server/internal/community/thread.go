@@ -59,8 +59,9 @@ func (s *Service) ListThreads(ctx context.Context, viewer profile.Profile, board
 	if _, err := getReadableBoard(s.db.WithContext(ctx), viewer, boardID, s.clock.Now()); err != nil {
 		return apitypes.ThreadPage{}, err
 	}
-	return s.getSharedThreadPage(ctx, viewer.ID, boardID, page, func(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
-		return filterListed(selectThreads(db), viewerID).Where("threads.board_id = ?", boardID)
+	return s.getSharedThreadPage(ctx, viewer.ID, boardID, page, func(query *gorm.DB, viewerID uuid.UUID) *gorm.DB {
+		// The subquery hides the value from PostgreSQL's planner, which would otherwise plan again for each call.
+		return filterListed(query, viewerID).Where("threads.board_id = (SELECT ?)", boardID)
 	})
 }
 

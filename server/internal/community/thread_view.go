@@ -32,14 +32,14 @@ func (s *Service) getThreadView(db *gorm.DB, viewer profile.Profile, threadID uu
 
 // getSharedThreadPage is findThreadPage for a list that differs between viewers only by their blocks and reactions.
 func (s *Service) getSharedThreadPage(ctx context.Context, viewerID uuid.UUID, listKey any, page pagination.Request,
-	selectListed func(db *gorm.DB, viewerID uuid.UUID) *gorm.DB,
+	filterThreads func(query *gorm.DB, viewerID uuid.UUID) *gorm.DB,
 ) (apitypes.ThreadPage, error) {
 	return s.threadPages.GetKeysetPage(ctx, viewerID, page, latestActivityFirst, sharedpage.Query[apitypes.ThreadPage]{
 		Key:        listKey,
-		Rows:       selectListed(s.db, uuid.Nil).Select("threads.id, threads.xmin AS version"),
+		Rows:       filterThreads(selectThreadVersions(s.db), uuid.Nil),
 		IsPersonal: hasReactedToRows(viewerID),
 		Load: func(db *gorm.DB, viewerID uuid.UUID) (apitypes.ThreadPage, error) {
-			return s.findThreadPage(db, viewerID, selectListed(db, viewerID), page)
+			return s.findThreadPage(db, viewerID, filterThreads(selectThreads(db), viewerID), page)
 		},
 	})
 }

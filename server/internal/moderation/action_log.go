@@ -4,16 +4,26 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/moderatorlog"
 	"redcrest/server/internal/pagination"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 )
 
 // ListActions returns a page of the action log, newest first.
 func (s *Service) ListActions(ctx context.Context, page pagination.Request) (apitypes.ModeratorActionPage, error) {
-	db := s.DB.WithContext(ctx)
+	return s.actionPages.GetKeysetPage(ctx, uuid.Nil, page, pagination.NewestFirst, sharedpage.Query[apitypes.ModeratorActionPage]{
+		Rows: s.DB.Model(&moderatorlog.Action{}).Select(sharedpage.VersionColumns),
+		Load: func(db *gorm.DB, _ uuid.UUID) (apitypes.ModeratorActionPage, error) {
+			return s.findActionPage(db, page)
+		},
+	})
+}
+
+func (s *Service) findActionPage(db *gorm.DB, page pagination.Request) (apitypes.ModeratorActionPage, error) {
 	actions, nextCursor, err := pagination.FindPage(db, page, pagination.NewestFirst, func(action moderatorlog.Action) pagination.TimeKey {
 		return pagination.TimeKey{Time: action.CreatedAt, ID: action.ID}
 	})

@@ -14,10 +14,27 @@ import (
 	"redcrest/server/internal/pagination"
 	"redcrest/server/internal/profile"
 	"redcrest/server/internal/reward"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 )
 
-const maxListedReportCount = 5
+const (
+	queuePageSize        = 10
+	maxListedReportCount = 5
+)
+
+// groupVersionColumns changes with a group's reports, with its target, and with the profile that holds the author's mute.
+const groupVersionColumns = `target_id AS id, concat_ws(' ', report_count, first_reported_at, (
+	SELECT concat_ws(' ', targets.version, (SELECT xmin FROM profiles WHERE id = author_id))
+	FROM (
+		SELECT id, author_id, xmin AS version FROM replies
+		UNION ALL SELECT id, author_id, xmin FROM threads
+		UNION ALL SELECT id, author_id, xmin FROM chat_messages
+		UNION ALL SELECT id, author_id, xmin FROM fan_photos
+	) AS targets
+	WHERE id = target_id LIMIT 1)) AS version`
+
+var longestWaitingFirst = pagination.Order{TimeColumn: "first_reported_at", IDColumn: "target_id", Ascending: true}
 
 // reportGroup sums up the open reports on one target.
 type reportGroup struct {
@@ -38,10 +55,16 @@ func (s *Service) GetCounts(ctx context.Context) (apitypes.ModerationCounts, err
 }
 
 // ListReportedContent returns a page of the queue, longest waiting first. It ignores blocks, so every moderator has the same queue.
-func (s *Service) ListReportedContent(ctx context.Context, page pagination.Request) (result apitypes.ReportedContentPage, err error) {
-	db := s.DB.WithContext(ctx)
-	order := pagination.Order{TimeColumn: "first_reported_at", IDColumn: "target_id", Ascending: true}
-	groups, nextCursor, err := pagination.FindPage(selectReportGroups(db), page, order, func(group reportGroup) pagination.TimeKey {
+func (s *Service) ListReportedContent(ctx context.Context, page pagination.Request) (apitypes.ReportedContentPage, error) {
+	page = page.WithDefaultSize(queuePageSize)
+	return s.queuePages.GetKeysetPage(ctx, uuid.Nil, page, longestWaitingFirst, sharedpage.Query[apitypes.ReportedContentPage]{
+		Rows: selectReportGroups(s.DB).Select(groupVersionColumns),
+		Load: func(db *gorm.DB, _ uuid.UUID) (apitypes.ReportedContentPage, error) { return s.findQueuePage(db, page) },
+	})
+}
+
+func (s *Service) findQueuePage(db *gorm.DB, page pagination.Request) (result apitypes.ReportedContentPage, err error) {
+	groups, nextCursor, err := pagination.FindPage(selectReportGroups(db), page, longestWaitingFirst, func(group reportGroup) pagination.TimeKey {
 		return pagination.TimeKey{Time: group.FirstReportedAt, ID: group.TargetID}
 	})
 	if err != nil {

@@ -59,11 +59,12 @@ func (s *Service) ListItems(ctx context.Context, viewer profile.Profile, params 
 
 func selectMatching(db *gorm.DB, viewerID uuid.UUID, params apitypes.ListInsiderItemsParams) *gorm.DB {
 	query := selectVisible(db, viewerID)
+	// A subquery hides its value from PostgreSQL's planner, which would otherwise plan again for each call.
 	if params.Kind != nil {
-		query = query.Where("kind = ?", *params.Kind)
+		query = query.Where("kind = (SELECT ?)", *params.Kind)
 	}
 	if params.SportID != nil {
-		query = query.Where("sport_id = ?", *params.SportID)
+		query = query.Where("sport_id = (SELECT ?)", *params.SportID)
 	}
 	if params.Tag != nil {
 		query = query.Where("lower(tag) = lower(?)", *params.Tag)
@@ -73,18 +74,26 @@ func selectMatching(db *gorm.DB, viewerID uuid.UUID, params apitypes.ListInsider
 
 // ListPublishedSince returns up to limit items published after since, newest first, as the viewer may see them.
 func (s *Service) ListPublishedSince(ctx context.Context, viewer profile.Profile, since time.Time, limit int) ([]apitypes.InsiderItem, error) {
-	query := selectVisible(s.db.WithContext(ctx), viewer.ID).Where("published_at > ?", since)
-	page, err := s.findPage(ctx, viewer, query, pagination.Request{Limit: &limit})
-	return page.Items, err
+	db := s.db.WithContext(ctx)
+	page, err := s.findUnlockedPage(db, selectVisible(db, viewer.ID).Where("published_at > ?", since), pagination.Request{Limit: &limit})
+	return s.applyVisibility(viewer, page.Items), err
 }
 
 // ListDeskItems returns a page of the items that the viewer manages, published or not.
 func (s *Service) ListDeskItems(ctx context.Context, viewer profile.Profile, request pagination.Request) (apitypes.InsiderItemPage, error) {
-	query := s.db.WithContext(ctx)
-	if viewer.Role != apitypes.RoleModerator {
-		query = query.Where("author_id = ?", viewer.ID)
+	isManaged := gorm.Expr("author_id = ?", viewer.ID)
+	if viewer.Role == apitypes.RoleModerator {
+		isManaged = gorm.Expr("true")
 	}
-	return s.findPage(ctx, viewer, query, request)
+	page, err := s.unlockedPages.GetKeysetPage(ctx, uuid.Nil, request, newestFirst, sharedpage.Query[apitypes.InsiderItemPage]{
+		Key:  []any{"desk", viewer.ID, viewer.Role},
+		Rows: s.db.Model(&insiderItem{}).Where(isManaged).Select(sharedpage.VersionColumns),
+		Load: func(db *gorm.DB, _ uuid.UUID) (apitypes.InsiderItemPage, error) {
+			return s.findUnlockedPage(db, db.Where(isManaged), request)
+		},
+	})
+	page.Items = s.applyVisibility(viewer, page.Items)
+	return page, err
 }
 
 // ListLatest returns up to limit of the newest items of a kind. Only the viewer's blocks are read per request.
@@ -125,12 +134,6 @@ func (s *Service) loadLatest(ctx context.Context, key latestKey) ([]apitypes.Ins
 	db := s.db.WithContext(ctx)
 	page, err := s.findUnlockedPage(db, db.Where("published AND kind = ?", key.kind), pagination.Request{Limit: &key.limit})
 	return page.Items, err
-}
-
-func (s *Service) findPage(ctx context.Context, viewer profile.Profile, query *gorm.DB, request pagination.Request) (apitypes.InsiderItemPage, error) {
-	page, err := s.findUnlockedPage(s.db.WithContext(ctx), query, request)
-	page.Items = s.applyVisibility(viewer, page.Items)
-	return page, err
 }
 
 func (s *Service) findUnlockedPage(db, query *gorm.DB, request pagination.Request) (apitypes.InsiderItemPage, error) {

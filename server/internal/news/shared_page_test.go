@@ -34,3 +34,13 @@ func TestCachedFeedLocksAnItemThatBecomesPremium(t *testing.T) {
 
 	assert.Nil(t, readPage(fan, "/insider-items").Items[0].Body)
 }
+
+func TestCachedDeskShowsEachInsiderOnlyTheirOwnItems(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t, enableCache)
+	author := server.CreateInsider()
+	publishItem(author, servertest.Body{})
+	require.Len(t, readPage(author, "/insider-desk").Items, 1)
+
+	assert.Empty(t, readPage(server.CreateInsider(), "/insider-desk").Items)
+}

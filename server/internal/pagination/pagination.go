@@ -29,6 +29,14 @@ func (r Request) Size() int {
 	return *r.Limit
 }
 
+// WithDefaultSize returns the request of a list whose page has size rows when limit is omitted.
+func (r Request) WithDefaultSize(size int) Request {
+	if r.Limit == nil {
+		r.Limit = &size
+	}
+	return r
+}
+
 // DecodeCursor returns the sort key of the previous page's last row, or nil for the first page.
 func DecodeCursor[Key any](request Request) (*Key, error) {
 	if request.Cursor == nil {

@@ -12,10 +12,14 @@ import (
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/pagination"
 	"redcrest/server/internal/profile"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 )
 
 const recentEarningsWindow = 7 * 24 * time.Hour
+
+// queueVersionColumns includes the requester's profile, whose row every coin transaction updates.
+const queueVersionColumns = "id, ARRAY[xmin, (SELECT xmin FROM profiles WHERE id = user_id)] AS version"
 
 var oldestFirst = pagination.Order{TimeColumn: "created_at", IDColumn: "id", Ascending: true}
 
@@ -30,22 +34,36 @@ func CountPending(db *gorm.DB) (int, error) {
 
 // ListQueue returns a page of the matching redemptions with their requesters, oldest first.
 func (s *Service) ListQueue(ctx context.Context, params apitypes.ListRedemptionQueueParams) (apitypes.RedemptionQueuePage, error) {
-	query := s.db.WithContext(ctx)
+	if params.ClaimCode != nil && normalizeClaimCode(*params.ClaimCode) == "" {
+		return apitypes.RedemptionQueuePage{Items: []apitypes.RedemptionQueueItem{}}, nil
+	}
+	page := pagination.Request{Cursor: params.Cursor, Limit: params.Limit}
+	return s.queuePages.GetKeysetPage(ctx, uuid.Nil, page, oldestFirst, sharedpage.Query[apitypes.RedemptionQueuePage]{
+		Key:  params,
+		Rows: selectQueue(s.db, params).Select(queueVersionColumns),
+		Load: func(db *gorm.DB, _ uuid.UUID) (apitypes.RedemptionQueuePage, error) {
+			return s.findQueuePage(db, params, page)
+		},
+	})
+}
+
+func selectQueue(db *gorm.DB, params apitypes.ListRedemptionQueueParams) *gorm.DB {
+	query := db.Model(&Redemption{})
 	if params.State != nil {
 		query = query.Where("state = ?", *params.State)
 	}
 	if params.ClaimCode != nil {
-		prefix := normalizeClaimCode(*params.ClaimCode)
-		if prefix == "" {
-			return apitypes.RedemptionQueuePage{Items: []apitypes.RedemptionQueueItem{}}, nil
-		}
-		query = query.Where("claim_code LIKE ?", prefix+"%")
+		query = query.Where("claim_code LIKE ?", normalizeClaimCode(*params.ClaimCode)+"%")
 	}
-	redemptions, nextCursor, err := findRedemptionPage(query, pagination.Request{Cursor: params.Cursor, Limit: params.Limit}, oldestFirst)
+	return query
+}
+
+func (s *Service) findQueuePage(db *gorm.DB, params apitypes.ListRedemptionQueueParams, page pagination.Request) (apitypes.RedemptionQueuePage, error) {
+	redemptions, nextCursor, err := findRedemptionPage(selectQueue(db, params), page, oldestFirst)
 	if err != nil {
 		return apitypes.RedemptionQueuePage{}, err
 	}
-	requesters, err := s.loadRequesters(ctx, redemptions)
+	requesters, err := s.loadRequesters(db, redemptions)
 	if err != nil {
 		return apitypes.RedemptionQueuePage{}, err
 	}
@@ -59,7 +77,7 @@ func (s *Service) ListQueue(ctx context.Context, params apitypes.ListRedemptionQ
 	return apitypes.RedemptionQueuePage{Items: items, NextCursor: nextCursor}, nil
 }
 
-func (s *Service) loadRequesters(ctx context.Context, redemptions []Redemption) (map[uuid.UUID]*apitypes.RedemptionRequester, error) {
+func (s *Service) loadRequesters(db *gorm.DB, redemptions []Redemption) (map[uuid.UUID]*apitypes.RedemptionRequester, error) {
 	var userIDs []uuid.UUID
 	for _, redemption := range redemptions {
 		if redemption.UserID != nil {
@@ -71,7 +89,7 @@ func (s *Service) loadRequesters(ctx context.Context, redemptions []Redemption) 
 		profile.Profile
 		RecentEarnedCoins int
 	}
-	err := s.db.WithContext(ctx).Table("profiles").Select(`*, (
+	err := db.Table("profiles").Select(`*, (
 		SELECT coalesce(sum(amount), 0) FROM coin_txns
 		WHERE user_id = profiles.id AND coin_txns.created_at > ? AND reason NOT IN ('redemption', 'refund')
 	) AS recent_earned_coins`, now.Add(-recentEarningsWindow)).Where("id = ANY(?)", database.Array(userIDs)).Find(&rows).Error

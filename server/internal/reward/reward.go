@@ -12,17 +12,19 @@ import (
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/calendar"
+	"redcrest/server/internal/sharedpage"
 )
 
 // Service implements the operations of the rewards tag.
 type Service struct {
-	db    *gorm.DB
-	clock *calendar.Calendar
+	db         *gorm.DB
+	clock      *calendar.Calendar
+	queuePages *sharedpage.Cache[apitypes.RedemptionQueuePage]
 }
 
 // NewService returns the reward service.
-func NewService(db *gorm.DB, clock *calendar.Calendar) *Service {
-	return &Service{db: db, clock: clock}
+func NewService(db *gorm.DB, clock *calendar.Calendar, cacheLifetime time.Duration) *Service {
+	return &Service{db: db, clock: clock, queuePages: sharedpage.NewCache[apitypes.RedemptionQueuePage](db, cacheLifetime)}
 }
 
 // Reward is a row of rewards.

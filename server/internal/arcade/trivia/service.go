@@ -9,19 +9,22 @@ import (
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/arcade/entry"
+	"redcrest/server/internal/sharedpage"
 )
 
 // Service runs the daily trivia.
 type Service struct {
-	store   *entry.Store[[]prompt, []solution, chosenOptions]
-	choices *entry.Tally[chosenOptions, choice]
+	store       *entry.Store[[]prompt, []solution, chosenOptions]
+	choices     *entry.Tally[chosenOptions, choice]
+	recentGames *sharedpage.Cache[apitypes.RecentTriviaList]
 }
 
 // NewService returns a Service.
 func NewService(deps entry.Dependencies) *Service {
 	return &Service{
-		store:   entry.NewStore[[]prompt, []solution, chosenOptions](deps, apitypes.ArcadeGameKindTrivia),
-		choices: entry.NewTally(deps, listChoices),
+		store:       entry.NewStore[[]prompt, []solution, chosenOptions](deps, apitypes.ArcadeGameKindTrivia),
+		choices:     entry.NewTally(deps, listChoices),
+		recentGames: sharedpage.NewCache[apitypes.RecentTriviaList](deps.DB, deps.CacheLifetime),
 	}
 }
 

@@ -13,6 +13,7 @@ import (
 	"redcrest/server/internal/calendar"
 	"redcrest/server/internal/moderatorlog"
 	"redcrest/server/internal/problem"
+	"redcrest/server/internal/sharedpage"
 	"redcrest/server/internal/sliceutil"
 )
 
@@ -21,13 +22,17 @@ const voidableDayCount = 7
 
 // ListRecentGames returns the games whose questions can be voided, newest first, with their answers.
 func (s *Service) ListRecentGames(ctx context.Context) (apitypes.RecentTriviaList, error) {
-	var games []dailyGame
-	err := s.store.DB.WithContext(ctx).Where("kind = ? AND counts_on >= ?", apitypes.ArcadeGameKindTrivia, s.getFirstVoidableDate()).
-		Order("counts_on DESC").Find(&games).Error
-	if err != nil {
-		return apitypes.RecentTriviaList{}, fmt.Errorf("list recent trivia games: %w", err)
-	}
-	return apitypes.RecentTriviaList{Items: sliceutil.Map(games, buildStaffView)}, nil
+	isVoidable := gorm.Expr("kind = ? AND counts_on >= ?", apitypes.ArcadeGameKindTrivia, s.getFirstVoidableDate())
+	return s.recentGames.GetPage(ctx, uuid.Nil, sharedpage.Query[apitypes.RecentTriviaList]{
+		Rows: s.store.DB.Model(&dailyGame{}).Where(isVoidable).Select(sharedpage.VersionColumns),
+		Load: func(db *gorm.DB, _ uuid.UUID) (apitypes.RecentTriviaList, error) {
+			var games []dailyGame
+			if err := db.Where(isVoidable).Order("counts_on DESC").Find(&games).Error; err != nil {
+				return apitypes.RecentTriviaList{}, fmt.Errorf("list recent trivia games: %w", err)
+			}
+			return apitypes.RecentTriviaList{Items: sliceutil.Map(games, buildStaffView)}, nil
+		},
+	})
 }
 
 // VoidQuestion makes every answer to the question count as right, and retires it from its bank.
