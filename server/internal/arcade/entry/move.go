@@ -53,7 +53,7 @@ type MoveFunc[Payload, Answer, Response any] func(tx *gorm.DB, state *State[Payl
 func (s *Store[Payload, Answer, Response]) RecordMove(
 	ctx context.Context, userID uuid.UUID, gameID string, applyMove MoveFunc[Payload, Answer, Response],
 ) (state State[Payload, Answer, Response], receipt apitypes.PlayReceipt, err error) {
-	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	err = database.RunBatchedTransaction(ctx, s.DB, func(tx, batch *gorm.DB) error {
 		user, err := profile.LockSignedIn(tx, userID)
 		if err != nil {
 			return err
@@ -78,11 +78,11 @@ func (s *Store[Payload, Answer, Response]) RecordMove(
 		if outcome.Effect == Play {
 			state.Entry.PlayCount++
 			state.Entry.CoinsAwarded += outcome.Coins
-			if receipt, err = s.creditPlay(tx, user, state.Game.buildAward(userID, outcome), today); err != nil {
+			if receipt, err = s.creditPlay(batch, user, state.Game.buildAward(userID, outcome), today); err != nil {
 				return err
 			}
 		}
-		return saveEntry(tx, &state.Entry)
+		return saveEntry(batch, &state.Entry)
 	})
 	return state, receipt, err
 }
