@@ -18,7 +18,7 @@ import (
 const signedInQuery = `
 	SELECT auth_subject, handle, role, flair_id, frame_id, theme_id, icon_id, favorite_sport_ids,
 		premium_until, coins, streak_days, longest_streak_days, last_play_date, muted_until, created_at
-	FROM profiles WHERE id = ?`
+	FROM profiles WHERE id = $1`
 
 // FindOrCreate returns the profile of a sign-in identity, creating one without a handle on first use.
 func FindOrCreate(tx *gorm.DB, authSubject string) (Profile, error) {
@@ -40,11 +40,10 @@ func LockSignedIn(tx *gorm.DB, userID uuid.UUID) (Profile, error) {
 	return readSignedIn(tx, signedInQuery+" FOR NO KEY UPDATE", userID)
 }
 
-// readSignedIn scans the row without GORM's reflection, because nearly every request runs it.
 func readSignedIn(db *gorm.DB, query string, userID uuid.UUID) (Profile, error) {
 	user := Profile{ID: userID}
 	var favoriteSportIDs []byte
-	err := db.Raw(query, userID).Row().Scan(
+	err := database.ScanRow(db, query, []any{userID},
 		&user.AuthSubject, &user.Handle, &user.Role, &user.FlairID, &user.FrameID, &user.ThemeID, &user.IconID, &favoriteSportIDs,
 		&user.PremiumUntil, &user.Coins, &user.StreakDays, &user.LongestStreakDays, &user.LastPlayDate, &user.MutedUntil, &user.CreatedAt)
 	if errors.Is(err, sql.ErrNoRows) {
