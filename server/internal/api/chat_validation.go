@@ -7,7 +7,7 @@ import (
 
 // DecodeChatMessage trims and validates a Socket.IO payload as request bodies are, against ChatMessageInput.
 func DecodeChatMessage(payload any) (apitypes.ChatMessageInput, error) {
-	document, err := LoadDocument()
+	rules, err := loadRequestRules()
 	if err != nil {
 		return apitypes.ChatMessageInput{}, err
 	}
@@ -15,7 +15,7 @@ func DecodeChatMessage(payload any) (apitypes.ChatMessageInput, error) {
 	if _, err := trimStrings(fields); err != nil {
 		return apitypes.ChatMessageInput{}, problem.Invalid("invalid_request", "%v", err)
 	}
-	if err := document.Components.Schemas["ChatMessageInput"].Value.VisitJSON(fields); err != nil {
+	if err := rules.chatMessageSchema.VisitJSON(fields); err != nil {
 		return apitypes.ChatMessageInput{}, problem.Invalid("invalid_request", "payload does not match ChatMessageInput")
 	}
 	return apitypes.ChatMessageInput{Text: fields["text"].(string), IdempotencyKey: fields["idempotencyKey"].(string)}, nil

@@ -10,7 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"redcrest/server/internal/api"
+	"redcrest/server/internal/servertest"
 )
 
 type operation struct {
@@ -22,7 +22,7 @@ type operation struct {
 
 func loadOperations(t *testing.T) map[string]operation {
 	t.Helper()
-	document, err := api.LoadDocument()
+	document, err := servertest.LoadDocument()
 	require.NoError(t, err)
 	operations := map[string]operation{}
 	for path, item := range document.Paths.Map() {

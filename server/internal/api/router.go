@@ -37,12 +37,12 @@ func NewRouter(logger *slog.Logger, clock *calendar.Calendar, trustedProxies []s
 
 // RegisterOperations mounts every operation of openapi.yaml behind authentication and validation.
 func RegisterOperations(router *gin.Engine, authenticator Authenticator, handlers *Handlers) error {
-	operations, err := loadOperations()
+	rules, err := loadRequestRules()
 	if err != nil {
 		return err
 	}
 	guarded := router.Group("", setContentLength, func(c *gin.Context) {
-		current := operations[operationKey{method: c.Request.Method, path: c.FullPath()}]
+		current := rules.operations[operationKey{method: c.Request.Method, path: c.FullPath()}]
 		if err := authenticator.authorizeRequest(c, current); err != nil {
 			RenderError(c, err)
 		} else if err := validateRequest(c, current); err != nil {

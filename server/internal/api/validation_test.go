@@ -8,12 +8,11 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"redcrest/server/internal/api"
 	"redcrest/server/internal/servertest"
 )
 
 func TestDocumentIsValidOpenAPI(t *testing.T) {
-	document, err := api.LoadDocument()
+	document, err := servertest.LoadDocument()
 
 	require.NoError(t, err)
 	assert.NoError(t, document.Validate(t.Context()))

@@ -18,8 +18,11 @@ import (
 	"redcrest/server/internal/apitypes"
 )
 
+// LoadDocument returns the parsed openapi.yaml, which callers must not change.
+var LoadDocument = sync.OnceValues(api.ParseDocument)
+
 var loadDocumentRouter = sync.OnceValues(func() (routers.Router, error) {
-	document, err := api.LoadDocument()
+	document, err := LoadDocument()
 	if err != nil {
 		return nil, err
 	}
