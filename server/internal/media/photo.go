@@ -44,14 +44,15 @@ func (s *Service) processPhoto(ctx context.Context, file io.ReaderAt, sizeBytes 
 		return processedUpload{}, newUnsupportedError("decode photo: %v", err)
 	}
 	photo := imaging.Fit(upright, storedPhotoSide, storedPhotoSide, imaging.CatmullRom)
-	thumbnail := imaging.Fit(photo, thumbnailSide, thumbnailSide, imaging.CatmullRom)
-
-	filesByName := map[string]*io.SectionReader{}
-	for fileName, pixels := range map[string]image.Image{photoFileName: photo, thumbnailFileName: thumbnail} {
-		if filesByName[fileName], err = encodeJPEG(pixels); err != nil {
-			return processedUpload{}, fmt.Errorf("encode %s: %w", fileName, err)
-		}
+	photoJPEG, err := encodeJPEG(photo)
+	thumbnailJPEG := photoJPEG
+	if err == nil && max(photo.Rect.Dx(), photo.Rect.Dy()) > thumbnailSide {
+		thumbnailJPEG, err = encodeJPEG(imaging.Fit(photo, thumbnailSide, thumbnailSide, imaging.CatmullRom))
 	}
+	if err != nil {
+		return processedUpload{}, fmt.Errorf("encode photo of %v: %w", photo.Rect.Size(), err)
+	}
+	filesByName := map[string]*io.SectionReader{photoFileName: newByteSection(photoJPEG), thumbnailFileName: newByteSection(thumbnailJPEG)}
 	return processedUpload{width: photo.Rect.Dx(), height: photo.Rect.Dy(), filesByName: filesByName}, nil
 }
 
@@ -73,13 +74,15 @@ func checkDimensions(content io.Reader) (int64, error) {
 }
 
 // encodeJPEG composites the image over white, since JPEG has no transparency.
-func encodeJPEG(pixels image.Image) (*io.SectionReader, error) {
+func encodeJPEG(pixels image.Image) ([]byte, error) {
 	opaque := image.NewRGBA(pixels.Bounds())
 	draw.Draw(opaque, opaque.Rect, image.White, image.Point{}, draw.Src)
 	draw.Draw(opaque, opaque.Rect, pixels, image.Point{}, draw.Over)
 	var encoded bytes.Buffer
-	if err := jpeg.Encode(&encoded, opaque, &jpeg.Options{Quality: jpegQuality}); err != nil {
-		return nil, err
-	}
-	return io.NewSectionReader(bytes.NewReader(encoded.Bytes()), 0, int64(encoded.Len())), nil
+	err := jpeg.Encode(&encoded, opaque, &jpeg.Options{Quality: jpegQuality})
+	return encoded.Bytes(), err
+}
+
+func newByteSection(content []byte) *io.SectionReader {
+	return io.NewSectionReader(bytes.NewReader(content), 0, int64(len(content)))
 }
