@@ -14,7 +14,7 @@ export interface ApiServer {
 }
 
 export function buildApiServer(): void {
-  const { error, status } = spawnSync('go', ['build', '-o', BINARY_PATH, './dev'], {
+  const { error, status } = spawnSync('go', ['build', '-tags', 'nomsgpack', '-o', BINARY_PATH, './dev'], {
     cwd: SERVER_DIRECTORY,
     stdio: 'inherit',
   });

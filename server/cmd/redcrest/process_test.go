@@ -33,7 +33,7 @@ func TestMain(m *testing.M) {
 	}
 	defer os.RemoveAll(directory)
 	binaryPath = filepath.Join(directory, "redcrest")
-	if output, err := exec.Command("go", "build", "-o", binaryPath, ".").CombinedOutput(); err != nil {
+	if output, err := exec.Command("go", "build", "-tags", "nomsgpack", "-o", binaryPath, ".").CombinedOutput(); err != nil {
 		log.Panicf("build the production binary: %v\n%s", err, output)
 	}
 	m.Run()
