@@ -66,7 +66,7 @@ var phrasesByExpansion = map[string][]string{
 
 	"national championship title": {"natty", "nattys", "won it all", "champs", "banner", "banners"},
 	"history": {
-		"has anyone", "has anybody", "all time", "alltime", "greatest", "goat", "legend", "legends", "program", "school record",
+		"has anyone", "has anybody", "all time", "greatest", "goat", "legend", "legends", "program", "school record",
 		"last time", "what year", "back in", "used to", "retired", "tradition", "traditions", "origin", "story behind", "why",
 	},
 }
