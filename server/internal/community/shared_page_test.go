@@ -20,7 +20,7 @@ type cachedFixture struct {
 	reply          apitypes.Reply
 }
 
-func createCachedFixture(t *testing.T) cachedFixture {
+func newCachedFixture(t *testing.T) cachedFixture {
 	server := servertest.New(t, func(deps *app.Dependencies) { deps.CacheLifetime = time.Hour })
 	f := cachedFixture{Server: server, author: server.CreateFan(), reader: server.CreateFan()}
 	f.thread = createThread(f.author, freeBoardID, "First")
@@ -36,7 +36,7 @@ func (f cachedFixture) listReplies() []apitypes.Reply {
 
 func TestUnchangedPageIsSharedBetweenViewers(t *testing.T) {
 	t.Parallel()
-	f := createCachedFixture(t)
+	f := newCachedFixture(t)
 
 	updateProfile(t, f.Server, f.author, "flair_id", apitypes.FlairIDAlum)
 
@@ -45,7 +45,7 @@ func TestUnchangedPageIsSharedBetweenViewers(t *testing.T) {
 
 func TestCachedBoardShowsAThreadFromAnotherInstance(t *testing.T) {
 	t.Parallel()
-	f := createCachedFixture(t)
+	f := newCachedFixture(t)
 
 	createThread(f.author.WithServer(f.StartInstance()), freeBoardID, "Second")
 
@@ -54,7 +54,7 @@ func TestCachedBoardShowsAThreadFromAnotherInstance(t *testing.T) {
 
 func TestCachedBoardShowsAnEditedThread(t *testing.T) {
 	t.Parallel()
-	f := createCachedFixture(t)
+	f := newCachedFixture(t)
 
 	f.author.Put(buildThreadPath(f.thread), servertest.Body{"title": "Edited", "body": "Text"}).RequireSuccess()
 
@@ -63,7 +63,7 @@ func TestCachedBoardShowsAnEditedThread(t *testing.T) {
 
 func TestCachedBoardDropsAHiddenThread(t *testing.T) {
 	t.Parallel()
-	f := createCachedFixture(t)
+	f := newCachedFixture(t)
 
 	moderatePost(t, f.Server, f.thread.ID, community.HidePost)
 
@@ -72,7 +72,7 @@ func TestCachedBoardDropsAHiddenThread(t *testing.T) {
 
 func TestCachedBoardDropsABlockedAuthorForTheBlockerOnly(t *testing.T) {
 	t.Parallel()
-	f := createCachedFixture(t)
+	f := newCachedFixture(t)
 
 	blockUser(f.reader, f.author)
 
@@ -82,7 +82,7 @@ func TestCachedBoardDropsABlockedAuthorForTheBlockerOnly(t *testing.T) {
 
 func TestCachedRepliesShowAnEdit(t *testing.T) {
 	t.Parallel()
-	f := createCachedFixture(t)
+	f := newCachedFixture(t)
 
 	f.author.Put("/replies/"+f.reply.ID.String(), servertest.Body{"body": "Edited"}).RequireSuccess()
 
@@ -91,7 +91,7 @@ func TestCachedRepliesShowAnEdit(t *testing.T) {
 
 func TestCachedRepliesDropARemovedQuoteFromAnotherPage(t *testing.T) {
 	t.Parallel()
-	f := createCachedFixture(t)
+	f := newCachedFixture(t)
 	query := "cursor=" + quoteReply(f.author, f.reply).Cursor
 	listReplies(f.reader, f.thread, query)
 
@@ -102,7 +102,7 @@ func TestCachedRepliesDropARemovedQuoteFromAnotherPage(t *testing.T) {
 
 func TestCachedRepliesShowTheViewersNewReaction(t *testing.T) {
 	t.Parallel()
-	f := createCachedFixture(t)
+	f := newCachedFixture(t)
 
 	f.reader.Put("/posts/"+f.reply.ID.String()+"/reactions/fire", nil).RequireSuccess()
 
@@ -111,7 +111,7 @@ func TestCachedRepliesShowTheViewersNewReaction(t *testing.T) {
 
 func TestCachedRepliesDropTheViewersDeletedReaction(t *testing.T) {
 	t.Parallel()
-	f := createCachedFixture(t)
+	f := newCachedFixture(t)
 	reactionPath := "/posts/" + createReply(f.author, f.thread, "Second").ID.String() + "/reactions/fire"
 	f.reader.Put(reactionPath, nil).RequireSuccess()
 	listReplies(f.author, f.thread, "")

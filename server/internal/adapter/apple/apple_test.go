@@ -41,7 +41,7 @@ func generateRSAKey(t *testing.T) *rsa.PrivateKey {
 	return key
 }
 
-func createFixture(t *testing.T) *fixture {
+func newFixture(t *testing.T) *fixture {
 	clientKey, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
 	require.NoError(t, err)
 	f := &fixture{signingKey: generateRSAKey(t), clientKey: clientKey}
@@ -95,7 +95,7 @@ func signIdentityToken(t *testing.T, key *rsa.PrivateKey, overrides jwt.MapClaim
 
 func TestValidIdentityTokenYieldsItsSubject(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	subject, err := f.client.VerifyIdentityToken(t.Context(), signIdentityToken(t, f.signingKey, nil), rawNonce)
 
@@ -105,7 +105,7 @@ func TestValidIdentityTokenYieldsItsSubject(t *testing.T) {
 
 func TestInvalidIdentityTokenIsRefused(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	tokens := map[string]string{
 		"other key":      signIdentityToken(t, generateRSAKey(t), nil),
 		"other issuer":   signIdentityToken(t, f.signingKey, jwt.MapClaims{"iss": "https://example.com"}),
@@ -121,7 +121,7 @@ func TestInvalidIdentityTokenIsRefused(t *testing.T) {
 
 func TestKeyOutageIsNotAnInvalidCredential(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	client := createClient(t, http.NotFoundHandler(), f.clientKey)
 
 	_, err := client.VerifyIdentityToken(t.Context(), signIdentityToken(t, f.signingKey, nil), rawNonce)
@@ -132,7 +132,7 @@ func TestKeyOutageIsNotAnInvalidCredential(t *testing.T) {
 
 func TestCodeIsExchangedForARefreshToken(t *testing.T) {
 	t.Parallel()
-	refreshToken, err := createFixture(t).client.ExchangeCode(t.Context(), "valid-code")
+	refreshToken, err := newFixture(t).client.ExchangeCode(t.Context(), "valid-code")
 
 	require.NoError(t, err)
 	assert.Equal(t, "apple-refresh-token", refreshToken)
@@ -140,14 +140,14 @@ func TestCodeIsExchangedForARefreshToken(t *testing.T) {
 
 func TestUsedCodeIsAnInvalidCredential(t *testing.T) {
 	t.Parallel()
-	_, err := createFixture(t).client.ExchangeCode(t.Context(), "used-code")
+	_, err := newFixture(t).client.ExchangeCode(t.Context(), "used-code")
 
 	assert.ErrorIs(t, err, auth.ErrAppleCredentialInvalid)
 }
 
 func TestRevocationSendsTheTokenWithASignedClientSecret(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	require.NoError(t, f.client.RevokeToken(t.Context(), "apple-refresh-token"))
 

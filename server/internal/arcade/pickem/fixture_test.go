@@ -26,7 +26,7 @@ type fixture struct {
 	fan *servertest.Client
 }
 
-func createFixture(t *testing.T, options ...servertest.Option) fixture {
+func newFixture(t *testing.T, options ...servertest.Option) fixture {
 	server := servertest.New(t, options...)
 	sportstest.CreateGame(t, server, sportstest.GameOptions{ID: gameID, StartAt: server.ParseTime(kickoff)})
 	f := fixture{server, t, server.CreateFan()}
@@ -34,9 +34,9 @@ func createFixture(t *testing.T, options ...servertest.Option) fixture {
 	return f
 }
 
-// createPickedFixture returns a fixture whose fan has picked the home team.
-func createPickedFixture(t *testing.T) fixture {
-	f := createFixture(t)
+// newPickedFixture returns a fixture whose fan has picked the home team.
+func newPickedFixture(t *testing.T) fixture {
+	f := newFixture(t)
 	putPick(f.fan, matchupID, homeTeamID).RequireSuccess()
 	return f
 }

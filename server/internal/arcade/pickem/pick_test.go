@@ -17,7 +17,7 @@ import (
 
 func TestFirstPickIsAPlayThatPaysNothingYet(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	move := servertest.Decode[apitypes.PickemMove](putPick(f.fan, matchupID, homeTeamID))
 
@@ -26,7 +26,7 @@ func TestFirstPickIsAPlayThatPaysNothingYet(t *testing.T) {
 
 func TestChangedPickIsStoredAndIsNotAPlay(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	f.SetTime("2026-10-15 12:00")
 
 	putPick(f.fan, matchupID, awayTeamID).RequireSuccess()
@@ -37,7 +37,7 @@ func TestChangedPickIsStoredAndIsNotAPlay(t *testing.T) {
 
 func TestPickLocksAtTheScheduledStart(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 
 	f.SetTime(kickoff)
 
@@ -46,7 +46,7 @@ func TestPickLocksAtTheScheduledStart(t *testing.T) {
 
 func TestPickLocksAtAnEarlyStartDespiteTheCache(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t, func(deps *app.Dependencies) { deps.CacheLifetime = time.Hour })
+	f := newFixture(t, func(deps *app.Dependencies) { deps.CacheLifetime = time.Hour })
 
 	sportstest.StartGame(t, f.Server, gameID)
 
@@ -55,7 +55,7 @@ func TestPickLocksAtAnEarlyStartDespiteTheCache(t *testing.T) {
 
 func TestSuspendedGameStaysLockedWhenRescheduled(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	f.setStatus(apitypes.GameStatusLive)
 	f.setStatus(apitypes.GameStatusPostponed)
 
@@ -67,7 +67,7 @@ func TestSuspendedGameStaysLockedWhenRescheduled(t *testing.T) {
 
 func TestUndoingAMistakenStartReopensPicks(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	f.setStatus(apitypes.GameStatusLive)
 
 	f.setStatus(apitypes.GameStatusScheduled)
@@ -77,7 +77,7 @@ func TestUndoingAMistakenStartReopensPicks(t *testing.T) {
 
 func TestRepeatedPickAfterTheLockReturnsTheStoredResult(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	f.settleFinal(24, 17)
 
 	move := servertest.Decode[apitypes.PickemMove](putPick(f.fan, matchupID, homeTeamID))
@@ -88,7 +88,7 @@ func TestRepeatedPickAfterTheLockReturnsTheStoredResult(t *testing.T) {
 
 func TestGameWithAPlaceholderMidnightIsOpenUntilNoon(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.updateGame(func(game *sports.Game) { game.StartAt, game.IsTimeTBA = f.ParseTime("2026-10-17 00:00"), true })
 
 	f.SetTime("2026-10-17 11:59")
@@ -100,7 +100,7 @@ func TestGameWithAPlaceholderMidnightIsOpenUntilNoon(t *testing.T) {
 
 func TestPickIsRefusedForAGameThatIsOffTheWeeksSchedule(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	for _, changeSchedule := range []func(){
 		func() { f.setStatus(apitypes.GameStatusPostponed) },
@@ -115,18 +115,18 @@ func TestPickIsRefusedForAGameThatIsOffTheWeeksSchedule(t *testing.T) {
 func TestPickOfAnotherTeamIsRefused(t *testing.T) {
 	t.Parallel()
 
-	putPick(createFixture(t).fan, matchupID, "mesa").RequireProblem(http.StatusBadRequest, "invalid_request")
+	putPick(newFixture(t).fan, matchupID, "mesa").RequireProblem(http.StatusBadRequest, "invalid_request")
 }
 
 func TestPickOutsideTheSlateIsNotFound(t *testing.T) {
 	t.Parallel()
 
-	putPick(createFixture(t).fan, "pickem-2026-10-19-main", homeTeamID).RequireProblem(http.StatusNotFound, "not_found")
+	putPick(newFixture(t).fan, "pickem-2026-10-19-main", homeTeamID).RequireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestCrowdShowsOnlyAfterTheLock(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	putPick(f.CreateFan(), matchupID, homeTeamID).RequireSuccess()
 	putPick(f.CreateFan(), matchupID, awayTeamID).RequireSuccess()
 	assert.Nil(t, f.getMatchup().Crowd)
@@ -138,7 +138,7 @@ func TestCrowdShowsOnlyAfterTheLock(t *testing.T) {
 
 func TestCrowdStaysHiddenWhileAPostponedGameCanReopen(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	f.setStatus(apitypes.GameStatusPostponed)
 
 	f.SetTime(kickoff)

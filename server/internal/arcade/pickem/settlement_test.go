@@ -17,7 +17,7 @@ import (
 
 func TestConcurrentJobsPayACorrectPickOnce(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	sportstest.FinishGame(t, f.Server, gameID, 24, 17)
 
 	failures := servertest.RunConcurrently(2, func(int) error { return servertest.GetApp(f.Server).Pickem.SettlePicks(t.Context()) })
@@ -28,7 +28,7 @@ func TestConcurrentJobsPayACorrectPickOnce(t *testing.T) {
 
 func TestWrongPickPaysNothing(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 
 	f.settleFinal(17, 24)
 
@@ -38,7 +38,7 @@ func TestWrongPickPaysNothing(t *testing.T) {
 
 func TestResultThatFlipsTwiceIsCorrectedTwice(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 
 	f.settleFinal(24, 17)
 	f.settleFinal(17, 24)
@@ -49,7 +49,7 @@ func TestResultThatFlipsTwiceIsCorrectedTwice(t *testing.T) {
 
 func TestCorrectedScoreWithTheSameWinnerPaysNothingMore(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 
 	f.settleFinal(24, 17)
 	f.settleFinal(27, 17)
@@ -59,7 +59,7 @@ func TestCorrectedScoreWithTheSameWinnerPaysNothingMore(t *testing.T) {
 
 func TestFinalThatReturnsToLiveTakesTheAwardBack(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	f.settleFinal(24, 17)
 
 	f.setStatus(apitypes.GameStatusLive)
@@ -71,7 +71,7 @@ func TestFinalThatReturnsToLiveTakesTheAwardBack(t *testing.T) {
 
 func TestPickChangedWhileAFinalWasReopenedIsSettledAgain(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	f.settleFinal(17, 24)
 	f.rescheduleGame(kickoff)
 	putPick(f.fan, matchupID, awayTeamID).RequireSuccess()
@@ -103,7 +103,7 @@ func TestVoidPickIsNeitherCorrectNorWrong(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			f := createPickedFixture(t)
+			f := newPickedFixture(t)
 
 			voidGame(f)
 			f.RunJobs()
@@ -122,7 +122,7 @@ func TestPickStandsWhenAGameReturnsToItsWeek(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			f := createPickedFixture(t)
+			f := newPickedFixture(t)
 			removeGame(f)
 			f.RunJobs()
 			assert.Equal(t, []string{gameID}, f.listSlateGameIDs())
@@ -137,7 +137,7 @@ func TestPickStandsWhenAGameReturnsToItsWeek(t *testing.T) {
 
 func TestMovedGamePickedInBothWeeksPaysOnce(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	f.rescheduleGame(nextWeek)
 	f.SetTime("2026-10-20 12:00")
 	putPick(f.fan, f.getCurrentWeek().Matchups[0].ID, homeTeamID).RequireSuccess()
@@ -155,7 +155,7 @@ func TestMovedGamePickedInBothWeeksPaysOnce(t *testing.T) {
 
 func TestPickFollowsItsTeamWhenHomeAndAwaySwap(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	f.updateGame(func(game *sports.Game) { game.HomeTeamID, game.AwayTeamID = awayTeamID, homeTeamID })
 
 	f.settleFinal(17, 24)
@@ -165,7 +165,7 @@ func TestPickFollowsItsTeamWhenHomeAndAwaySwap(t *testing.T) {
 
 func TestSettlementAfterDowntimeCountsInTheWeekOfTheGame(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	sportstest.FinishGame(t, f.Server, gameID, 24, 17)
 	f.SetTime("2026-10-21 09:00")
 
@@ -176,7 +176,7 @@ func TestSettlementAfterDowntimeCountsInTheWeekOfTheGame(t *testing.T) {
 
 func TestSeasonRecordStartsAgainOnAugustFirst(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 	f.settleFinal(24, 17)
 
 	f.SetTime("2027-08-01 00:00")
@@ -186,7 +186,7 @@ func TestSeasonRecordStartsAgainOnAugustFirst(t *testing.T) {
 
 func TestAwardAndCorrectionEachNotifyOnce(t *testing.T) {
 	t.Parallel()
-	f := createPickedFixture(t)
+	f := newPickedFixture(t)
 
 	f.settleFinal(24, 17)
 	f.settleFinal(17, 24)

@@ -34,7 +34,7 @@ func TestSlateIsEmptyWithoutASchedule(t *testing.T) {
 
 func TestSlateFillsToTenWithTheHighestRankedTeams(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	rankedGameIDs := f.createRankedGames(12)
 
@@ -43,7 +43,7 @@ func TestSlateFillsToTenWithTheHighestRankedTeams(t *testing.T) {
 
 func TestSlateOmitsUnrankedStartedAndLaterGames(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	sportstest.CreateGame(t, f.Server, sportstest.GameOptions{Home: "Mesa", Away: "Bayou"})
 	sportstest.CreateGame(t, f.Server, sportstest.GameOptions{StartAt: f.ParseTime("2026-10-13 19:00")})
@@ -54,7 +54,7 @@ func TestSlateOmitsUnrankedStartedAndLaterGames(t *testing.T) {
 
 func TestNewUniversityGameReplacesTheLowestRankedGameWithoutPicks(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	rankedGameIDs := f.createRankedGames(9)
 	f.getCurrentWeek()
 	putPick(f.CreateFan(), "pickem-2026-10-12-ranked-09", awayTeamID).RequireSuccess()
@@ -66,7 +66,7 @@ func TestNewUniversityGameReplacesTheLowestRankedGameWithoutPicks(t *testing.T) 
 
 func TestCanceledGameWithoutPicksLeavesTheSlate(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.setStatus(apitypes.GameStatusCanceled)
 
@@ -75,7 +75,7 @@ func TestCanceledGameWithoutPicksLeavesTheSlate(t *testing.T) {
 
 func TestConcurrentRequestsBuildOneSlate(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.createRankedGames(12)
 
 	responses := servertest.RunConcurrently(8, func(int) *servertest.Response { return f.fan.Get("/arcade/pickem") })
@@ -95,7 +95,7 @@ func TestWeekMustBeAMondayThatHasBegun(t *testing.T) {
 
 func TestTileIsPlayableUntilEveryOpenGameIsPicked(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	assert.Equal(t, apitypes.ArcadeTileStatePlayable, arcadetest.GetTile(f.fan, apitypes.ArcadeGameKindPickem).State)
 
 	putPick(f.fan, matchupID, homeTeamID).RequireSuccess()

@@ -23,7 +23,7 @@ func listManagedPredictions(staff *servertest.Client) []apitypes.ManagedPredicti
 
 func TestFansCannotManagePredictions(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	for _, response := range []*servertest.Response{
 		f.fan.Get("/managed-predictions"),
@@ -78,7 +78,7 @@ func TestInvalidPredictionIsRefused(t *testing.T) {
 
 func TestEditReplacesAnUnansweredPrediction(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.putEdit(f.staff).RequireSuccess()
 
@@ -87,7 +87,7 @@ func TestEditReplacesAnUnansweredPrediction(t *testing.T) {
 
 func TestAnswerToAnEarlierRevisionIsRefused(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.putEdit(f.staff).RequireSuccess()
 
@@ -96,7 +96,7 @@ func TestAnswerToAnEarlierRevisionIsRefused(t *testing.T) {
 
 func TestDeletionRemovesAnUnansweredPrediction(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.staff.Delete("/managed-predictions/" + f.gameID).RequireSuccess()
 
@@ -111,7 +111,7 @@ func TestAnsweredOrResolvedPredictionIsNotEditable(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			f := createFixture(t)
+			f := newFixture(t)
 
 			usePrediction(f)
 
@@ -124,7 +124,7 @@ func TestAnsweredOrResolvedPredictionIsNotEditable(t *testing.T) {
 
 func TestOnlyStaffWithoutAnAnswerResolveAPrediction(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.putAnswer(f.staff, 0).RequireSuccess()
 

@@ -33,7 +33,7 @@ func buildInput() servertest.Body {
 	}
 }
 
-func createFixture(t *testing.T) fixture {
+func newFixture(t *testing.T) fixture {
 	server := servertest.New(t)
 	staff := server.CreateInsider()
 	created := servertest.Decode[apitypes.Prediction](staff.Post("/managed-predictions", buildInput()))
@@ -59,7 +59,7 @@ func listPredictions(fan *servertest.Client) apitypes.PredictionList {
 
 func TestChangedAnswerIsStoredAndOnlyTheFirstIsAPlay(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.putAnswer(f.fan, 0).RequireSuccess()
 	f.SetTime("2026-10-15 12:00")
 
@@ -71,7 +71,7 @@ func TestChangedAnswerIsStoredAndOnlyTheFirstIsAPlay(t *testing.T) {
 
 func TestOnlyTheStoredAnswerIsAcceptedAfterTheLock(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.putAnswer(f.fan, 0).RequireSuccess()
 
 	f.SetTime(lockTime)
@@ -82,7 +82,7 @@ func TestOnlyTheStoredAnswerIsAcceptedAfterTheLock(t *testing.T) {
 
 func TestIndexOutsideTheOptionsIsRefused(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.putAnswer(f.fan, 3).RequireProblem(http.StatusBadRequest, "invalid_request")
 	f.putResolution(f.staff, 3).RequireProblem(http.StatusBadRequest, "invalid_request")
@@ -90,7 +90,7 @@ func TestIndexOutsideTheOptionsIsRefused(t *testing.T) {
 
 func TestCrowdShowsOnlyAfterTheLock(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.putAnswer(f.fan, 0).RequireSuccess()
 	f.putAnswer(f.CreateFan(), 2).RequireSuccess()
 	assert.Nil(t, listPredictions(f.fan).Items[0].Crowd)
@@ -102,7 +102,7 @@ func TestCrowdShowsOnlyAfterTheLock(t *testing.T) {
 
 func TestResolutionPaysOnlyCorrectAnswers(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	otherFan := f.CreateFan()
 	f.putAnswer(f.fan, 0).RequireSuccess()
 	f.putAnswer(otherFan, 1).RequireSuccess()
@@ -115,7 +115,7 @@ func TestResolutionPaysOnlyCorrectAnswers(t *testing.T) {
 
 func TestEarlyResolutionLocksThePrediction(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.settleResult(0)
 
@@ -124,7 +124,7 @@ func TestEarlyResolutionLocksThePrediction(t *testing.T) {
 
 func TestEachNewResultAppendsACorrection(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.putAnswer(f.fan, 0).RequireSuccess()
 
 	for _, optionIndex := range []int{0, 0, 1, 2, 0} {
@@ -136,7 +136,7 @@ func TestEachNewResultAppendsACorrection(t *testing.T) {
 
 func TestCorrectionCountsOnTheDayFirstResolved(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.putAnswer(f.fan, 0).RequireSuccess()
 	f.SetTime("2026-10-21 12:00")
 	f.settleResult(1)
@@ -149,7 +149,7 @@ func TestCorrectionCountsOnTheDayFirstResolved(t *testing.T) {
 
 func TestTileFollowsThePredictionsState(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	describeTile := func() string {
 		tile := arcadetest.GetTile(f.fan, apitypes.ArcadeGameKindPrediction)
 		return string(tile.State) + ": " + tile.Detail

@@ -22,14 +22,14 @@ type fixture struct {
 	questions     []content.Question
 }
 
-func createFixture(t *testing.T) fixture {
+func newFixture(t *testing.T) fixture {
 	server := servertest.New(t)
 	f := fixture{Server: server, t: t, fan: server.CreateFan(), opponent: server.CreateFan()}
 	return f.loadTodaysGame()
 }
 
-func createPairedFixture(t *testing.T) fixture {
-	f := createFixture(t)
+func newPairedFixture(t *testing.T) fixture {
+	f := newFixture(t)
 	f.joinQuickMatch(f.fan, f.opponent)
 	return f
 }

@@ -22,7 +22,7 @@ func searchOpponents(fan *servertest.Client, query string) map[string]bool {
 
 func TestConcurrentQuickMatchesPutEachFanInOneMatch(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	fans, fansByHandle := make([]*servertest.Client, 8), map[string]*servertest.Client{}
 	for index := range fans {
 		fans[index] = f.CreateFan()
@@ -41,7 +41,7 @@ func TestConcurrentQuickMatchesPutEachFanInOneMatch(t *testing.T) {
 
 func TestOnlyOneOfConcurrentAcceptsSucceeds(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	challengers := []*servertest.Client{f.opponent, f.CreateFan(), f.CreateFan()}
 	for _, challenger := range challengers {
 		f.postChallenge(challenger, f.fan).RequireSuccess()
@@ -54,7 +54,7 @@ func TestOnlyOneOfConcurrentAcceptsSucceeds(t *testing.T) {
 
 func TestChallengeWaitsWithoutUsingTheOtherFansMatch(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.postChallenge(f.opponent, f.fan).RequireSuccess()
 
@@ -66,7 +66,7 @@ func TestChallengeWaitsWithoutUsingTheOtherFansMatch(t *testing.T) {
 
 func TestRepeatedChallengeNotifiesOnce(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.postChallenge(f.opponent, f.fan).RequireSuccess()
 	f.postChallenge(f.opponent, f.fan).RequireSuccess()
@@ -76,7 +76,7 @@ func TestRepeatedChallengeNotifiesOnce(t *testing.T) {
 
 func TestMutualChallengesPairTheFans(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.postChallenge(f.opponent, f.fan).RequireSuccess()
 	f.postChallenge(f.fan, f.opponent).RequireSuccess()
@@ -86,7 +86,7 @@ func TestMutualChallengesPairTheFans(t *testing.T) {
 
 func TestDeclineMovesTheChallengerToQuickMatch(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	waitingFan := f.CreateFan()
 	f.joinQuickMatch(waitingFan)
 	f.postChallenge(f.opponent, f.fan).RequireSuccess()
@@ -98,7 +98,7 @@ func TestDeclineMovesTheChallengerToQuickMatch(t *testing.T) {
 
 func TestOnlyTheChallengedFanCanReply(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.postChallenge(f.opponent, f.CreateFan()).RequireSuccess()
 
 	f.postReply(f.fan, f.opponent, "decline").RequireSuccess()
@@ -109,7 +109,7 @@ func TestOnlyTheChallengedFanCanReply(t *testing.T) {
 
 func TestChallengerMovesToQuickMatchWhenTheOtherFanIsPaired(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.postChallenge(f.opponent, f.fan).RequireSuccess()
 
 	f.joinQuickMatch(f.fan, f.CreateFan())
@@ -119,7 +119,7 @@ func TestChallengerMovesToQuickMatchWhenTheOtherFanIsPaired(t *testing.T) {
 
 func TestQuickMatchWithdrawsAChallenge(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.postChallenge(f.opponent, f.fan).RequireSuccess()
 
 	f.joinQuickMatch(f.opponent)
@@ -129,7 +129,7 @@ func TestQuickMatchWithdrawsAChallenge(t *testing.T) {
 
 func TestImpossibleChallengesAreRefused(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	otherFan := f.CreateFan()
 
 	f.postChallenge(f.fan, otherFan).RequireProblem(http.StatusConflict, "already_in_showdown")
@@ -140,7 +140,7 @@ func TestImpossibleChallengesAreRefused(t *testing.T) {
 
 func TestBlockRefusesChallengesInBothDirections(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	blockUser(f.fan, f.opponent)
 
@@ -150,7 +150,7 @@ func TestBlockRefusesChallengesInBothDirections(t *testing.T) {
 
 func TestQuickMatchSkipsBlocksInBothDirections(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	otherFan := f.CreateFan()
 	blockUser(f.fan, f.opponent)
 	blockUser(f.opponent, otherFan)
@@ -164,7 +164,7 @@ func TestQuickMatchSkipsBlocksInBothDirections(t *testing.T) {
 
 func TestBlockVoidsAPendingChallenge(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.postChallenge(f.opponent, f.fan).RequireSuccess()
 
 	blockUser(f.fan, f.opponent)
@@ -176,7 +176,7 @@ func TestBlockVoidsAPendingChallenge(t *testing.T) {
 
 func TestSearchShowsABlockerLikeAFanWithAMatch(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	createFan := func(handle string) *servertest.Client { return f.CreateUser(testuser.Options{Handle: handle}) }
 	blockUser(createFan("red_blocker"), f.fan)
 	blockUser(f.fan, createFan("red_blocked"))
@@ -187,7 +187,7 @@ func TestSearchShowsABlockerLikeAFanWithAMatch(t *testing.T) {
 
 func TestSearchWithoutAPrefixListsPastOpponents(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 
 	f.SetTime(nextMidnight)
 
@@ -196,7 +196,7 @@ func TestSearchWithoutAPrefixListsPastOpponents(t *testing.T) {
 
 func TestOpponentsDeletionReturnsTheFanToQuickMatch(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	otherFan := f.CreateFan()
 	f.joinQuickMatch(otherFan)
 
@@ -208,7 +208,7 @@ func TestOpponentsDeletionReturnsTheFanToQuickMatch(t *testing.T) {
 
 func TestChallengeNotificationIsDeletedWithTheChallenger(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.postChallenge(f.fan, f.opponent).RequireSuccess()
 
 	f.fan.Delete("/me?deletePosts=false").RequireSuccess()

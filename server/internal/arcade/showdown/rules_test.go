@@ -14,14 +14,14 @@ import (
 
 func TestQuestionsAreHiddenUntilStarted(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 
 	assert.Empty(t, f.getMatch(f.fan).Questions)
 }
 
 func TestStartRevealsOneQuestionWithoutItsSolution(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 
 	move := servertest.Decode[apitypes.ShowdownMove](f.postStart(f.fan, 0))
 
@@ -32,7 +32,7 @@ func TestStartRevealsOneQuestionWithoutItsSolution(t *testing.T) {
 
 func TestRepeatedStartKeepsTheTimerRunning(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.postStart(f.fan, 0).RequireSuccess()
 	f.FakeClock.Advance(8 * time.Second)
 
@@ -43,7 +43,7 @@ func TestRepeatedStartKeepsTheTimerRunning(t *testing.T) {
 
 func TestQuestionsArePlayedInOrder(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.postStart(f.fan, 0).RequireSuccess()
 
 	f.postStart(f.fan, 1).RequireProblem(http.StatusConflict, "question_out_of_order")
@@ -52,14 +52,14 @@ func TestQuestionsArePlayedInOrder(t *testing.T) {
 
 func TestStartRequiresAMatch(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.postStart(f.fan, 0).RequireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestLateAnswerIsATimeout(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 
 	f.playRound(f.fan, round{1, 1, 22 * time.Second})
 
@@ -68,7 +68,7 @@ func TestLateAnswerIsATimeout(t *testing.T) {
 
 func TestAnswerAfterAReportedTimeoutDoesNotCount(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.postStart(f.fan, 0).RequireSuccess()
 	f.fan.Post(f.matchPath+"/answers", servertest.Body{"questionIndex": 0}).RequireSuccess()
 
@@ -79,7 +79,7 @@ func TestAnswerAfterAReportedTimeoutDoesNotCount(t *testing.T) {
 
 func TestAnswerIsFinal(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.playRound(f.fan, round{1, 0, time.Second})
 
 	f.postAnswer(f.fan, 0, false).RequireSuccess()
@@ -88,7 +88,7 @@ func TestAnswerIsFinal(t *testing.T) {
 
 func TestOnlyAnAnswerCountsTowardTheStreak(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.postStart(f.fan, 0).RequireSuccess()
 	require.Zero(t, f.fan.GetProfile().StreakDays)
 
@@ -99,7 +99,7 @@ func TestOnlyAnAnswerCountsTowardTheStreak(t *testing.T) {
 
 func TestOpponentsPlayChangesNoResponseBeforeTheResult(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.playRound(f.fan, round{4, 4, time.Second})
 	expectedMatch, expectedLobby := f.getMatch(f.fan), getLobby(f.fan)
 
@@ -111,7 +111,7 @@ func TestOpponentsPlayChangesNoResponseBeforeTheResult(t *testing.T) {
 
 func TestEntriesAreRefusedAfterMidnight(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.SetTime("2026-10-14 23:59")
 	f.FakeClock.Advance(55 * time.Second)
 	f.postStart(f.fan, 0).RequireSuccess()
@@ -125,7 +125,7 @@ func TestEntriesAreRefusedAfterMidnight(t *testing.T) {
 
 func TestQuestionsDifferFromTheDaysTrivia(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	trivia := servertest.Decode[apitypes.TriviaGame](f.fan.Get("/arcade/trivia"))
 

@@ -27,7 +27,7 @@ func TestSecondFinishPaysTheWinnerAtOnce(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			f := createPairedFixture(t)
+			f := newPairedFixture(t)
 
 			f.playRound(f.fan, testCase.fan)
 			f.playRound(f.opponent, testCase.opponent)
@@ -51,7 +51,7 @@ func TestMidnightDecidesUnfinishedMatches(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
-			f := createPairedFixture(t)
+			f := newPairedFixture(t)
 			f.playRound(f.fan, testCase.fan)
 			f.playRound(f.opponent, testCase.opponent)
 			f.RunJobs()
@@ -67,7 +67,7 @@ func TestMidnightDecidesUnfinishedMatches(t *testing.T) {
 
 func TestAbsentFanDoesNotTieAnOpponentWithNoCorrectAnswer(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.finishRound(f.opponent, 0)
 
 	f.SetTime(nextMidnight)
@@ -78,7 +78,7 @@ func TestAbsentFanDoesNotTieAnOpponentWithNoCorrectAnswer(t *testing.T) {
 
 func TestConcurrentJobsAfterDowntimePayAnUnpairedWinnerOnce(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.postChallenge(f.fan, f.opponent).RequireSuccess()
 	f.finishRound(f.fan, 4)
 	f.SetTime("2026-10-18 09:00")
@@ -91,7 +91,7 @@ func TestConcurrentJobsAfterDowntimePayAnUnpairedWinnerOnce(t *testing.T) {
 
 func TestJobSettlesATimedOutLastQuestion(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.finishRound(f.fan, 5)
 	f.playRound(f.opponent, round{4, 4, time.Second})
 	f.postStart(f.opponent, 4).RequireSuccess()
@@ -104,7 +104,7 @@ func TestJobSettlesATimedOutLastQuestion(t *testing.T) {
 
 func TestPairingTwoFinishedFansSettlesAtOnce(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.joinQuickMatch(f.fan)
 	f.postChallenge(f.opponent, f.fan).RequireSuccess()
 	f.finishRound(f.fan, 2)
@@ -117,7 +117,7 @@ func TestPairingTwoFinishedFansSettlesAtOnce(t *testing.T) {
 
 func TestWinningAnswerReturnsThePayment(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.finishRound(f.opponent, 3)
 	f.playRound(f.fan, round{4, 4, time.Second})
 	f.postStart(f.fan, 4).RequireSuccess()
@@ -130,7 +130,7 @@ func TestWinningAnswerReturnsThePayment(t *testing.T) {
 
 func TestResultNotifiesOnlyTheFanWhoWasWaiting(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 
 	f.finishRound(f.fan, 4)
 	f.finishRound(f.opponent, 3)
@@ -141,7 +141,7 @@ func TestResultNotifiesOnlyTheFanWhoWasWaiting(t *testing.T) {
 
 func TestResultOutlastsTheOpponentsAccount(t *testing.T) {
 	t.Parallel()
-	f := createPairedFixture(t)
+	f := newPairedFixture(t)
 	f.finishRound(f.fan, 4)
 	f.finishRound(f.opponent, 3)
 	expected := f.getMatch(f.fan)
@@ -154,8 +154,8 @@ func TestResultOutlastsTheOpponentsAccount(t *testing.T) {
 	assert.Equal(t, expected, f.getMatch(f.fan))
 }
 
-func createHistoryFixture(t *testing.T) fixture {
-	f := createFixture(t)
+func newHistoryFixture(t *testing.T) fixture {
+	f := newFixture(t)
 	for _, correctCount := range []int{5, 1, 4} {
 		f = f.loadTodaysGame()
 		f.joinQuickMatch(f.fan)
@@ -168,14 +168,14 @@ func createHistoryFixture(t *testing.T) fixture {
 
 func TestRecordCountsOutcomes(t *testing.T) {
 	t.Parallel()
-	f := createHistoryFixture(t)
+	f := newHistoryFixture(t)
 
 	assert.Equal(t, apitypes.ShowdownRecord{WonCount: 2, LostCount: 1}, getLobby(f.fan).Record)
 }
 
 func TestHistoryPagesNewestFirst(t *testing.T) {
 	t.Parallel()
-	f := createHistoryFixture(t)
+	f := newHistoryFixture(t)
 
 	firstPage := servertest.Decode[apitypes.ShowdownSummaryPage](f.fan.Get("/arcade/showdown/matches?limit=2"))
 	lastPage := servertest.Decode[apitypes.ShowdownSummaryPage](f.fan.Get("/arcade/showdown/matches?cursor=" + *firstPage.NextCursor))

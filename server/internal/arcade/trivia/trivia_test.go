@@ -18,7 +18,7 @@ type fixture struct {
 	solutions []apitypes.TriviaResult
 }
 
-func createFixture(t *testing.T) fixture {
+func newFixture(t *testing.T) fixture {
 	server := servertest.New(t)
 	fan := server.CreateFan()
 	gameID := getTrivia(fan).ID
@@ -45,7 +45,7 @@ func (f fixture) answerInOrder(fan *servertest.Client, correctness ...bool) {
 
 func TestUnansweredQuestionsRevealNoSolution(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	assert.NotContains(t, f.fan.Get("/arcade/trivia").Body.String(), "correctOptionIndex")
 	body := f.postAnswer(f.fan, 0, true).Body.String()
@@ -57,7 +57,7 @@ func TestUnansweredQuestionsRevealNoSolution(t *testing.T) {
 
 func TestEachCorrectAnswerPaysAtOnce(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.answerInOrder(f.fan, true, false, true)
 
@@ -66,7 +66,7 @@ func TestEachCorrectAnswerPaysAtOnce(t *testing.T) {
 
 func TestWrongAnswerCountsTowardTheStreak(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	move := servertest.Decode[apitypes.TriviaMove](f.postAnswer(f.fan, 0, false))
 
@@ -75,7 +75,7 @@ func TestWrongAnswerCountsTowardTheStreak(t *testing.T) {
 
 func TestRepeatedAnswerPaysNothingMore(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.answerInOrder(f.fan, true)
 	f.answerInOrder(f.fan, true)
@@ -85,7 +85,7 @@ func TestRepeatedAnswerPaysNothingMore(t *testing.T) {
 
 func TestAnswerIsFinal(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.answerInOrder(f.fan, false)
 
 	f.postAnswer(f.fan, 0, true).RequireProblem(http.StatusConflict, "already_answered")
@@ -93,7 +93,7 @@ func TestAnswerIsFinal(t *testing.T) {
 
 func TestCorrectShareCountsOnlyFansWhoAnsweredTheQuestion(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.answerInOrder(f.CreateFan(), true)
 	f.answerInOrder(f.CreateFan(), true, false)
 
@@ -104,7 +104,7 @@ func TestCorrectShareCountsOnlyFansWhoAnsweredTheQuestion(t *testing.T) {
 
 func TestFinishedGameHasStatistics(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.answerInOrder(f.fan, true, false, true, true, true)
 
@@ -113,7 +113,7 @@ func TestFinishedGameHasStatistics(t *testing.T) {
 
 func TestTileShowsTheFinishedScore(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.answerInOrder(f.fan, true, false, true, true, true)
 
@@ -134,7 +134,7 @@ func TestConcurrentFirstRequestsGetTheSameQuestions(t *testing.T) {
 
 func TestNextDayHasOtherQuestions(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	earlierQuestions := getTrivia(f.fan).Questions
 
 	f.SetTime("2026-10-15 00:00")
