@@ -29,7 +29,7 @@ function renderComposer({ pickedFiles = [photo], draft = [], uploadReply }: Comp
     return (
       <Screen>
         <AttachmentsField uploads={uploads} />
-        <Button label="Post" onPress={() => void uploads.submit(sendPost)} />
+        <Button label="Post" onPress={() => void uploads.submitPost(sendPost)} />
       </Screen>
     );
   }

@@ -26,7 +26,7 @@ export function useThreadComposer(boardId: string, onPosted: (thread: Thread) =>
 
   const creation = useMutation({
     mutationFn: (values: ThreadText & { idempotencyKey: string }) =>
-      uploads.submit(mediaIds =>
+      uploads.submitPost(mediaIds =>
         api.post('/boards/{boardId}/threads', {
           path: { boardId },
           header: { 'Idempotency-Key': values.idempotencyKey },

@@ -23,7 +23,7 @@ export function useThreadEditor(thread: Thread) {
 
   const update = useMutation({
     mutationFn: (text: ThreadText) =>
-      uploads.submit(mediaIds =>
+      uploads.submitPost(mediaIds =>
         api.put('/threads/{threadId}', {
           path: { threadId: thread.id },
           body: hasChangedAttachments ? { ...text, mediaIds } : text,

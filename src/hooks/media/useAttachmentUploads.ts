@@ -103,7 +103,7 @@ export function useAttachmentUploads(
   }
 
   /** Completes every upload, then calls `sendPost` with the media IDs. */
-  async function submit<Result>(sendPost: (mediaIds: string[]) => Promise<Result>): Promise<Result> {
+  async function submitPost<Result>(sendPost: (mediaIds: string[]) => Promise<Result>): Promise<Result> {
     await pendingPick.current;
     try {
       return await sendPost(await uploadAll());
@@ -128,6 +128,6 @@ export function useAttachmentUploads(
     pickAttachments,
     removeAttachment,
     startUploads,
-    submit,
+    submitPost,
   };
 }

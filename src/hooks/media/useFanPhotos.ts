@@ -23,7 +23,7 @@ export function useAddFanPhoto(uploads: AttachmentUploads) {
   const invalidateQueries = useInvalidateQueries();
   return useMutation({
     mutationFn: (caption: string) =>
-      uploads.submit(([mediaId]) => {
+      uploads.submitPost(([mediaId]) => {
         if (!mediaId) throw new Error('useAddFanPhoto requires one attachment');
         const header = { 'Idempotency-Key': uploads.attachments[0]?.id };
         return api.post('/fan-photos', { header, body: { mediaId, caption } });

@@ -28,7 +28,7 @@ export function usePublishItem(uploads: AttachmentUploads, deleteDraft: () => Pr
   }
 
   return useItemMutation(async (values: ItemFormValues) => {
-    const item = await uploads.submit(mediaIds => postItem(buildItemInput(values, mediaIds)));
+    const item = await uploads.submitPost(mediaIds => postItem(buildItemInput(values, mediaIds)));
     await deleteDraft();
     return item;
   });
@@ -37,7 +37,7 @@ export function usePublishItem(uploads: AttachmentUploads, deleteDraft: () => Pr
 export function useUpdateItem(itemId: string, uploads: AttachmentUploads) {
   const api = useApi();
   return useItemMutation((values: ItemFormValues) =>
-    uploads.submit(mediaIds =>
+    uploads.submitPost(mediaIds =>
       api.put('/insider-items/{itemId}', { path: { itemId }, body: buildItemInput(values, mediaIds) }),
     ),
   );
