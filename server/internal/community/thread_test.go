@@ -171,6 +171,29 @@ func TestAnEditCanEmptyTheBodyAndKeepsTheAttachments(t *testing.T) {
 	assert.Len(t, edited.Media, 1)
 }
 
+func TestAnEditCanAddAPhoto(t *testing.T) {
+	t.Parallel()
+	fan := servertest.New(t, mediatest.WithStore(t)).CreateFan()
+	thread := createThreadWithPhoto(fan)
+	mediaIDs := []uuid.UUID{thread.Media[0].ID, mediatest.UploadPhoto(fan).ID}
+
+	fan.Put(buildThreadPath(thread), servertest.Body{"title": "The view", "body": "", "mediaIds": mediaIDs}).RequireSuccess()
+
+	assert.Len(t, getThread(fan, thread).Media, 2)
+}
+
+func TestARefusedEditKeepsTheAttachments(t *testing.T) {
+	t.Parallel()
+	fan := servertest.New(t, mediatest.WithStore(t)).CreateFan()
+	thread := createThreadWithPhoto(fan)
+	photoAndClipIDs := []uuid.UUID{thread.Media[0].ID, mediatest.UploadClip(fan).ID}
+
+	fan.Put(buildThreadPath(thread), servertest.Body{"title": "The view", "body": "", "mediaIds": photoAndClipIDs}).
+		RequireProblem(http.StatusBadRequest, "invalid_request")
+
+	assert.Equal(t, thread.Media, getThread(fan, thread).Media)
+}
+
 func TestAttachmentsStopBeingServedWithTheirPost(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t, mediatest.WithStore(t))
