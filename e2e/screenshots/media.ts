@@ -1,7 +1,8 @@
+import type { FanPhotoPage } from '../../src/api/schema';
 import { longPressControl, pickSampleFiles } from '../support/media';
 import { sampleUsers, test } from '../support/screenshotTest';
 
-test('fan photos', async ({ phone, camera }) => {
+test('fan photos', async ({ phone, server, camera }) => {
   await camera.captureQueryStates('media-gallery', sampleUsers.fan, '/fan-photos', '/fan-photos');
   await camera.capture('media-gallery');
   await longPressControl(phone, /^Photo by tailgate_ty/);
@@ -15,7 +16,14 @@ test('fan photos', async ({ phone, camera }) => {
   await camera.capture('media-viewer-denied');
   await phone.relaunch('/fan-photos/removed');
   await camera.capture('media-viewer-missing');
-  await camera.captureQueryStates('media-viewer', sampleUsers.fan, '/fan-photos/removed', '/fan-photos');
+
+  const { items } = await server.sendAs<FanPhotoPage>(sampleUsers.fan, 'GET', '/fan-photos');
+  await camera.captureQueryStates(
+    'media-viewer',
+    sampleUsers.fan,
+    `/fan-photos/${items[0].id}`,
+    '/fan-photos',
+  );
 });
 
 test('adding a photo', async ({ phone, server, camera }) => {

@@ -27,6 +27,7 @@ test('catalog and request', async ({ phone, camera }) => {
   await camera.captureSubmitStates('rewards-confirmation', /\/redemptions$/, () =>
     phone.tap('Redeem for 450 coins'),
   );
+  await expect(phone.getText(/can't reach Redcrest/)).toHaveCount(0);
   await phone.tap('Redeem for 450 coins');
   await expect(phone.getText('Request sent')).toBeVisible();
   await camera.capture('rewards-status-requested');

@@ -126,6 +126,7 @@ export const test = browserTest.extend<ScreenshotOptions & { camera: Camera }>({
       const requests = await holdRequests(apiPath);
       await phone.launch(user, path);
       await openSection?.();
+      await waitForNavigation();
       await captureSkeleton(`${name}-loading`);
 
       requests.fail();

@@ -72,7 +72,7 @@ export function QuestionSkeleton({ stepCount }: { stepCount?: number }) {
         </SkeletonColumns>
       )}
       <Column gap="md" style={styles.question}>
-        <Skeleton height={10} width="40%" />
+        {stepCount !== undefined && <Skeleton height={10} width="40%" />}
         <SkeletonText widths={['95%', '60%']} height={22} />
       </Column>
       <SkeletonOptions />

@@ -1,4 +1,5 @@
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import { ChatsCircleIcon } from 'phosphor-react-native/src/icons/ChatsCircle';
 import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { StyleSheet } from 'react-native';
 import type { Thread } from '../../api/schema';
@@ -8,7 +9,7 @@ import { MediaGrid } from '../media/MediaGrid';
 import { UserAvatar } from '../profile/UserAvatar';
 import { ListingStatus } from '../tickets/ListingStatus';
 import { TicketCard } from '../tickets/TicketCard';
-import { Card, Column, Icon, Notice, Row, SectionHeader, Text } from '../ui';
+import { Card, Column, Icon, IconTile, ListRow, Notice, Row, RowGroup, SectionHeader, Text } from '../ui';
 import { GameSummary } from './GameSummary';
 import { PostBody } from './PostBody';
 import { PostByline } from './PostByline';
@@ -55,13 +56,22 @@ export function OpeningPost({ thread }: { thread: Thread }) {
         {thread.listing && <ListingStatus thread={thread} listing={thread.listing} />}
       </Column>
       <ReactionBar post={thread} />
-      <SectionHeader
-        title={thread.replyCount === 0 ? 'No replies yet' : formatReplyCount(thread.replyCount)}
-      />
+      {thread.replyCount > 0 ? (
+        <SectionHeader title={formatReplyCount(thread.replyCount)} />
+      ) : (
+        <RowGroup style={styles.noReplies}>
+          <ListRow
+            title="No replies yet"
+            subtitle="The first one shows up here."
+            leading={<IconTile icon={ChatsCircleIcon} color="blue" />}
+          />
+        </RowGroup>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   post: { paddingTop: spacing.xs, paddingBottom: spacing.md },
+  noReplies: { marginTop: spacing.sm },
 });

@@ -30,6 +30,7 @@ function QuestionFields({ control }: FieldsProps) {
         control={control}
         name="text"
         label="Question"
+        placeholder="What do you want to ask?"
         rule={rules.text}
         multiline
         showsCounter
@@ -78,6 +79,7 @@ function QuestionFields({ control }: FieldsProps) {
         control={control}
         name="note"
         label="Explanation"
+        placeholder="Shown after the answer"
         hint="Fans see this after they answer."
         rule={rules.explanation}
         multiline
@@ -106,6 +108,7 @@ function WordFields({ control }: FieldsProps) {
         control={control}
         name="note"
         label="Definition"
+        placeholder="Shown once the game is over"
         hint="Fans see this when their game ends."
         rule={rules.definition}
         multiline
@@ -123,6 +126,7 @@ function PollFields({ control }: FieldsProps) {
         control={control}
         name="text"
         label="Question"
+        placeholder="What do you want to ask?"
         rule={rules.text}
         multiline
         showsCounter

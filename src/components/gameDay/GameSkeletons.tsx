@@ -19,6 +19,7 @@ import {
   SkeletonRows,
   SkeletonSegments,
   SkeletonStats,
+  SkeletonText,
 } from '../ui';
 
 function SkeletonGameRow() {
@@ -119,14 +120,16 @@ export function ScorekeepingSkeleton() {
     <SkeletonGroup>
       <SkeletonRows count={1} />
       <SkeletonChips />
-      <SkeletonChips />
       <SkeletonColumns count={2}>
         <SkeletonCard>
-          <SkeletonFigure size={44} isRound />
-          <SkeletonFigure size={44} />
+          <SkeletonText widths={['65%']} height={16} />
+          <Skeleton height={40} width={48} />
           {repeatElement(2, <SkeletonButtons count={2} />)}
         </SkeletonCard>
       </SkeletonColumns>
+      <SkeletonChips />
+      <SkeletonButtons count={2} />
+      <SkeletonSegments />
     </SkeletonGroup>
   );
 }

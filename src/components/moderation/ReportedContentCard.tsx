@@ -31,8 +31,8 @@ function ReportReasons({ content }: { content: ReportedContent }) {
       </Row>
       {content.reports.map(({ id, reason, reporter }) => (
         <Text key={id} variant="caption">
+          <Text variant="caption" color="muted">{`${getDisplayName(reporter)}: `}</Text>
           {reason}
-          <Text variant="caption" color="muted">{` ·\u00A0${getDisplayName(reporter)}`}</Text>
         </Text>
       ))}
     </Card>

@@ -52,7 +52,7 @@ export function ItemFields({ itemForm }: { itemForm: ItemForm }) {
         name="body"
         label="Body"
         placeholder="What you know, and how you know it"
-        hint="Start a line with ## for a heading, > for a quote or - for a list."
+        hint="Start a line with ## (heading), > (quote) or - (list)."
         rule={rules.body}
         multiline
         showsCounter

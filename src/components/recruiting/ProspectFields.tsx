@@ -22,6 +22,7 @@ export function ProspectFields({ control }: { control: Control<ProspectFormValue
         name="name"
         rule={rules.name}
         label="Name"
+        placeholder="First and last name"
         autoCapitalize="words"
         autoCorrect={false}
       />
@@ -32,6 +33,7 @@ export function ProspectFields({ control }: { control: Control<ProspectFormValue
             name="position"
             rule={rules.position}
             label="Position"
+            placeholder="QB"
             autoCapitalize="characters"
             autoCorrect={false}
           />
@@ -85,6 +87,7 @@ export function ProspectFields({ control }: { control: Control<ProspectFormValue
         name="notes"
         rule={rules.notes}
         label="Insider notes"
+        placeholder="What you are hearing"
         hint="Only premium members can read these."
         multiline
         showsCounter

@@ -16,13 +16,33 @@ export function RewardFields({
   const { value: artId, onChange: setArtId } = useController({ control, name: 'artId' }).field;
   return (
     <>
-      <FormTextField control={control} name="name" label="Name" rule={rules.name} showsCounter />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="Sticker pack"
+        rule={rules.name}
+        showsCounter
+      />
       <Field label="Art">
         <RewardArtPicker value={artId} onChange={setArtId} />
       </Field>
-      <FormTextField control={control} name="costCoins" label="Coins" rule={rules.costCoins} />
+      <FormTextField
+        control={control}
+        name="costCoins"
+        label="Coins"
+        placeholder="What it costs"
+        rule={rules.costCoins}
+      />
       <Grid columnCount={2}>
-        <FormTextField control={control} name="stock" label="Stock" rule={rules.stock} error={stockError} />
+        <FormTextField
+          control={control}
+          name="stock"
+          label="Stock"
+          placeholder="How many"
+          rule={rules.stock}
+          error={stockError}
+        />
         <FormTextField
           control={control}
           name="perFanLimit"

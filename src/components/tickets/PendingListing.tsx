@@ -44,6 +44,7 @@ export function PendingListing({ thread, revision }: { thread: Thread; revision:
           label={isRejecting ? 'Cancel' : 'Reject'}
           variant={isRejecting ? 'secondary' : 'danger'}
           size="small"
+          requiresNetwork={!isRejecting}
           disabled={isBusy}
           onPress={() => setIsRejecting(!isRejecting)}
           style={styles.action}

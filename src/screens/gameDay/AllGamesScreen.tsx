@@ -16,7 +16,7 @@ const emptyTexts = {
   final: { title: 'No results yet', message: 'Check back after the first game.' },
 };
 
-export function AllGamesScreen({ route }: ScreenProps<'AllGames'>) {
+export function AllGamesScreen({ navigation, route }: ScreenProps<'AllGames'>) {
   const [status, setStatus] = useState<keyof typeof emptyTexts>('scheduled');
   return (
     <Screen title="All games" scrolls={false}>
@@ -27,7 +27,13 @@ export function AllGamesScreen({ route }: ScreenProps<'AllGames'>) {
         getKey={game => game.id}
         renderItem={game => <GameRow game={game} />}
         skeleton={<GameListSkeleton />}
-        empty={<EmptyState icon={CalendarBlankIcon} {...emptyTexts[status]} />}
+        empty={
+          <EmptyState
+            icon={CalendarBlankIcon}
+            {...emptyTexts[status]}
+            action={{ label: 'Meet the teams', onPress: () => navigation.navigate('Teams') }}
+          />
+        }
       />
     </Screen>
   );

@@ -97,6 +97,17 @@ describe('Game Day', () => {
     expect(screen.getByText('No games scheduled')).toBeVisible();
   });
 
+  test('an empty list of all games leads to the teams', async () => {
+    const { onNavigate } = await renderScreen(AllGamesScreen, {
+      ...buildTabOptions([]),
+      params: { sportId: 'football' },
+    });
+
+    await pressControl('Meet the teams');
+
+    expect(onNavigate).toHaveBeenCalledWith({ name: 'Teams' });
+  });
+
   test('a row opens its game', async () => {
     const { onNavigate } = await renderScreen(GameDayScreen, buildTabOptions([liveGame]));
 

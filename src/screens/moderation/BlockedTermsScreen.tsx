@@ -79,7 +79,7 @@ export function BlockedTermsScreen() {
         query={useBlockedTerms()}
         getKey={term => term}
         renderItem={term => <TermRow key={term} term={term} />}
-        skeleton={<ListSkeleton leading="tile" />}
+        skeleton={<ListSkeleton leading="tile" trailing="button" />}
         empty={
           <EmptyState
             icon={ProhibitIcon}

@@ -27,7 +27,7 @@ export function MutedUsersScreen() {
             icon={SpeakerHighIcon}
             color="success"
             title="Nobody is muted"
-            message="Mute a fan from a report or a profile."
+            message="Mute a fan from the queue or a profile."
           />
         }
       />

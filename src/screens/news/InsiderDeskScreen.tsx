@@ -53,7 +53,7 @@ export function InsiderDeskScreen({ navigation }: ScreenProps<'InsiderDesk'>) {
             <SectionHeader title={isInsider ? 'Your coverage' : 'All coverage'} />
           </Column>
         }
-        skeleton={<ListSkeleton leading="thumbnail" />}
+        skeleton={<ListSkeleton leading="tile" />}
         empty={
           <EmptyState
             icon={NotePencilIcon}

@@ -11,6 +11,7 @@ const reviewForms = {
   approve: {
     action: 'Approve request',
     label: 'Note (optional)',
+    placeholder: 'Who to ask for at pickup',
     rule: inputRules.RedemptionApprovalInput.note,
     outcome: 'gets a claim code and sees your note.',
     variant: 'primary',
@@ -18,6 +19,7 @@ const reviewForms = {
   reject: {
     action: 'Reject request',
     label: 'Reason',
+    placeholder: "Why it can't be approved",
     rule: inputRules.RedemptionRejectionInput.reason,
     outcome: 'gets the coins back and sees your reason.',
     variant: 'danger',
@@ -26,7 +28,7 @@ const reviewForms = {
 
 export function ReviewRedemptionScreen({ navigation, route }: ScreenProps<'ReviewRedemption'>) {
   const { redemption, handle, decision } = route.params;
-  const { action, label, rule, outcome, variant } = reviewForms[decision];
+  const { action, label, placeholder, rule, outcome, variant } = reviewForms[decision];
   const form = useForm({ defaultValues: { text: '' } });
   const deleteDraft = useFormDraft(`redemption:${redemption.id}:${decision}`, form);
   const review = useReviewRedemption(redemption.id, decision);
@@ -62,6 +64,7 @@ export function ReviewRedemptionScreen({ navigation, route }: ScreenProps<'Revie
         control={form.control}
         name="text"
         label={label}
+        placeholder={placeholder}
         rule={rule}
         hint={`${handle} ${outcome}`}
         error={review.error ? getErrorMessage(review.error) : undefined}

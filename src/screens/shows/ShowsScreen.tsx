@@ -1,3 +1,4 @@
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { MonitorPlayIcon } from 'phosphor-react-native/src/icons/MonitorPlay';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { ShowBanner } from '../../components/shows/ShowBanner';
@@ -8,6 +9,7 @@ import {
   EmptyState,
   HeaderIcons,
   IconButton,
+  IconTile,
   ListRow,
   PagedList,
   RowGroup,
@@ -34,7 +36,11 @@ export function ShowsScreen({ navigation }: ScreenProps<'Shows'>) {
           <ShowRow key={show.id} show={show} />
         ))}
         {upcomingShows.length === 0 && (
-          <ListRow title="No shows scheduled" subtitle="Check back closer to game day." />
+          <ListRow
+            title="No shows scheduled"
+            subtitle="Check back closer to game day."
+            leading={<IconTile icon={CalendarBlankIcon} color="success" />}
+          />
         )}
       </RowGroup>
       <SectionHeader title="Replays" />
@@ -64,7 +70,12 @@ export function ShowsScreen({ navigation }: ScreenProps<'Shows'>) {
         renderItem={show => <ShowRow show={show} />}
         skeleton={<ShowsSkeleton />}
         empty={
-          <EmptyState icon={MonitorPlayIcon} title="No replays" message="Missed a show? Catch it here." />
+          <EmptyState
+            icon={MonitorPlayIcon}
+            title="No replays"
+            message="Missed a show? Catch it here."
+            action={{ label: 'Browse media', onPress: () => navigation.navigate('Media') }}
+          />
         }
       />
     </Screen>

@@ -45,6 +45,16 @@ test('a listing without ended shows says "No replays"', async () => {
   expect(screen.getByText('No replays')).toBeOnTheScreen();
 });
 
+test('a listing without ended shows leads to Media', async () => {
+  const { onNavigate } = await renderScreen(ShowsScreen, {
+    responses: { 'GET /shows': { ...listing, items: [] } },
+  });
+
+  await pressControl('Browse media');
+
+  expect(onNavigate).toHaveBeenCalledWith({ name: 'Media' });
+});
+
 test('declining the confirmation does not go live', async () => {
   const { server, platform } = await renderScreen(ManageShowsScreen, managerOptions);
   jest.mocked(platform.dialogs.confirm).mockResolvedValue(false);

@@ -5,6 +5,7 @@ import {
   findPhoneRuleViolations,
   pressControl,
   renderScreen,
+  setOnline,
   testOnPhone,
   typeText,
   type Responses,
@@ -140,6 +141,14 @@ test("a pending listing's Mute opens the mute sheet for its seller", async () =>
   await pressControl('Mute');
 
   expect(onNavigate).toHaveBeenCalledWith({ name: 'MuteUser', params: { user: thread.author } });
+});
+
+test('a rejection cannot be started while offline', async () => {
+  await renderScreen(QueueHost, { responses });
+
+  await setOnline(false);
+
+  expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled();
 });
 
 test('a rejection is sent only with a reason', async () => {
