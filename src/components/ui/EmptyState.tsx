@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { applyOpacity, radii, spacing, useTheme, type ColorToken } from '../../styles';
 import { Button, type ButtonProps } from './Button';
 import { Glow } from './Gradient';
@@ -16,15 +17,21 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, color = 'accent', title, message, action }: EmptyStateProps) {
   const hue = useTheme().fills[color];
+  const isCompact = useIsCompactHeight();
   return (
-    <Column align="center" justify="center" gap="sm" style={styles.container}>
+    <Column
+      align="center"
+      justify="center"
+      gap="sm"
+      style={[styles.container, isCompact && styles.compactContainer]}
+    >
       <Column
         align="center"
         justify="center"
-        style={[styles.art, { backgroundColor: applyOpacity(hue, 0.1) }]}
+        style={[styles.art, isCompact && styles.compactArt, { backgroundColor: applyOpacity(hue, 0.1) }]}
       >
         <Glow color={hue} opacity={0.22} />
-        <Icon source={icon} size={60} color={color} weight="duotone" />
+        <Icon source={icon} size={isCompact ? 44 : 60} color={color} weight="duotone" />
       </Column>
       <Text variant="subtitle" align="center" role="heading">
         {title}
@@ -39,6 +46,8 @@ export function EmptyState({ icon, color = 'accent', title, message, action }: E
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: spacing.xxl },
+  compactContainer: { paddingVertical: spacing.sm },
   art: { width: 128, height: 128, borderRadius: radii.round, marginBottom: spacing.md },
+  compactArt: { width: 96, height: 96, marginBottom: spacing.xs },
   action: { marginTop: spacing.md, minWidth: 160 },
 });

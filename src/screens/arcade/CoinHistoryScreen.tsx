@@ -33,7 +33,7 @@ export function CoinHistoryScreen({ navigation }: ScreenProps<'CoinHistory'>) {
           <CoinTxnRow
             reason={reason}
             amount={amount}
-            detail={joinDetails(description, formatTimestamp(createdAt))}
+            detail={joinDetails(formatTimestamp(createdAt), description)}
           />
         )}
         skeleton={<ListSkeleton leading="tile" trailing="badge" />}

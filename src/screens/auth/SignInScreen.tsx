@@ -6,18 +6,20 @@ import { Stadium } from '../../assets/art/Stadium';
 import { LegalLink } from '../../components/auth/LegalLink';
 import { Button, Column, Gradient, OfflineNotice, Screen, Text } from '../../components/ui';
 import { useSignInWithApple } from '../../hooks/auth/useSession';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import type { ScreenProps } from '../../navigation/types';
 import { applyOpacity, useTheme } from '../../styles';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { colors } = useTheme();
+  const isCompact = useIsCompactHeight();
   const signInWithApple = useSignInWithApple();
 
   return (
     <Screen
       header={<View />}
       backdrop={
-        <View style={styles.art}>
+        <View style={[styles.art, isCompact && styles.compactArt]}>
           <Stadium />
           <Gradient
             colors={[applyOpacity(colors.background, 0), colors.background]}
@@ -65,4 +67,5 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
 const styles = StyleSheet.create({
   art: { position: 'absolute', top: 0, left: 0, right: 0, height: '63%' },
+  compactArt: { height: '54%' },
 });

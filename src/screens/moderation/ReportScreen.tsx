@@ -83,6 +83,7 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>) {
             control={form.control}
             name="description"
             label="Tell us more"
+            placeholder="What should a moderator look at?"
             rule={inputRules.ReportInput.reason}
             autoFocus
             multiline
