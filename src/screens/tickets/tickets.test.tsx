@@ -25,6 +25,7 @@ const responses: Responses = {
   'GET /pending-ticket-listings': { items: [buildListingThread({ state: 'pending' })], totalCount: 1 },
   'GET /threads/{threadId}': thread,
   'GET /threads/{threadId}/replies': { items: [] },
+  'GET /me/blocked-users': { items: [] },
   'POST /ticket-listings': thread,
   'PUT /ticket-listings/{threadId}': thread,
   'POST /ticket-listings/{threadId}/sale': undefined,
