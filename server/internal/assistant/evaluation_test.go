@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"redcrest/server/dev/sample"
+	"redcrest/server/internal/app"
 	"redcrest/server/internal/assistant/assistanttest"
 	"redcrest/server/internal/assistant/retrieval"
 	"redcrest/server/internal/media/mediatest"
@@ -238,6 +239,8 @@ func TestRetrievalOnSampleSeason(t *testing.T) {
 	server, model := assistanttest.NewServer(t, mediatest.WithStore(t))
 	setTime := func(instant time.Time) { server.FakeClock.Advance(server.FakeClock.Until(instant)) }
 	require.NoError(t, sample.LoadSeasonOnce(t.Context(), servertest.GetApp(server), setTime))
+	// The season no longer changes, so the questions share one read of its records.
+	server = server.StartInstance(func(deps *app.Dependencies) { deps.CacheLifetime = time.Hour })
 	findName := func(sportID, position, number string) string {
 		var player sports.Player
 		require.NoError(t, server.DB.Where(&sports.Player{SportID: sportID, Position: position, Number: number}).Take(&player).Error)

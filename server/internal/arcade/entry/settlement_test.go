@@ -25,7 +25,7 @@ type fixture struct {
 	gameID string
 }
 
-func createFixture(t *testing.T) fixture {
+func newFixture(t *testing.T) fixture {
 	server := servertest.New(t)
 	store := entry.NewStore[int, int, int](server.Arcade.Dependencies, apitypes.ArcadeGameKindPoll)
 	game, err := store.GetDailyGame(t.Context(), func(*gorm.DB, calendar.Date) (int, int, error) { return 0, 0, nil })
@@ -61,7 +61,7 @@ func (f fixture) settleOwedCoins(coins int) {
 
 func TestConcurrentSettlementsPayOnce(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.reviseOwedCoins(15)
 
 	failures := servertest.RunConcurrently(4, func(int) error { return f.runSettlement() })
@@ -72,7 +72,7 @@ func TestConcurrentSettlementsPayOnce(t *testing.T) {
 
 func TestEachRevisionAppendsOwedMinusPaid(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	for _, owedCoins := range []int{15, 0, 15, 15} {
 		f.settleOwedCoins(owedCoins)
@@ -84,7 +84,7 @@ func TestEachRevisionAppendsOwedMinusPaid(t *testing.T) {
 
 func TestLateSettlementCountsInTheWeekOfItsGame(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.SetTime("2026-10-20 09:00")
 
 	f.settleOwedCoins(15)
@@ -95,7 +95,7 @@ func TestLateSettlementCountsInTheWeekOfItsGame(t *testing.T) {
 
 func TestSettlementIsNotAPlay(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 
 	f.settleOwedCoins(15)
 
@@ -104,7 +104,7 @@ func TestSettlementIsNotAPlay(t *testing.T) {
 
 func TestSettledCoinsAreAnnouncedUntilDismissed(t *testing.T) {
 	t.Parallel()
-	f := createFixture(t)
+	f := newFixture(t)
 	f.settleOwedCoins(15)
 	assert.Equal(t, []apitypes.CoinAnnouncement{{GameID: f.gameID, Kind: "poll", Amount: 15}}, arcadetest.GetOverview(f.fan).Announcements)
 
@@ -116,7 +116,7 @@ func TestSettledCoinsAreAnnouncedUntilDismissed(t *testing.T) {
 func TestSettlementPaysEveryBatch(t *testing.T) {
 	t.Parallel()
 	const addedFanCount = 2500
-	f := createFixture(t)
+	f := newFixture(t)
 	f.store.SettlementConnections = semaphore.NewWeighted(2)
 	require.NoError(t, f.DB.Exec(`
 		WITH fans AS (
