@@ -1,8 +1,10 @@
 import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { inputRules } from '../../api/inputRules';
 import type { PredictionInput, PredictionLabelInput } from '../../api/schema';
+import { spacing } from '../../styles';
 import { Button, FormTextField, IconButton } from '../ui';
 
 const { minItems, maxItems } = inputRules.PredictionInput.options;
@@ -40,12 +42,14 @@ export function OptionFields({
           error={isSubmitted && index === duplicateIndex ? 'That option is already listed.' : undefined}
           trailing={
             fields.length > minItems && (
-              <IconButton
-                icon={MinusCircleIcon}
-                label={`Remove option ${index + 1}`}
-                color="muted"
-                onPress={() => remove(index)}
-              />
+              <View style={styles.removeButton}>
+                <IconButton
+                  icon={MinusCircleIcon}
+                  label={`Remove option ${index + 1}`}
+                  color="muted"
+                  onPress={() => remove(index)}
+                />
+              </View>
             )
           }
         />
@@ -61,3 +65,7 @@ export function OptionFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: { marginRight: -spacing.md },
+});

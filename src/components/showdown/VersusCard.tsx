@@ -88,7 +88,7 @@ export function VersusCard({ summary, status, onPress }: VersusCardProps) {
           <Polygon points="0,0 59,0 41,100 0,100" fill={colors.accentSurface} />
         </Svg>
       </View>
-      <Row align="flex-start" gap="md">
+      <Row align="flex-start" gap="xs">
         <Side {...own} />
         <Text variant="display" style={styles.versus}>
           vs

@@ -3,6 +3,7 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { RosterPlayer } from '../../api/schema';
+import { useBottomEdgeScroll } from '../../hooks/useBottomEdgeScroll';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing } from '../../styles';
 import { formatCount } from '../../utils/text';
@@ -17,6 +18,7 @@ interface RosterListProps {
 
 export function RosterList({ players, onRefresh }: RosterListProps) {
   const [searchText, setSearchText] = useState('');
+  const bottomEdgeProps = useBottomEdgeScroll();
   const refreshControl = usePullToRefresh(onRefresh);
   const matches = searchPlayers(players, searchText);
   return (
@@ -41,6 +43,7 @@ export function RosterList({ players, onRefresh }: RosterListProps) {
           // Each search starts at the top of its results.
           key={searchText}
           data={matches}
+          {...bottomEdgeProps}
           keyExtractor={player => player.id}
           renderItem={({ item, index }) => (
             <RowGroupItem index={index} count={matches.length}>

@@ -59,14 +59,14 @@ export function RowGroupItem({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   card: {
     backgroundColor: colors.surface,
     borderRadius: radii.card,
     padding: spacing.lg,
     overflow: 'hidden',
   },
-  raised: { backgroundColor: colors.raised },
+  raised: { backgroundColor: isDark ? colors.raised : colors.background },
   divider: { height: 1, backgroundColor: applyOpacity(colors.text, 0.09) },
   group: { paddingVertical: 0 },
   item: { backgroundColor: colors.surface, paddingHorizontal: spacing.lg },

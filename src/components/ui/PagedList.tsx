@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { useBottomEdgeScroll } from '../../hooks/useBottomEdgeScroll';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { spacing, useTheme } from '../../styles';
@@ -33,6 +34,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
   const { query, getKey, renderItem, empty, appearance = 'grouped', header, headerItemCount = 0 } = props;
   const { colors } = useTheme();
   const refreshControl = usePullToRefresh(query.refetch);
+  const bottomEdgeProps = useBottomEdgeScroll();
   const listRef = useRef<FlashListRef<Item>>(null);
   useFocusedInputScroll(() => listRef.current?.getNativeScrollRef());
 
@@ -65,6 +67,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
         ) : (
           <FlashList
             ref={listRef}
+            {...bottomEdgeProps}
             data={items}
             keyExtractor={getKey}
             renderItem={({ item, index }) =>

@@ -1,6 +1,7 @@
 import { useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomEdgeInsetContext } from '../../hooks/useBottomEdgeScroll';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { createThemedStyles, mixColors, spacing, useTheme, type ColorToken } from '../../styles';
@@ -45,6 +46,7 @@ export function Screen({
   useFocusedInputScroll(() => scrollRef.current);
   // The tab bar covers the home indicator.
   const bottomInset = headerProps.kind === 'tab' ? 0 : insets.bottom;
+  const bottomEdgeInset = footer ? 0 : bottomInset;
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.screen}>
@@ -66,12 +68,19 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="on-drag"
               showsVerticalScrollIndicator={false}
-              contentContainerStyle={[styles.content, styles.scrollContent]}
+              style={{ marginBottom: -bottomEdgeInset }}
+              contentContainerStyle={[
+                styles.content,
+                styles.scrollContent,
+                { paddingBottom: spacing.lg + bottomEdgeInset },
+              ]}
             >
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.content, styles.fill]}>{children}</View>
+            <View style={[styles.content, styles.fill]}>
+              <BottomEdgeInsetContext value={bottomEdgeInset}>{children}</BottomEdgeInsetContext>
+            </View>
           )}
           <View style={styles.toastArea}>
             <ToastOutlet />
@@ -88,7 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   tint: { position: 'absolute', top: 0, left: 0, right: 0, height: 380 },
   content: { paddingHorizontal: spacing.gutter, gap: spacing.md },
-  scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  scrollContent: { flexGrow: 1 },
   toastArea: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   footer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm, gap: spacing.sm },
 }));
