@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** With more segments than this, each one's width follows its label. */
-const MAX_EQUAL_SEGMENT_COUNT = 3;
+const MAX_EQUAL_SEGMENT_COUNT = 2;
 
 export function SegmentedControl<Value>({ options, value, onChange }: PickerProps<Value>) {
   const styles = useStyles();

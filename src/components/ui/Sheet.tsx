@@ -13,7 +13,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
-import { createThemedStyles, durations, fixedColors, radii, spacing } from '../../styles';
+import { applyOpacity, createThemedStyles, durations, fixedColors, radii, spacing } from '../../styles';
 import { IsSheetClosingContext, SHEET_EXIT_DURATION_MS } from './SheetTransition';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastHost';
@@ -127,10 +127,14 @@ export function Sheet({ children, onClose, title, footer, backdrop }: SheetProps
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
   inert: { pointerEvents: 'box-only' },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: fixedColors.scrim },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: isDark ? fixedColors.scrim : applyOpacity(fixedColors.black, 0.35),
+  },
   shrinkable: { flexShrink: 1 },
   panel: {
     flexShrink: 1,

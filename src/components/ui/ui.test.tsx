@@ -7,6 +7,7 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   ScrollView,
+  StyleSheet,
   TextInput,
   type HostInstance,
 } from 'react-native';
@@ -146,6 +147,14 @@ test('a sheet route that goes back twice closes only itself', async () => {
   await advanceTime();
 
   expect(screen.getByText(PREVIOUS_SCREEN_TEXT)).toBeOnTheScreen();
+});
+
+test('content without a footer ends its scroll above the home indicator', async () => {
+  await renderScreen(() => <Screen>{null}</Screen>);
+
+  const { style, contentContainerStyle } = screen.UNSAFE_getByType(ScrollView).props;
+
+  expect(StyleSheet.flatten(contentContainerStyle).paddingBottom).toBeGreaterThan(-style.marginBottom);
 });
 
 test('a toast avoids the keyboard', async () => {
