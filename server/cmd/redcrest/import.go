@@ -11,8 +11,9 @@ import (
 )
 
 type importFlags struct {
-	isDryRun bool
-	sport    string
+	isDryRun       bool
+	sport          string
+	ignoredColumns []string
 }
 
 func init() {
@@ -28,6 +29,7 @@ func init() {
 	}
 	importCommand.Flags().BoolVar(&flags.isDryRun, "dry-run", false, "check the file against the database and store nothing")
 	importCommand.Flags().StringVar(&flags.sport, "sport", "", "the ID or name of the sport, for a file without a sport column")
+	importCommand.Flags().StringArrayVar(&flags.ignoredColumns, "ignore-column", nil, "the header name of a column to skip; repeat it for each one")
 	rootCommand.AddCommand(importCommand)
 }
 
@@ -37,7 +39,7 @@ func importFile(command *cobra.Command, kind, path string, flags importFlags) er
 		return err
 	}
 	err = runAdminTask(command.Context(), func(instance *app.App) error {
-		importers := instance.Importers.WithDefaults(map[string]string{"sport": flags.sport})
+		importers := instance.Importers.WithDefaults(map[string]string{"sport": flags.sport}).WithIgnoredColumns(flags.ignoredColumns)
 		runImport, summaryFormat := importers.Import, "Imported %s. Rows: %d.\n"
 		if flags.isDryRun {
 			runImport, summaryFormat = importers.DryRun, "Dry run of %s passed, and nothing was stored. Rows: %d.\n"

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+
+	"redcrest/server/internal/sliceutil"
 )
 
 // Columns declares the header of a file. Header cells match ignoring case, spaces and punctuation.
@@ -18,6 +20,8 @@ type Columns struct {
 	Aliases map[string]string
 	// CustomPattern, when set, accepts each other header cell that it matches as a column of that name.
 	CustomPattern *regexp.Regexp
+	// Ignored names the header cells whose columns are not read.
+	Ignored []string
 
 	defaults map[string]string
 }
@@ -80,6 +84,21 @@ func (c Columns) countMatches(candidate record) (matchCount int) {
 	return matchCount
 }
 
+// clearIgnoredCells blanks the ignored columns in records, whose first is the header.
+func (c Columns) clearIgnoredCells(records []record) {
+	ignoredKeys := sliceutil.Map(c.Ignored, NormalizeKey)
+	for index, cell := range records[0].cells {
+		if cell == "" || !slices.Contains(ignoredKeys, NormalizeKey(cell)) {
+			continue
+		}
+		for _, current := range records {
+			if index < len(current.cells) {
+				current.cells[index] = ""
+			}
+		}
+	}
+}
+
 // indexHeader returns the cell index of each column in the header.
 func (c Columns) indexHeader(header record) (map[string]int, error) {
 	cellIndexes := map[string]int{}
@@ -93,7 +112,7 @@ func (c Columns) indexHeader(header record) (map[string]int, error) {
 		case isKnown:
 			cellIndexes[column] = index
 		case cell != "":
-			faults = append(faults, fmt.Sprintf("unknown column %.40q", cell))
+			faults = append(faults, fmt.Sprintf("unknown column %.40q (rename it or pass --ignore-column)", cell))
 		}
 	}
 	if len(cellIndexes) == 0 {

@@ -37,9 +37,10 @@ type Result struct {
 
 // Registry holds the importers by kind.
 type Registry struct {
-	db        *gorm.DB
-	importers map[string]Importer
-	defaults  map[string]string
+	db             *gorm.DB
+	importers      map[string]Importer
+	defaults       map[string]string
+	ignoredColumns []string
 }
 
 // NewRegistry returns an empty registry.
@@ -59,7 +60,16 @@ func (r *Registry) Register(importers ...Importer) {
 
 // WithDefaults returns a registry that reads the given value, by column, wherever a file has none.
 func (r *Registry) WithDefaults(defaults map[string]string) *Registry {
-	return &Registry{db: r.db, importers: r.importers, defaults: defaults}
+	changed := *r
+	changed.defaults = defaults
+	return &changed
+}
+
+// WithIgnoredColumns returns a registry that skips the columns with these header names.
+func (r *Registry) WithIgnoredColumns(names []string) *Registry {
+	changed := *r
+	changed.ignoredColumns = names
+	return &changed
 }
 
 // ListKinds returns the registered kinds in alphabetical order.
@@ -82,7 +92,7 @@ func (r *Registry) runImporter(ctx context.Context, kind string, file io.Reader,
 	if !exists {
 		return Result{}, newFileError("unknown kind %q: use one of %s", kind, strings.Join(r.ListKinds(), ", "))
 	}
-	importer.Columns.defaults = r.defaults
+	importer.Columns.defaults, importer.Columns.Ignored = r.defaults, r.ignoredColumns
 	table, err := ReadTable(file, importer.Columns)
 	if err != nil {
 		return Result{}, err

@@ -41,6 +41,7 @@ func ReadTable(file io.Reader, columns Columns) (*Table, error) {
 		return nil, newFileError("the file has more than the limit of %d rows", MaxRowCount)
 	}
 
+	columns.clearIgnoredCells(records[headerIndex:])
 	table := &Table{delimiter: delimiter, defaults: columns.defaults, firstRowNumbers: map[string]int{}}
 	if table.cellIndexes, err = columns.indexHeader(records[headerIndex]); err != nil {
 		return nil, err

@@ -51,6 +51,18 @@ func TestSpreadsheetFilesReadLikeCleanOnes(t *testing.T) {
 	}
 }
 
+func TestIgnoredColumnIsSkipped(t *testing.T) {
+	t.Parallel()
+	columns := testColumns
+	columns.Ignored = []string{"high_school"}
+
+	table, err := csvimport.ReadTable(strings.NewReader("name,High School,yr\nLee,Central,Senior\nKim\n"), columns)
+
+	require.NoError(t, err)
+	require.NoError(t, table.Err())
+	assert.Equal(t, "Senior", table.Rows[0].Get("class_year"))
+}
+
 func TestInvalidFilesNameTheCause(t *testing.T) {
 	t.Parallel()
 	for expectedMessage, text := range map[string]string{
