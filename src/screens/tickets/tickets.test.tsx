@@ -26,6 +26,7 @@ const responses: Responses = {
   'GET /threads/{threadId}': thread,
   'GET /threads/{threadId}/replies': { items: [] },
   'GET /me/blocked-users': { items: [] },
+  'GET /me/blocked-users': { items: [] },
   'POST /ticket-listings': thread,
   'PUT /ticket-listings/{threadId}': thread,
   'POST /ticket-listings/{threadId}/sale': undefined,
