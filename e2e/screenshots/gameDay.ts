@@ -68,6 +68,9 @@ test('query states', async ({ phone, camera }) => {
     `${gamePath}/preview`,
   );
   await camera.captureQueryStates('gameDay-score', insider, `${gamePath}/score`, gamePath);
+  await camera.captureQueryStates('gameDay-poll', fan, '/game-day', '/game-day', () =>
+    phone.tap('AP Top 25', 'tab'),
+  );
   await phone.launch(fan, `${gamePath}/score`);
   await camera.capture('gameDay-score-locked');
 });

@@ -88,6 +88,9 @@ test('query states', async ({ phone, server, camera }) => {
   await camera.captureQueryStates('news-podcasts', fan, '/media', '/insider-items', () =>
     phone.tap('Podcasts', 'tab'),
   );
+  await camera.captureQueryStates('news-videos', fan, '/media', '/insider-items', () =>
+    phone.tap('Video', 'tab'),
+  );
 });
 
 test.describe('empty database', () => {

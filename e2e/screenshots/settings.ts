@@ -33,6 +33,9 @@ test('paywall and appearance', async ({ phone, camera }) => {
   await camera.capture('settings-appearance-free');
   await phone.relaunch('/premium');
   await camera.capture('settings-paywall');
+  await phone.setOffline(true);
+  await camera.capture('settings-paywall-offline');
+  await phone.setOffline(false);
   for (const outcome of ['pending', 'canceled', 'failed', 'success']) {
     await phone.useDevControls(panel => panel.getByLabel('Purchase outcome').selectOption(outcome));
     await phone.tap(/^Subscribe for/);
