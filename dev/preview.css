@@ -109,6 +109,7 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 .dialog-scrim {
+  color: light-dark(#000, #f2f2f2);
   position: absolute;
   inset: 0;
   display: flex;
@@ -116,7 +117,10 @@ body > div[style*='safe-area-inset-top'] {
   justify-content: center;
   gap: 8px;
   padding: 8px 8px max(8px, var(--inset-bottom));
-  background: #0009;
+  background: light-dark(#0005, #0009);
+}
+[data-color-scheme='light'] .dialog-scrim {
+  color-scheme: light;
 }
 .dialog-scrim.action-sheet {
   justify-content: flex-end;
@@ -124,7 +128,7 @@ body > div[style*='safe-area-inset-top'] {
 .dialog-group {
   overflow: hidden;
   border-radius: 14px;
-  background: #2c2c2e;
+  background: light-dark(#f4f4f6, #2c2c2e);
   text-align: center;
 }
 .dialog-scrim.alert .dialog-group {
@@ -139,7 +143,7 @@ body > div[style*='safe-area-inset-top'] {
   font: 17px 'Inter-SemiBold';
 }
 .action-sheet h2 {
-  color: #9a9a9a;
+  color: light-dark(#666, #9a9a9a);
   font-size: 13px;
 }
 .dialog-group button {
@@ -148,15 +152,15 @@ body > div[style*='safe-area-inset-top'] {
   min-height: 48px;
   border: 0;
   background: none;
-  color: #409cff;
+  color: light-dark(#0066dd, #409cff);
   font: 17px 'Inter-Regular';
   cursor: pointer;
 }
 .dialog-group * + button {
-  border-top: 1px solid #ffffff1f;
+  border-top: 1px solid light-dark(#0000001f, #ffffff1f);
 }
 .dialog-group button.destructive {
-  color: #ff6961;
+  color: light-dark(#d70015, #ff6961);
 }
 
 .panel {

@@ -47,7 +47,9 @@ export const previewPlatform: Platform = {
   secureStorage: fakeSecureStorage,
   hideSplashScreen() {},
   openSettings: () => showSystemAlert('Settings', "On a phone, this opens Redcrest's page in Settings."),
-  setColorScheme() {},
+  setColorScheme(scheme) {
+    document.body.dataset.colorScheme = scheme;
+  },
   shareText: message => showSystemAlert('Share', message),
   triggerHaptic() {},
   DatePicker: FakeDatePicker,

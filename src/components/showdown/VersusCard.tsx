@@ -34,7 +34,7 @@ function Side({ name, user, score, missingScoreLabel, isWinner }: SideProps) {
         ringColor={isWinner ? colors.coin : undefined}
       />
       <Text
-        variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'captionStrong' : 'bodyStrong'}
+        variant={name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'badge' : 'bodyStrong'}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={styles.name}
