@@ -1,4 +1,5 @@
 import { useStore } from '../../src/hooks/useStore';
+import type { Store } from '../../src/utils/createStore';
 import { useDevRoute } from '../devApi';
 import { currentIconId } from '../fakes/appIcon';
 import {
@@ -6,10 +7,30 @@ import {
   ENTITLEMENT_PATH,
   expireSubscription,
   pendingPurchase,
+  priceOutcome,
+  priceOutcomes,
   purchaseOutcome,
   purchaseOutcomes,
-  type PurchaseOutcome,
 } from '../fakes/billing';
+
+interface OutcomeSelectProps<Outcome> {
+  label: string;
+  setting: Store<Outcome>;
+  outcomes: readonly Outcome[];
+}
+
+function OutcomeSelect<Outcome extends string>({ label, setting, outcomes }: OutcomeSelectProps<Outcome>) {
+  return (
+    <label>
+      {label}{' '}
+      <select value={useStore(setting)} onChange={event => setting.setValue(event.target.value as Outcome)}>
+        {outcomes.map(outcome => (
+          <option key={outcome}>{outcome}</option>
+        ))}
+      </select>
+    </label>
+  );
+}
 
 export default function BillingControls() {
   const pendingRequest = useStore(pendingPurchase);
@@ -17,17 +38,8 @@ export default function BillingControls() {
   return (
     <section>
       <h2>App Store</h2>
-      <label>
-        Purchase outcome{' '}
-        <select
-          value={useStore(purchaseOutcome)}
-          onChange={event => purchaseOutcome.setValue(event.target.value as PurchaseOutcome)}
-        >
-          {purchaseOutcomes.map(outcome => (
-            <option key={outcome}>{outcome}</option>
-          ))}
-        </select>
-      </label>
+      <OutcomeSelect label="Price outcome" setting={priceOutcome} outcomes={priceOutcomes} />
+      <OutcomeSelect label="Purchase outcome" setting={purchaseOutcome} outcomes={purchaseOutcomes} />
       {pendingRequest && (
         <button onClick={() => approvePendingPurchase(pendingRequest)}>Approve purchase</button>
       )}

@@ -14,8 +14,11 @@ const products: Product[] = [
 
 export const ENTITLEMENT_PATH = '/dev/app-store/entitlement';
 export const purchaseOutcomes = ['success', 'pending', 'canceled', 'failed'] as const;
-export type PurchaseOutcome = (typeof purchaseOutcomes)[number];
+type PurchaseOutcome = (typeof purchaseOutcomes)[number];
 export const purchaseOutcome = createPreviewSetting<PurchaseOutcome>('purchaseOutcome', 'success');
+export const priceOutcomes = ['success', 'pending', 'failed'] as const;
+type PriceOutcome = (typeof priceOutcomes)[number];
+export const priceOutcome = createPreviewSetting<PriceOutcome>('priceOutcome', 'success');
 export const pendingPurchase = createPreviewSetting<PurchaseRequest | null>('pendingPurchase', null);
 
 const transactionListeners = new Set<(transaction: StoreTransaction) => void>();
@@ -41,7 +44,10 @@ export async function expireSubscription(): Promise<void> {
 }
 
 export const fakeBilling: Billing = {
-  getProducts: async () => products,
+  async getProducts() {
+    if (priceOutcome.getValue() === 'failed') throw new Error('priceOutcome is set to failed');
+    return priceOutcome.getValue() === 'pending' ? new Promise<never>(() => {}) : products;
+  },
   async purchase(productId, userId) {
     const outcome = purchaseOutcome.getValue();
     if (outcome === 'failed') throw new Error('purchaseOutcome is set to failed');

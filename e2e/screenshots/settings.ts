@@ -28,6 +28,19 @@ test('More and account', async ({ phone, camera }) => {
   await camera.captureQueryStates('settings-edit-profile', sampleUsers.fan, '/account/profile', '/sports');
 });
 
+test('paywall without prices', async ({ phone, camera }) => {
+  async function openPaywall(priceOutcome: string) {
+    await phone.useDevControls(panel => panel.getByLabel('Price outcome').selectOption(priceOutcome));
+    await phone.relaunch('/premium');
+  }
+  await phone.launch(sampleUsers.fan);
+  await openPaywall('pending');
+  await camera.captureSkeleton('settings-paywall-loading');
+  await openPaywall('failed');
+  await expect(phone.getControl('Retry')).toBeVisible();
+  await camera.capture('settings-paywall-error');
+});
+
 test('paywall and appearance', async ({ phone, camera }) => {
   await phone.launch(sampleUsers.fan, '/appearance');
   await camera.capture('settings-appearance-free');

@@ -1,5 +1,5 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-import { showToast } from '../services/toast';
+import { dismissErrorToast, showToast } from '../services/toast';
 import { getErrorMessage } from '../utils/errors';
 import { ApiError } from './ApiError';
 
@@ -23,6 +23,9 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     mutationCache: new MutationCache({
+      onMutate(_variables, mutation) {
+        if (!mutation.meta?.showsOwnError) dismissErrorToast();
+      },
       onError(error, _variables, _result, mutation) {
         if (!mutation.meta?.showsOwnError) showToast(getErrorMessage(error), 'error');
       },

@@ -1,8 +1,9 @@
-import { focusManager, type FetchStatus, type UseQueryResult } from '@tanstack/react-query';
+import { focusManager, useMutation, type FetchStatus, type UseQueryResult } from '@tanstack/react-query';
 import { renderHook, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { Button, Text } from '../components/ui';
 import { loadDraft, saveDraft } from '../services/draftStorage';
+import { currentToast } from '../services/toast';
 import { pressControl, renderScreen, testTokens } from '../testing';
 import { useVerifyEmailCode } from './auth/useSession';
 import { useAnnouncement } from './useAnnouncement';
@@ -94,4 +95,19 @@ test('a failed share is reported', async () => {
   await pressControl('Share');
 
   expect(screen.getByText("Couldn't share that. Try again.")).toBeOnTheScreen();
+});
+
+test('a retry dismisses the error toast of the failed attempt', async () => {
+  const mutationFn = jest.fn().mockRejectedValueOnce(new Error('save failed'));
+  function SaveButton() {
+    const { mutate } = useMutation({ mutationFn });
+    return <Button label="Save" onPress={() => mutate()} />;
+  }
+  await renderScreen(SaveButton);
+  await pressControl('Save');
+  expect(currentToast.getValue()).toMatchObject({ tone: 'error' });
+
+  await pressControl('Save');
+
+  expect(currentToast.getValue()).toBeNull();
 });

@@ -16,6 +16,10 @@ export function registerToastOutlet(outletId: string): () => void {
   return () => toastOutletIds.setValue(toastOutletIds.getValue().filter(id => id !== outletId));
 }
 
+export function dismissErrorToast(): void {
+  if (currentToast.getValue()?.tone === 'error') currentToast.setValue(null);
+}
+
 export function showToast(message: string, tone: Toast['tone'] = 'success'): void {
   currentToast.setValue({ message, tone });
 }

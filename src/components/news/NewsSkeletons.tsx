@@ -1,4 +1,3 @@
-import { radii } from '../../styles';
 import {
   Column,
   repeatElement,
@@ -8,6 +7,7 @@ import {
   SkeletonCircle,
   SkeletonCoverCard,
   SkeletonGroup,
+  SkeletonHeroGroup,
   SkeletonRow,
   SkeletonText,
 } from '../ui';
@@ -77,12 +77,11 @@ export function EpisodeListSkeleton() {
 
 export function ReaderSkeleton() {
   return (
-    <SkeletonGroup>
-      <Skeleton height={200} radius={radii.card} />
+    <SkeletonHeroGroup>
       <Skeleton height={10} width="35%" />
       <SkeletonText widths={['95%', '60%']} height={22} />
       <SkeletonRow />
       {repeatElement(2, <SkeletonText widths={['100%', '96%', '100%', '55%']} height={14} />)}
-    </SkeletonGroup>
+    </SkeletonHeroGroup>
   );
 }

@@ -1,7 +1,14 @@
-import { radii } from '../../styles';
 import { SkeletonChatBubbles } from '../chat/ChatPlaceholder';
 import { SkeletonLeadCard } from '../news/NewsSkeletons';
-import { Divider, Skeleton, SkeletonGroup, SkeletonHeading, SkeletonRows, SkeletonText } from '../ui';
+import {
+  Divider,
+  Skeleton,
+  SkeletonGroup,
+  SkeletonHeading,
+  SkeletonHeroGroup,
+  SkeletonRows,
+  SkeletonText,
+} from '../ui';
 
 export function ShowsSkeleton() {
   return (
@@ -15,12 +22,11 @@ export function ShowsSkeleton() {
 
 export function ShowRoomSkeleton() {
   return (
-    <SkeletonGroup>
-      <Skeleton height={200} radius={radii.card} />
+    <SkeletonHeroGroup>
       <SkeletonText widths={['60%']} height={20} />
       <Skeleton height={12} width="45%" />
       <Divider />
       <SkeletonChatBubbles />
-    </SkeletonGroup>
+    </SkeletonHeroGroup>
   );
 }

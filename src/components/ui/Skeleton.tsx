@@ -51,6 +51,16 @@ export function SkeletonText({ widths, height = 12 }: { widths: DimensionValue[]
   );
 }
 
+/** A `SkeletonGroup` that starts with a picture as wide as the screen. */
+export function SkeletonHeroGroup({ children }: { children: ReactNode }) {
+  return (
+    <SkeletonGroup style={styles.heroGroup}>
+      <Skeleton height={220} radius={0} />
+      <View style={styles.heroContent}>{children}</View>
+    </SkeletonGroup>
+  );
+}
+
 export function SkeletonHeading() {
   return (
     <View style={styles.heading}>
@@ -224,6 +234,8 @@ export function FormSkeleton({ fields }: { fields: (keyof typeof FIELD_HEIGHTS |
 const styles = StyleSheet.create({
   // Clipping keeps a skeleton that is taller than a non-scrolling screen off that screen's footer.
   group: { flexShrink: 1, gap: spacing.md, overflow: 'hidden' },
+  heroGroup: { marginHorizontal: -spacing.gutter },
+  heroContent: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   heading: { paddingTop: spacing.xs },
   card: { gap: spacing.md },
   coverCard: { padding: 0 },
