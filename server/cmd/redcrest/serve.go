@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"log/slog"
 	"net"
+	"os"
+	"runtime/debug"
 
 	"github.com/caarlos0/env/v11"
 	"github.com/spf13/cobra"
@@ -13,6 +15,9 @@ import (
 
 	"redcrest/server/internal/app"
 )
+
+// defaultGCPercent halves the heap's headroom over Go's default of 100, for a few percent of CPU time.
+const defaultGCPercent = 50
 
 type serveSettings struct {
 	Base           baseSettings
@@ -43,6 +48,9 @@ func serveAPI(ctx context.Context) error {
 	settings, err := env.ParseAs[serveSettings]()
 	if err != nil {
 		return err
+	}
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
 	}
 	deps := settings.Base.buildDependencies()
 	err = errors.Join(
