@@ -117,7 +117,8 @@ func (s *scenario) addArcadeRows(author *servertest.Client) {
 	s.runWithInputs("sendShowdownChallenge", author, servertest.Body{"arcadeGameId": matchID, "handle": s.caller.Handle})
 	s.runWithInputs("acceptShowdownChallenge", s.caller, servertest.Body{"arcadeGameId": matchID, "userId": author.UserID})
 
-	prediction := s.runWithInputs("createPrediction", author, servertest.Body{"locksAt": s.server.Clock.Now().AddDate(0, 1, 0)})
+	// It has locked by the next day.
+	prediction := s.runWithInputs("createPrediction", author, servertest.Body{})
 	s.runWithInputs("answerPrediction", s.caller, servertest.Body{"arcadeGameId": prediction["id"]})
 
 	reward := s.runWithInputs("createReward", s.caller, servertest.Body{"stock": 2})
@@ -139,6 +140,10 @@ func (s *scenario) addCoverageRows(author *servertest.Client) {
 			s.runWithInputs("savePick", s.caller, servertest.Body{"arcadeGameId": matchup.ID})
 		}
 	}
+
+	started := sportstest.CreateGame(s.t, s.server, sportstest.GameOptions{Home: opponent, Away: sportstest.UniversityName})
+	s.caller.Get("/arcade/pickem").RequireSuccess()
+	sportstest.StartGame(s.t, s.server, started.ID)
 
 	listing := servertest.Body{"gameId": game.ID}
 	s.runWithInputs("createTicketListing", s.caller, listing)

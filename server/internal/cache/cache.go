@@ -4,6 +4,8 @@ package cache
 import (
 	"context"
 	"time"
+
+	"redcrest/server/internal/sliceutil"
 )
 
 // Cache holds read-only values for a lifetime measured in real time. Clone a value before changing it.
@@ -27,6 +29,26 @@ func (c *Cache[Key, Value]) Get(ctx context.Context, key Key, load func(context.
 	stored, err := c.store.getValue(ctx, key, func(ctx context.Context) (any, error) { return load(ctx, key) })
 	value, _ := stored.(Value) // stored can be nil after an error.
 	return value, err
+}
+
+// GetAll is Get for several keys. One call of load gets all the missing keys, and must return a value for each.
+func (c *Cache[Key, Value]) GetAll(ctx context.Context, keys []Key, load func(context.Context, []Key) (map[Key]Value, error)) (map[Key]Value, error) {
+	values := make(map[Key]Value, len(keys))
+	if len(keys) == 0 {
+		return values, nil
+	}
+	stored, err := c.store.getValues(ctx, sliceutil.Map(keys, func(key Key) any { return key }), func(ctx context.Context, missingKeys []any) (map[any]any, error) {
+		loaded, err := load(ctx, sliceutil.Map(missingKeys, func(key any) Key { return key.(Key) }))
+		untyped := make(map[any]any, len(loaded))
+		for key, value := range loaded {
+			untyped[key] = value
+		}
+		return untyped, err
+	})
+	for key, value := range stored {
+		values[key.(Key)] = value.(Value)
+	}
+	return values, err
 }
 
 // Find returns the value for key if the cache holds one. Unlike Get, it never waits for another request.

@@ -12,11 +12,15 @@ const (
 	loadTimeout   = 10 * time.Second
 )
 
-type loadFunc func(context.Context) (any, error)
+type (
+	loadFunc     func(context.Context) (any, error)
+	bulkLoadFunc func(ctx context.Context, keys []any) (map[any]any, error)
+)
 
 // store is untyped on purpose: Go would otherwise compile otter again for each value type in each importing package.
 type store interface {
 	getValue(ctx context.Context, key any, load loadFunc) (any, error)
+	getValues(ctx context.Context, keys []any, load bulkLoadFunc) (map[any]any, error)
 	findValue(key any) any
 	setValue(key, value any)
 }
@@ -38,6 +42,10 @@ func (readThroughStore) getValue(ctx context.Context, _ any, load loadFunc) (any
 	return load(ctx)
 }
 
+func (readThroughStore) getValues(ctx context.Context, keys []any, load bulkLoadFunc) (map[any]any, error) {
+	return load(ctx, keys)
+}
+
 func (readThroughStore) findValue(any) any { return nil }
 
 func (readThroughStore) setValue(_, _ any) {}
@@ -48,11 +56,23 @@ type otterStore struct {
 
 func (s otterStore) getValue(ctx context.Context, key any, load loadFunc) (any, error) {
 	return s.entries.Get(ctx, key, otter.LoaderFunc[any, any](func(ctx context.Context, _ any) (any, error) {
-		// Other requests wait for this load, so the first request's cancellation must not end it.
-		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
+		ctx, cancel := detachContext(ctx)
 		defer cancel()
 		return load(ctx)
 	}))
+}
+
+func (s otterStore) getValues(ctx context.Context, keys []any, load bulkLoadFunc) (map[any]any, error) {
+	return s.entries.BulkGet(ctx, keys, otter.BulkLoaderFunc[any, any](func(ctx context.Context, missingKeys []any) (map[any]any, error) {
+		ctx, cancel := detachContext(ctx)
+		defer cancel()
+		return load(ctx, missingKeys)
+	}))
+}
+
+// detachContext keeps the first request's cancellation from ending a load that other requests wait for.
+func detachContext(ctx context.Context) (context.Context, context.CancelFunc) {
+	return context.WithTimeout(context.WithoutCancel(ctx), loadTimeout)
 }
 
 func (s otterStore) findValue(key any) any {

@@ -7,7 +7,6 @@ import (
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/apitypes"
-	"redcrest/server/internal/calendar"
 )
 
 // ScoreCounts holds a user's number of finished games by score.
@@ -46,29 +45,4 @@ func SumByKind(db *gorm.DB, userID uuid.UUID) ([]apitypes.ArcadeGameTotals, erro
 		return nil, fmt.Errorf("sum entries of user %s: %w", userID, err)
 	}
 	return totals, nil
-}
-
-// DailyProgress holds a user's progress in one day's daily games.
-type DailyProgress map[apitypes.ArcadeGameKind]Progress
-
-// LoadDailyProgress reads the user's progress in all of the day's daily games with one query.
-func LoadDailyProgress(db *gorm.DB, userID uuid.UUID, date calendar.Date, kinds []apitypes.ArcadeGameKind) (DailyProgress, error) {
-	gameIDs := make([]string, len(kinds))
-	for index, kind := range kinds {
-		gameIDs[index] = BuildDailyGameID(kind, date)
-	}
-	var rows []struct {
-		Kind apitypes.ArcadeGameKind
-		Progress
-	}
-	err := db.Raw("SELECT kind, play_count, score, finished, coins_awarded FROM arcade_entries WHERE user_id = ? AND game_id IN ?",
-		userID, gameIDs).Scan(&rows).Error
-	if err != nil {
-		return nil, fmt.Errorf("read progress of user %s on %s: %w", userID, date, err)
-	}
-	progress := DailyProgress{}
-	for _, row := range rows {
-		progress[row.Kind] = row.Progress
-	}
-	return progress, nil
 }

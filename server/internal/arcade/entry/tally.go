@@ -38,6 +38,11 @@ func (t *Tally[Response, Choice]) GetRecentCounts(ctx context.Context, gameID st
 	return t.counts.Get(ctx, gameID, t.loadCounts)
 }
 
+// GetRecentCountsByGame is GetRecentCounts for several games, in at most one query.
+func (t *Tally[Response, Choice]) GetRecentCountsByGame(ctx context.Context, gameIDs []string) (map[string]Counts[Choice], error) {
+	return t.counts.GetAll(ctx, gameIDs, t.loadCountsByGame)
+}
+
 // GetCounts is GetRecentCounts, except that small counts are exact.
 func (t *Tally[Response, Choice]) GetCounts(ctx context.Context, gameID string) (Counts[Choice], error) {
 	counts, err := t.GetRecentCounts(ctx, gameID)
@@ -52,27 +57,38 @@ func (t *Tally[Response, Choice]) GetCounts(ctx context.Context, gameID string) 
 }
 
 func (t *Tally[Response, Choice]) loadCounts(ctx context.Context, gameID string) (Counts[Choice], error) {
-	counts := Counts[Choice]{ByChoice: map[Choice]int{}}
+	countsByGameID, err := t.loadCountsByGame(ctx, []string{gameID})
+	return countsByGameID[gameID], err
+}
+
+func (t *Tally[Response, Choice]) loadCountsByGame(ctx context.Context, gameIDs []string) (map[string]Counts[Choice], error) {
 	var groups []struct {
+		GameID   string
 		Response []byte
 		Count    int
 	}
-	err := t.db.WithContext(ctx).Raw("SELECT response, count(*) FROM arcade_entries WHERE game_id = ? GROUP BY response", gameID).
+	err := t.db.WithContext(ctx).Raw("SELECT game_id, response, count(*) FROM arcade_entries WHERE game_id IN ? GROUP BY game_id, response", gameIDs).
 		Scan(&groups).Error
 	if err != nil {
-		return counts, fmt.Errorf("count responses of game %s: %w", gameID, err)
+		return nil, fmt.Errorf("count responses of games %v: %w", gameIDs, err)
+	}
+	countsByGameID := make(map[string]Counts[Choice], len(gameIDs))
+	for _, gameID := range gameIDs {
+		countsByGameID[gameID] = Counts[Choice]{ByChoice: map[Choice]int{}}
 	}
 	for _, group := range groups {
 		var response Response
 		if err := json.Unmarshal(group.Response, &response); err != nil {
-			return counts, fmt.Errorf("decode response of game %s: %w", gameID, err)
+			return nil, fmt.Errorf("decode response of game %s: %w", group.GameID, err)
 		}
+		counts := countsByGameID[group.GameID]
 		counts.EntryCount += group.Count
 		for _, choice := range t.listChoices(response) {
 			counts.ByChoice[choice] += group.Count
 		}
+		countsByGameID[group.GameID] = counts
 	}
-	return counts, nil
+	return countsByGameID, nil
 }
 
 // ComputePercent returns part as a rounded percentage of total, or 0 when total is 0.

@@ -9,6 +9,7 @@ import (
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/arcade/entry"
 	"redcrest/server/internal/calendar"
+	"redcrest/server/internal/sliceutil"
 )
 
 func (s *Service) buildWeek(ctx context.Context, userID uuid.UUID, weekStart calendar.Date) (apitypes.PickemWeek, error) {
@@ -16,14 +17,19 @@ func (s *Service) buildWeek(ctx context.Context, userID uuid.UUID, weekStart cal
 	if err != nil {
 		return apitypes.PickemWeek{}, err
 	}
-	week := apitypes.PickemWeek{
-		WeekStart: weekStart, EndsAt: getWeekEnd(s.store.Clock, weekStart), Matchups: make([]apitypes.PickemMatchup, len(matchups)),
-	}
-	for index, m := range matchups {
-		if week.Matchups[index], err = s.buildMatchup(ctx, m, picks[m.getID()]); err != nil {
-			return week, err
+	var startedIDs []string
+	now := s.store.Clock.Now()
+	for _, m := range matchups {
+		if m.hasStarted(now) {
+			startedIDs = append(startedIDs, m.getID())
 		}
 	}
+	crowds, err := s.crowd.GetRecentCountsByGame(ctx, startedIDs)
+	if err != nil {
+		return apitypes.PickemWeek{}, err
+	}
+	week := apitypes.PickemWeek{WeekStart: weekStart, EndsAt: getWeekEnd(s.store.Clock, weekStart)}
+	week.Matchups = sliceutil.Map(matchups, func(m matchup) apitypes.PickemMatchup { return m.buildView(picks[m.getID()], crowds[m.getID()], now) })
 	if week.Record, err = entry.SumPicks(selectWeek(s.selectPicks(ctx, userID), weekStart)); err != nil {
 		return week, err
 	}
@@ -31,16 +37,13 @@ func (s *Service) buildWeek(ctx context.Context, userID uuid.UUID, weekStart cal
 	return week, err
 }
 
-func (s *Service) buildMatchup(ctx context.Context, m matchup, picked entry.Entry[pick]) (view apitypes.PickemMatchup, err error) {
-	now := s.store.Clock.Now()
-	view = apitypes.PickemMatchup{ID: m.getID(), Game: m.game.ToAPI(), State: m.getState(now), LocksAt: m.getLockTime()}
+// buildView takes empty counts for a matchup that has not started.
+func (m matchup) buildView(picked entry.Entry[pick], counts entry.Counts[pick], now time.Time) apitypes.PickemMatchup {
+	view := apitypes.PickemMatchup{ID: m.getID(), Game: m.game.ToAPI(), State: m.getState(now), LocksAt: m.getLockTime(), Crowd: m.buildCrowd(counts)}
 	if picked.IsStored() {
 		view.Pick = new(buildPick(m.stored, picked))
 	}
-	if m.hasStarted(now) {
-		view.Crowd, err = s.buildCrowd(ctx, m)
-	}
-	return view, err
+	return view
 }
 
 func (m matchup) getState(now time.Time) apitypes.PickemMatchupState {
@@ -56,15 +59,14 @@ func (m matchup) getState(now time.Time) apitypes.PickemMatchupState {
 	}
 }
 
-func (s *Service) buildCrowd(ctx context.Context, m matchup) (*apitypes.PickemCrowd, error) {
-	counts, err := s.crowd.GetRecentCounts(ctx, m.getID())
+func (m matchup) buildCrowd(counts entry.Counts[pick]) *apitypes.PickemCrowd {
 	homeCount := counts.ByChoice[pick{TeamID: m.game.HomeTeamID}]
 	pickCount := homeCount + counts.ByChoice[pick{TeamID: m.game.AwayTeamID}]
-	if err != nil || pickCount == 0 {
-		return nil, err
+	if pickCount == 0 {
+		return nil
 	}
 	homePercent := entry.ComputePercent(homeCount, pickCount)
-	return &apitypes.PickemCrowd{PickCount: pickCount, HomePercent: homePercent, AwayPercent: 100 - homePercent}, nil
+	return &apitypes.PickemCrowd{PickCount: pickCount, HomePercent: homePercent, AwayPercent: 100 - homePercent}
 }
 
 // buildPick takes the outcome from the settled entry, so that it always agrees with the coins paid.

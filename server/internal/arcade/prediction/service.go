@@ -4,6 +4,7 @@ package prediction
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -49,12 +50,20 @@ func (s *Service) ListPredictions(ctx context.Context, userID uuid.UUID) (list a
 	if err != nil {
 		return list, err
 	}
-	list.Items = make([]apitypes.Prediction, len(games))
-	for index, game := range games {
-		if list.Items[index], err = s.buildFanView(ctx, game, answers[game.ID]); err != nil {
-			return list, err
+	var lockedIDs []string
+	now := s.store.Clock.Now()
+	for _, game := range games {
+		if getState(game, now) != apitypes.PredictionStateOpen {
+			lockedIDs = append(lockedIDs, game.ID)
 		}
 	}
+	crowds, err := s.crowd.GetRecentCountsByGame(ctx, lockedIDs)
+	if err != nil {
+		return list, err
+	}
+	list.Items = sliceutil.Map(games, func(game arcadeGame) apitypes.Prediction {
+		return buildFanView(game, answers[game.ID], crowds[game.ID], now)
+	})
 	list.Record, err = s.sumAnswers(ctx, userID)
 	return list, err
 }
@@ -118,23 +127,20 @@ func (s *Service) SettlePredictions(ctx context.Context) error {
 	})
 }
 
-func (s *Service) buildFanView(ctx context.Context, game arcadeGame, answered entry.Entry[choice]) (apitypes.Prediction, error) {
-	view := buildView(game, s.store.Clock.Now())
+// buildFanView takes empty counts for a prediction that is open.
+func buildFanView(game arcadeGame, answered entry.Entry[choice], counts entry.Counts[choice], now time.Time) apitypes.Prediction {
+	view := buildView(game, now)
 	if answered.IsStored() {
 		view.Answer = new(buildAnswer(answered))
 	}
-	if view.State == apitypes.PredictionStateOpen {
-		return view, nil
-	}
-	counts, err := s.crowd.GetRecentCounts(ctx, game.ID)
-	if err != nil || counts.EntryCount == 0 {
-		return view, err
+	if counts.EntryCount == 0 {
+		return view
 	}
 	view.Crowd = &apitypes.PredictionCrowd{AnswerCount: counts.EntryCount, Percents: make([]int, len(view.Options))}
 	for index := range view.Options {
 		view.Crowd.Percents[index] = entry.ComputePercent(counts.ByChoice[choice{OptionIndex: index}], counts.EntryCount)
 	}
-	return view, nil
+	return view
 }
 
 // getListedGames returns the shared, read-only list.
