@@ -7,7 +7,6 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"redcrest/server/internal/auth"
 	"redcrest/server/internal/problem"
@@ -21,8 +20,8 @@ const (
 
 // Authenticator enforces the security requirement of each operation.
 type Authenticator struct {
-	DB   *gorm.DB
-	Auth *auth.Service
+	Profiles profile.SignedInReader
+	Auth     *auth.Service
 }
 
 func (a Authenticator) authorizeRequest(c *gin.Context, current *operation) error {
@@ -38,7 +37,7 @@ func (a Authenticator) authorizeRequest(c *gin.Context, current *operation) erro
 		return nil
 	}
 
-	viewer, err := profile.GetSignedIn(a.DB.WithContext(c.Request.Context()), identity.UserID)
+	viewer, err := a.Profiles.GetSignedIn(c.Request.Context(), identity.UserID)
 	if err != nil {
 		return err
 	}

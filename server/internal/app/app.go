@@ -18,6 +18,7 @@ import (
 	"redcrest/server/internal/database"
 	"redcrest/server/internal/jobs"
 	"redcrest/server/internal/metrics"
+	"redcrest/server/internal/profile"
 	"redcrest/server/internal/ratelimit"
 	"redcrest/server/internal/redisclient"
 	"redcrest/server/migrations"
@@ -94,7 +95,8 @@ func New(deps Dependencies) (*App, error) {
 	a.wireHome()
 	a.wireAssistant()
 	a.wirePush()
-	if err := api.RegisterOperations(a.router, api.Authenticator{DB: a.DB, Auth: a.Auth}, &a.handlers); err != nil {
+	authenticator := api.Authenticator{Profiles: profile.NewSignedInReader(a.DB), Auth: a.Auth}
+	if err := api.RegisterOperations(a.router, authenticator, &a.handlers); err != nil {
 		return nil, errors.Join(err, a.Close())
 	}
 	return a, nil

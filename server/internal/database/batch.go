@@ -5,16 +5,19 @@ import (
 	"database/sql"
 	"database/sql/driver"
 	"fmt"
+	"slices"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/gorm"
 )
 
 const idleTransactionStatus = 'I'
 
-// RunBatchedTransaction runs work in a transaction. Each Exec on batch is queued, and the queue is sent in one
-// round trip with the commit. Work therefore sees neither the effect nor the error of a queued statement.
-func RunBatchedTransaction(ctx context.Context, db *gorm.DB, work func(tx, batch *gorm.DB) error) error {
+// RunBatchedTransaction runs a transaction in two round trips, plus one for each statement that work runs on tx.
+// The first trip begins it and runs reads, in order. The second commits it, after the statements that work has
+// passed to writes.Exec. Work therefore sees neither the effect nor the error of those statements.
+func RunBatchedTransaction(ctx context.Context, db *gorm.DB, reads *pgx.Batch, work func(tx, writes *gorm.DB) error) error {
 	pool, err := db.DB()
 	if err != nil {
 		return err
@@ -25,19 +28,15 @@ func RunBatchedTransaction(ctx context.Context, db *gorm.DB, work func(tx, batch
 	}
 	defer releaseConnection(ctx, connection)
 
-	if _, err := connection.ExecContext(ctx, "BEGIN"); err != nil {
-		return fmt.Errorf("begin transaction: %w", err)
-	}
-	queue := &statementQueue{ConnPool: connection}
-	if err := work(bindSession(ctx, db, openTransaction{connection}), bindSession(ctx, db, queue)); err != nil {
+	if err := sendBatch(ctx, connection, slices.Concat([]*pgx.QueuedQuery{{SQL: "BEGIN"}}, reads.QueuedQueries)); err != nil {
 		return err
 	}
-	queue.statements.Queue("COMMIT")
-	err = runOnDriver(connection, func(driverConnection *pgx.Conn) error {
-		return driverConnection.SendBatch(ctx, &queue.statements).Close()
-	})
-	if err != nil {
-		return fmt.Errorf("execute batch of %d statements: %w", queue.statements.Len(), err)
+	writes := &statementQueue{ConnPool: connection}
+	if err := work(bindSession(ctx, db, openTransaction{connection}), bindSession(ctx, db, writes)); err != nil {
+		return err
+	}
+	if err := sendBatch(ctx, connection, append(writes.statements, &pgx.QueuedQuery{SQL: "COMMIT"})); err != nil {
+		return fmt.Errorf("commit %d batched statements: %w", len(writes.statements), err)
 	}
 	return nil
 }
@@ -49,11 +48,11 @@ type openTransaction struct {
 
 type statementQueue struct {
 	gorm.ConnPool
-	statements pgx.Batch
+	statements []*pgx.QueuedQuery
 }
 
 func (q *statementQueue) ExecContext(_ context.Context, statement string, arguments ...any) (sql.Result, error) {
-	q.statements.Queue(statement, arguments...)
+	q.statements = append(q.statements, &pgx.QueuedQuery{SQL: statement, Arguments: arguments})
 	return driver.RowsAffected(0), nil
 }
 
@@ -61,6 +60,12 @@ func bindSession(ctx context.Context, db *gorm.DB, connection gorm.ConnPool) *go
 	session := db.Session(&gorm.Session{Context: ctx, NewDB: true})
 	session.Statement.ConnPool = connection
 	return session
+}
+
+func sendBatch(ctx context.Context, connection *sql.Conn, statements []*pgx.QueuedQuery) error {
+	return runOnDriver(connection, func(driverConnection *pgx.Conn) error {
+		return driverConnection.SendBatch(ctx, &pgx.Batch{QueuedQueries: statements}).Close()
+	})
 }
 
 // releaseConnection rolls back an unfinished transaction. If that fails, ErrBadConn makes the pool close the connection.
@@ -75,4 +80,8 @@ func releaseConnection(ctx context.Context, connection *sql.Conn) {
 		}
 		return nil
 	})
+}
+
+func runOnDriver(connection *sql.Conn, work func(*pgx.Conn) error) error {
+	return connection.Raw(func(driverConnection any) error { return work(driverConnection.(*stdlib.Conn).Conn()) })
 }

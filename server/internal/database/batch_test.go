@@ -5,6 +5,7 @@ import (
 	"errors"
 	"testing"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -35,8 +36,8 @@ func TestBatchedTransactionCommitsDirectAndQueuedWrites(t *testing.T) {
 	t.Parallel()
 	db := servertest.New(t).DB
 
-	require.NoError(t, database.RunBatchedTransaction(t.Context(), db, func(tx, batch *gorm.DB) error {
-		return errors.Join(tx.Exec(insertTerm, "direct").Error, batch.Exec(insertTerm, "queued").Error)
+	require.NoError(t, database.RunBatchedTransaction(t.Context(), db, &pgx.Batch{}, func(tx, writes *gorm.DB) error {
+		return errors.Join(tx.Exec(insertTerm, "direct").Error, writes.Exec(insertTerm, "queued").Error)
 	}))
 
 	assert.Equal(t, []string{"direct", "queued"}, listTerms(t, db))
@@ -46,8 +47,8 @@ func TestFailedQueuedStatementRollsEveryWriteBack(t *testing.T) {
 	t.Parallel()
 	db := servertest.New(t).DB
 
-	err := database.RunBatchedTransaction(t.Context(), db, func(tx, batch *gorm.DB) error {
-		return errors.Join(tx.Exec(insertTerm, "direct").Error, batch.Exec(insertTerm, "queued").Error, batch.Exec(insertTerm, "queued").Error)
+	err := database.RunBatchedTransaction(t.Context(), db, &pgx.Batch{}, func(tx, writes *gorm.DB) error {
+		return errors.Join(tx.Exec(insertTerm, "direct").Error, writes.Exec(insertTerm, "queued").Error, writes.Exec(insertTerm, "queued").Error)
 	})
 
 	require.ErrorContains(t, err, "duplicate key")
@@ -58,7 +59,7 @@ func TestNestedTransactionFailsAndCommitsNothing(t *testing.T) {
 	t.Parallel()
 	db := servertest.New(t).DB
 
-	err := database.RunBatchedTransaction(t.Context(), db, func(tx, _ *gorm.DB) error {
+	err := database.RunBatchedTransaction(t.Context(), db, &pgx.Batch{}, func(tx, _ *gorm.DB) error {
 		return errors.Join(tx.Exec(insertTerm, "direct").Error, tx.Transaction(func(*gorm.DB) error { return nil }))
 	})
 
@@ -71,7 +72,7 @@ func TestCanceledBatchedTransactionIsClosed(t *testing.T) {
 	server := servertest.New(t)
 	ctx, cancel := context.WithCancel(t.Context())
 
-	err := database.RunBatchedTransaction(ctx, server.DB, func(_, _ *gorm.DB) error {
+	err := database.RunBatchedTransaction(ctx, server.DB, &pgx.Batch{}, func(_, _ *gorm.DB) error {
 		cancel()
 		return nil
 	})
@@ -85,8 +86,20 @@ func TestPanicClosesBatchedTransaction(t *testing.T) {
 	server := servertest.New(t)
 
 	require.Panics(t, func() {
-		_ = database.RunBatchedTransaction(t.Context(), server.DB, func(_, _ *gorm.DB) error { panic("work failed") })
+		_ = database.RunBatchedTransaction(t.Context(), server.DB, &pgx.Batch{}, func(_, _ *gorm.DB) error { panic("work failed") })
 	})
 
+	waitUntilNoTransactionIsOpen(t, server)
+}
+
+func TestFailedReadSkipsWorkAndClosesBatchedTransaction(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	var reads pgx.Batch
+	reads.Queue("SELECT 1 WHERE false").QueryRow(func(row pgx.Row) error { return row.Scan(new(int)) })
+
+	err := database.RunBatchedTransaction(t.Context(), server.DB, &reads, func(_, _ *gorm.DB) error { return errors.New("work ran") })
+
+	require.ErrorIs(t, err, pgx.ErrNoRows)
 	waitUntilNoTransactionIsOpen(t, server)
 }

@@ -1,6 +1,7 @@
 package database
 
 import (
+	"context"
 	"database/sql/driver"
 	"errors"
 	"io"
@@ -28,6 +29,6 @@ func IsUnavailable(err error) bool {
 			strings.HasPrefix(serverError.Code, serverShutdownPrefix)
 	}
 	_, isNetworkError := errors.AsType[*net.OpError](err)
-	return isNetworkError || pgconn.Timeout(err) ||
+	return isNetworkError || pgconn.Timeout(err) || errors.Is(err, context.DeadlineExceeded) ||
 		errors.Is(err, driver.ErrBadConn) || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, io.ErrUnexpectedEOF)
 }

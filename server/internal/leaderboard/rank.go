@@ -12,7 +12,6 @@ import (
 	"github.com/google/uuid"
 
 	"redcrest/server/internal/apitypes"
-	"redcrest/server/internal/database"
 )
 
 // spareRowCount leaves room in a snapshot for the fans who join between counting its rows and reading them.
@@ -36,8 +35,8 @@ type snapshot struct {
 func (s *Service) GetOwnEntry(ctx context.Context, userID uuid.UUID, period apitypes.LeaderboardPeriod) (apitypes.OwnLeaderboardEntry, error) {
 	windowID := getPeriodWindow(period, s.clock.Today()).id
 	own := total{UserID: userID}
-	err := database.ScanRow(s.db.WithContext(ctx), "SELECT coins, reached_at FROM leaderboard_totals WHERE user_id = $1 AND window_id = $2",
-		[]any{userID, windowID}, &own.Coins, &own.ReachedAt)
+	err := s.db.WithContext(ctx).Raw("SELECT coins, reached_at FROM leaderboard_totals WHERE user_id = ? AND window_id = ?", userID, windowID).
+		Row().Scan(&own.Coins, &own.ReachedAt)
 	if err != nil && !errors.Is(err, sql.ErrNoRows) {
 		return apitypes.OwnLeaderboardEntry{}, fmt.Errorf("read total of user %s in %s: %w", userID, windowID, err)
 	}

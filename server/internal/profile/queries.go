@@ -1,9 +1,6 @@
 package profile
 
 import (
-	"database/sql"
-	"encoding/json"
-	"errors"
 	"fmt"
 	"time"
 
@@ -12,13 +9,7 @@ import (
 
 	"redcrest/server/internal/apitypes"
 	"redcrest/server/internal/database"
-	"redcrest/server/internal/problem"
 )
-
-const signedInQuery = `
-	SELECT auth_subject, handle, role, flair_id, frame_id, theme_id, icon_id, favorite_sport_ids,
-		premium_until, coins, streak_days, longest_streak_days, last_play_date, muted_until, created_at
-	FROM profiles WHERE id = $1`
 
 // FindOrCreate returns the profile of a sign-in identity, creating one without a handle on first use.
 func FindOrCreate(tx *gorm.DB, authSubject string) (Profile, error) {
@@ -28,34 +19,6 @@ func FindOrCreate(tx *gorm.DB, authSubject string) (Profile, error) {
 		return Profile{}, fmt.Errorf("create profile: %w", err)
 	}
 	return database.TakeRow[Profile](tx.Where("auth_subject = ?", authSubject), "profile", "of the sign-in identity")
-}
-
-// GetSignedIn returns the profile of an authenticated user. A missing profile is a 401: the account was deleted.
-func GetSignedIn(db *gorm.DB, userID uuid.UUID) (Profile, error) {
-	return readSignedIn(db, signedInQuery, userID)
-}
-
-// LockSignedIn is GetSignedIn with a row lock. A transaction that changes coins takes this lock before any other.
-func LockSignedIn(tx *gorm.DB, userID uuid.UUID) (Profile, error) {
-	return readSignedIn(tx, signedInQuery+" FOR NO KEY UPDATE", userID)
-}
-
-func readSignedIn(db *gorm.DB, query string, userID uuid.UUID) (Profile, error) {
-	user := Profile{ID: userID}
-	var favoriteSportIDs []byte
-	err := database.ScanRow(db, query, []any{userID},
-		&user.AuthSubject, &user.Handle, &user.Role, &user.FlairID, &user.FrameID, &user.ThemeID, &user.IconID, &favoriteSportIDs,
-		&user.PremiumUntil, &user.Coins, &user.StreakDays, &user.LongestStreakDays, &user.LastPlayDate, &user.MutedUntil, &user.CreatedAt)
-	if errors.Is(err, sql.ErrNoRows) {
-		return Profile{}, problem.Unauthenticated("user %s does not exist", userID)
-	}
-	if err == nil {
-		err = json.Unmarshal(favoriteSportIDs, &user.FavoriteSportIDs)
-	}
-	if err != nil {
-		return Profile{}, fmt.Errorf("read profile %s: %w", userID, err)
-	}
-	return user, nil
 }
 
 // LockAll locks the profiles in ID order, so that transactions over several users cannot deadlock.

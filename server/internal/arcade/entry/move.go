@@ -2,11 +2,11 @@ package entry
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"redcrest/server/internal/apitypes"
@@ -53,15 +53,18 @@ type MoveFunc[Payload, Answer, Response any] func(tx *gorm.DB, state *State[Payl
 func (s *Store[Payload, Answer, Response]) RecordMove(
 	ctx context.Context, userID uuid.UUID, gameID string, applyMove MoveFunc[Payload, Answer, Response],
 ) (state State[Payload, Answer, Response], receipt apitypes.PlayReceipt, err error) {
-	err = database.RunBatchedTransaction(ctx, s.DB, func(tx, batch *gorm.DB) error {
-		user, err := profile.LockSignedIn(tx, userID)
-		if err != nil {
-			return err
-		}
+	var user profile.Profile
+	var reads pgx.Batch
+	version := gameVersion{gameID: gameID}
+	state.Entry = Entry[Response]{UserID: userID, GameID: gameID, Kind: s.kind}
+	profile.QueueLockSignedIn(&reads, userID, &user)
+	queueEntryRead(&reads, &state.Entry, &version)
+
+	err = database.RunBatchedTransaction(ctx, s.DB, &reads, func(tx, writes *gorm.DB) (err error) {
 		if err := user.RequireHandle(); err != nil {
 			return err
 		}
-		if state, err = s.readState(tx, userID, gameID); err != nil {
+		if state.Game, err = s.getGameVersion(tx, version); err != nil {
 			return err
 		}
 		now := s.Clock.Now()
@@ -78,40 +81,25 @@ func (s *Store[Payload, Answer, Response]) RecordMove(
 		if outcome.Effect == Play {
 			state.Entry.PlayCount++
 			state.Entry.CoinsAwarded += outcome.Coins
-			if receipt, err = s.creditPlay(batch, user, state.Game.buildAward(userID, outcome), today); err != nil {
+			if receipt, err = s.creditPlay(writes, user, state.Game.buildAward(userID, outcome), today); err != nil {
 				return err
 			}
 		}
-		return saveEntry(batch, &state.Entry)
+		return saveEntry(writes, &state.Entry)
 	})
 	return state, receipt, err
 }
 
-// readState reads the entry and the version of the game's row in one query, and the game itself only when that version is new.
-func (s *Store[Payload, Answer, Response]) readState(tx *gorm.DB, userID uuid.UUID, gameID string) (state State[Payload, Answer, Response], err error) {
-	var row struct {
-		RowVersion int64
-		Entry      Entry[Response] `gorm:"embedded"`
+// getGameVersion reads the game only when its version is new.
+func (s *Store[Payload, Answer, Response]) getGameVersion(tx *gorm.DB, version gameVersion) (Game[Payload, Answer], error) {
+	if game, isCached := s.gamesByVersion.Find(version); isCached {
+		return game, nil
 	}
-	err = tx.Raw(`
-		SELECT arcade_games.xmin AS row_version, arcade_entries.*
-		FROM arcade_games LEFT JOIN arcade_entries ON user_id = ? AND game_id = arcade_games.id
-		WHERE arcade_games.id = ?`, userID, gameID).Scan(&row).Error
-	if err != nil {
-		return state, fmt.Errorf("read entry of user %s in game %s: %w", userID, gameID, err)
+	game, err := s.GetGame(tx, version.gameID)
+	if err == nil && version.rowVersion != 0 {
+		s.gamesByVersion.Set(version, game)
 	}
-	state.Entry = row.Entry
-	state.Entry.UserID, state.Entry.GameID, state.Entry.Kind = userID, gameID, s.kind
-
-	version := gameVersion{gameID: gameID, rowVersion: row.RowVersion}
-	var isCached bool
-	if state.Game, isCached = s.gamesByVersion.Find(version); isCached {
-		return state, nil
-	}
-	if state.Game, err = s.GetGame(tx, gameID); err == nil && row.RowVersion != 0 {
-		s.gamesByVersion.Set(version, state.Game)
-	}
-	return state, err
+	return game, err
 }
 
 func (g Game[Payload, Answer]) requireOpen(now time.Time) error {
@@ -162,27 +150,4 @@ func (d Dependencies) payAward(tx *gorm.DB, award ledger.Txn) error {
 		return err
 	}
 	return d.Leaderboards.AddEarnings(tx, *award.EarnedOn, map[uuid.UUID]int{award.UserID: award.Amount})
-}
-
-// saveEntry does without GORM's statement builder, because every play runs it.
-func saveEntry[Response any](tx *gorm.DB, changed *Entry[Response]) error {
-	response, err := json.Marshal(changed.Response)
-	if err != nil {
-		return fmt.Errorf("encode response in game %s: %w", changed.GameID, err)
-	}
-	statement := `
-		UPDATE arcade_entries SET response = ?, play_count = ?, score = ?, finished = ?, coins_awarded = ? WHERE user_id = ? AND game_id = ?`
-	values := []any{string(response), changed.PlayCount, changed.Score, changed.Finished, changed.CoinsAwarded, changed.UserID, changed.GameID}
-	if !changed.IsStored() {
-		changed.ID, changed.CreatedAt = database.NewID(), tx.NowFunc()
-		statement = `
-			INSERT INTO arcade_entries (
-				response, play_count, score, finished, coins_awarded, user_id, game_id, id, kind, created_at, unannounced_coins, settled_revision
-			) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 0, 0)`
-		values = append(values, changed.ID, changed.Kind, changed.CreatedAt)
-	}
-	if err := tx.Exec(statement, values...).Error; err != nil {
-		return fmt.Errorf("store entry of user %s in game %s: %w", changed.UserID, changed.GameID, err)
-	}
-	return nil
 }

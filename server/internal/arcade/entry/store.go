@@ -88,7 +88,7 @@ type Store[Payload, Answer, Response any] struct {
 type gameVersion struct {
 	gameID string
 	// rowVersion is xmin, which PostgreSQL changes with every update of the row. It is zero for a missing row.
-	rowVersion int64
+	rowVersion uint32
 }
 
 // NewStore returns the store of a kind.

@@ -32,3 +32,18 @@ func TestGetSignedInReadsEveryField(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, expected, actual)
 }
+
+func TestConcurrentRequestsEachGetTheirOwnProfile(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t)
+	var fans []*servertest.Client
+	for range 20 {
+		fans = append(fans, server.CreateFan())
+	}
+
+	profiles := servertest.RunConcurrently(len(fans), func(index int) apitypes.Profile { return fans[index].GetProfile() })
+
+	for index, fan := range fans {
+		assert.Equal(t, fan.Handle, *profiles[index].Handle)
+	}
+}
