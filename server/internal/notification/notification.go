@@ -12,8 +12,6 @@ import (
 	"redcrest/server/internal/database"
 )
 
-const insertBatchSize = 1000
-
 // Notification is a row of notifications.
 type Notification struct {
 	ID uuid.UUID
@@ -39,10 +37,21 @@ func Enqueue(tx *gorm.DB, notifications ...Notification) error {
 	if len(notifications) == 0 {
 		return nil
 	}
-	for index := range notifications {
-		notifications[index].ID = database.NewID()
-	}
-	if err := tx.Clauses(database.IgnoreConflict).CreateInBatches(notifications, insertBatchSize).Error; err != nil {
+	err := tx.Exec(`
+		INSERT INTO notifications (id, event_key, user_id, author_id, topic, title, body, path, created_at)
+		SELECT *, ? FROM unnest(?::uuid[], ?::text[], ?::uuid[], ?::uuid[], ?::text[], ?::text[], ?::text[], ?::text[])
+		ON CONFLICT DO NOTHING`,
+		tx.NowFunc(),
+		database.MapArray(notifications, func(Notification) uuid.UUID { return database.NewID() }),
+		database.MapArray(notifications, func(row Notification) string { return row.EventKey }),
+		database.MapArray(notifications, func(row Notification) *uuid.UUID { return row.UserID }),
+		database.MapArray(notifications, func(row Notification) *uuid.UUID { return row.AuthorID }),
+		database.MapArray(notifications, func(row Notification) string { return string(row.Topic) }),
+		database.MapArray(notifications, func(row Notification) string { return row.Title }),
+		database.MapArray(notifications, func(row Notification) string { return row.Body }),
+		database.MapArray(notifications, func(row Notification) string { return row.Path }),
+	).Error
+	if err != nil {
 		return fmt.Errorf("enqueue %d notifications: %w", len(notifications), err)
 	}
 	return nil
