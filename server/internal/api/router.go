@@ -45,7 +45,12 @@ func RegisterOperations(router *gin.Engine, authenticator Authenticator, handler
 		current := rules.operations[operationKey{method: c.Request.Method, path: c.FullPath()}]
 		if err := authenticator.authorizeRequest(c, current); err != nil {
 			RenderError(c, err)
-		} else if err := validateRequest(c, current); err != nil {
+			return
+		}
+		if handlers.GamesHandler.Responses.writeCachedResponse(c) {
+			return
+		}
+		if err := validateRequest(c, current); err != nil {
 			RenderError(c, err)
 		}
 	})

@@ -10,6 +10,8 @@ import (
 	"strings"
 	"time"
 
+	"github.com/gin-gonic/gin"
+
 	"redcrest/server/internal/cache"
 )
 
@@ -43,9 +45,26 @@ func (s SharedResponses) getResponse(ctx context.Context, load func(context.Cont
 		hash := sha256.Sum256(body)
 		return sharedResponse{body: body, etag: fmt.Sprintf(`"%x"`, hash[:etagByteCount])}, err
 	})
+	return response.matchETag(request), err
+}
+
+// writeCachedResponse ends a request whose URL is cached. It needs no validation: the request that cached it passed.
+func (s SharedResponses) writeCachedResponse(c *gin.Context) (isWritten bool) {
+	if c.Request.Method != http.MethodGet {
+		return false
+	}
+	response, found := s.entries.Find(c.Request.URL.RequestURI())
+	if found {
+		_ = response.matchETag(c.Request).writeResponse(c.Writer) // It fails only when the client has gone.
+		c.Abort()
+	}
+	return found
+}
+
+func (r sharedResponse) matchETag(request *http.Request) sharedResponse {
 	// The header can list several tags, and a compressing proxy prefixes them with W/.
-	response.isNotModified = strings.Contains(request.Header.Get("If-None-Match"), response.etag)
-	return response, err
+	r.isNotModified = strings.Contains(request.Header.Get("If-None-Match"), r.etag)
+	return r
 }
 
 func (r sharedResponse) writeResponse(writer http.ResponseWriter) error {

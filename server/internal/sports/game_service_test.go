@@ -119,6 +119,22 @@ func TestCachedGameListIsSharedByFansButNotByFilters(t *testing.T) {
 	assert.Equal(t, []string{game.ID}, listGameIDs(server.CreateFan(), "status=scheduled"))
 }
 
+func TestCachedGameListStillRequiresSignIn(t *testing.T) {
+	t.Parallel()
+	server := servertest.New(t, func(deps *app.Dependencies) { deps.CacheLifetime = time.Hour })
+	server.CreateFan().Get("/games").RequireSuccess()
+
+	server.Anonymous.Get("/games").RequireProblem(http.StatusUnauthorized, "unauthenticated")
+}
+
+func TestCachedGameListIsNotModifiedForItsETag(t *testing.T) {
+	t.Parallel()
+	fan := servertest.New(t, func(deps *app.Dependencies) { deps.CacheLifetime = time.Hour }).CreateFan()
+	etag := fan.Get("/games").Header().Get("ETag")
+
+	assert.Equal(t, http.StatusNotModified, fan.WithHeader("If-None-Match", etag).Get("/games").Code)
+}
+
 func TestGameDayHasTheUniversitysSeasonAndAWeekOfOtherGames(t *testing.T) {
 	t.Parallel()
 	server := servertest.New(t)
