@@ -43,7 +43,7 @@ export function BoardRow({ board }: { board: Board }) {
           </Row>
         </Column>
         {board.locked ? (
-          <Icon source={LockKeyIcon} size={18} color="coin" weight="fill" />
+          <Icon source={LockKeyIcon} size={18} color="coin" weight="fill" highContrast />
         ) : (
           <Icon source={CaretRightIcon} size={16} color="muted" />
         )}

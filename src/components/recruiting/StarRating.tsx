@@ -20,6 +20,7 @@ export function StarRating({ stars }: { stars: number }) {
           size={16}
           color={index < stars ? 'coin' : 'muted'}
           weight={index < stars ? 'fill' : 'regular'}
+          highContrast
         />
       ))}
     </Row>

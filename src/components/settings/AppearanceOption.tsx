@@ -22,7 +22,7 @@ interface AppearanceOptionProps {
 }
 
 export function LockMark() {
-  return <Icon source={LockKeyIcon} size={13} color="coin" weight="fill" />;
+  return <Icon source={LockKeyIcon} size={13} color="coin" weight="fill" highContrast />;
 }
 
 /** A choice on the Appearance screen. A locked one opens the paywall. */

@@ -19,7 +19,13 @@ export function ShowdownScoreboard({ summary, children }: { summary: ShowdownSum
       </Column>
       {children}
       <Column fill accessible>
-        <Text variant="captionStrong" align="right" numberOfLines={1}>
+        <Text
+          variant="captionStrong"
+          align="right"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+        >
           {getOpponentName(summary)}
         </Text>
         <Text variant="caption" align="right" style={styles.detail}>
