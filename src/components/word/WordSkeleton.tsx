@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../styles';
 import { Column, repeatElement, Row, Skeleton, SkeletonGroup } from '../ui';
 import { WordBoard } from './WordBoard';
@@ -9,8 +10,9 @@ const KEY_COUNTS = [10, 9, 10];
 const KEY_PADDING = 3;
 
 export function WordSkeleton() {
+  const insets = useSafeAreaInsets();
   return (
-    <SkeletonGroup style={styles.skeleton}>
+    <SkeletonGroup style={[styles.skeleton, { bottom: insets.bottom + spacing.sm }]}>
       <WordStatusLine errorMessage={undefined} isSubmitting={false} />
       <WordBoard guesses={[]} />
       <Column>
@@ -31,6 +33,6 @@ export function WordSkeleton() {
 
 const styles = StyleSheet.create({
   // The loader scrolls its content, and an absolute position keeps the board within the visible height.
-  skeleton: { position: 'absolute', top: 0, bottom: spacing.sm, left: spacing.gutter, right: spacing.gutter },
+  skeleton: { position: 'absolute', top: 0, left: spacing.gutter, right: spacing.gutter },
   key: { width: '10%', padding: KEY_PADDING },
 });
