@@ -9,9 +9,10 @@ import {
   advanceTime,
   buildProfile,
   buildUserSummary,
+  getLocalNoon,
   getMenuActions,
-  PREVIOUS_SCREEN_TEXT,
   pressControl,
+  PREVIOUS_SCREEN_TEXT,
   ProblemResponse,
   renderScreen,
   selectMenuAction,
@@ -114,7 +115,7 @@ test('each sent reply has its own idempotency key', async () => {
 
 test('a reply refused for a new mute shows when the mute ends', async () => {
   const { server } = await renderThread({ [CREATE_REPLY]: new ProblemResponse(403, 'muted') });
-  server.setResponses({ 'GET /me': buildProfile({ mutedUntil: '2026-10-21T16:00:00Z' }) });
+  server.setResponses({ 'GET /me': buildProfile({ mutedUntil: getLocalNoon('2026-10-21') }) });
 
   await sendReply('Go Cards');
 

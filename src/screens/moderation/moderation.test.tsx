@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import type { ModeratorAction, ReportedContent } from '../../api/schema';
 import {
   buildUserSummary,
-  PREVIOUS_SCREEN_TEXT,
+  getLocalNoon,
   pressControl,
+  PREVIOUS_SCREEN_TEXT,
   ProblemResponse,
   renderScreen,
   setOnline,
@@ -184,6 +185,7 @@ test('a fan who follows a link to the queue is told that it is for moderators', 
 });
 
 test('a mute sends the picked duration', async () => {
+  jest.setSystemTime(new Date(getLocalNoon('2026-10-14')));
   const { server } = await renderScreen(MuteUserScreen, buildOptions());
 
   await pressControl('7 days');
