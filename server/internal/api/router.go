@@ -47,7 +47,7 @@ func RegisterOperations(router *gin.Engine, authenticator Authenticator, handler
 			RenderError(c, err)
 			return
 		}
-		if handlers.GamesHandler.Responses.writeCachedResponse(c) {
+		if handlers.Responses.writeCachedResponse(c) {
 			return
 		}
 		if err := validateRequest(c, current); err != nil {
