@@ -3,11 +3,6 @@ import type { Profile, SportList, UserSummary } from '../api/schema';
 /** The time at the start of every test: noon on a Wednesday in the home time zone. */
 export const TEST_TIME = '2026-10-14T16:00:00Z';
 
-/** Returns an instant that the phone shows on `date`, whatever the time zone of the test run. */
-export function getLocalNoon(date: string): string {
-  return new Date(`${date}T12:00:00`).toISOString();
-}
-
 export const testTokens = { accessToken: 'access-token', refreshToken: 'refresh-token' };
 
 export const testSports: SportList = {

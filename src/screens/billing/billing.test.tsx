@@ -5,7 +5,6 @@ import type { Billing, Product } from '../../platform';
 import {
   advanceTime,
   buildProfile,
-  getLocalNoon,
   pressControl,
   PREVIOUS_SCREEN_TEXT,
   renderScreen,
@@ -23,7 +22,7 @@ const products: Product[] = [
   { id: 'yearly-id', period: 'yearly', price: 79.99, displayPrice: '$79.99' },
 ];
 const transaction = { id: 'transaction-id', signedTransaction: 'jws' };
-const premiumProfile = buildProfile({ isPremium: true, premiumUntil: getLocalNoon('2027-10-14') });
+const premiumProfile = buildProfile({ isPremium: true, premiumUntil: '2027-10-14T16:00:00Z' });
 
 /** Returns options under which a purchase succeeds, unless `billing` or `options` overrides a step. */
 function buildOptions(billing: Partial<Billing> = {}, options: RenderOptions = {}): RenderOptions {

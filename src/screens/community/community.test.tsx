@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 import type { Media } from '../../api/schema';
 import {
   advanceTime,
-  getLocalNoon,
-  pressControl,
   PREVIOUS_SCREEN_TEXT,
+  pressControl,
   ProblemResponse,
   renderScreen,
   setOnline,
@@ -67,9 +66,7 @@ test('"New thread" is disabled while offline', async () => {
 });
 
 test('a mute replaces "New thread" until it ends', async () => {
-  const mutedUntil = getLocalNoon('2026-10-14');
-  jest.setSystemTime(Date.parse(mutedUntil) - MINUTE_MS);
-  await renderScreen(BoardScreen, { params, responses, profile: { mutedUntil } });
+  await renderScreen(BoardScreen, { params, responses, profile: { mutedUntil: '2026-10-14T16:01:00Z' } });
   expect(screen.getByText(/muted until Oct 14/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'New thread' })).toBeNull();
 

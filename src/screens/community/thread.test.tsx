@@ -9,10 +9,9 @@ import {
   advanceTime,
   buildProfile,
   buildUserSummary,
-  getLocalNoon,
   getMenuActions,
-  pressControl,
   PREVIOUS_SCREEN_TEXT,
+  pressControl,
   ProblemResponse,
   renderScreen,
   selectMenuAction,
@@ -115,7 +114,7 @@ test('each sent reply has its own idempotency key', async () => {
 
 test('a reply refused for a new mute shows when the mute ends', async () => {
   const { server } = await renderThread({ [CREATE_REPLY]: new ProblemResponse(403, 'muted') });
-  server.setResponses({ 'GET /me': buildProfile({ mutedUntil: getLocalNoon('2026-10-21') }) });
+  server.setResponses({ 'GET /me': buildProfile({ mutedUntil: '2026-10-21T16:00:00Z' }) });
 
   await sendReply('Go Cards');
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { Game, HomeFeed } from '../../api/schema';
-import { advanceTime, getLocalNoon, pressControl, renderScreen, setOnline, testOnPhone } from '../../testing';
+import { advanceTime, pressControl, renderScreen, setOnline, testOnPhone } from '../../testing';
 import { buildGame } from '../../testing/gameFixtures';
 import { buildInsiderItem, lockedPost } from '../../testing/newsFixtures';
 import { SECOND_MS } from '../../utils/time';
@@ -46,7 +46,6 @@ test.each([
   ['2026-10-17', 'Saturday'],
   ['2026-10-21', 'Oct 21'],
 ])('a game on %s is labeled %s', async (startDate, expectedLabel) => {
-  jest.setSystemTime(new Date(getLocalNoon('2026-10-14')));
   await renderScreen(HomeScreen, buildOptions({ startDate, isTimeTba: true }));
 
   expect(screen.getByText(expectedLabel)).toBeOnTheScreen();

@@ -2,9 +2,8 @@ import { screen } from '@testing-library/react-native';
 import type { ModeratorAction, ReportedContent } from '../../api/schema';
 import {
   buildUserSummary,
-  getLocalNoon,
-  pressControl,
   PREVIOUS_SCREEN_TEXT,
+  pressControl,
   ProblemResponse,
   renderScreen,
   setOnline,
@@ -185,7 +184,6 @@ test('a fan who follows a link to the queue is told that it is for moderators', 
 });
 
 test('a mute sends the picked duration', async () => {
-  jest.setSystemTime(new Date(getLocalNoon('2026-10-14')));
   const { server } = await renderScreen(MuteUserScreen, buildOptions());
 
   await pressControl('7 days');
